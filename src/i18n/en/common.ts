@@ -1,0 +1,101 @@
+// The app's frame: tabs, editors, lists and failures.
+export const common = {
+  app: {
+    name: 'Cheese Make Tracker',
+    elsewhere: {
+      title: 'The app is open elsewhere',
+      message: 'It is running in another tab or window. Close that one, and this one takes over.',
+    },
+    newer: {
+      title: 'These records come from a newer version',
+      message: 'Update the app to open them. Nothing has been changed or deleted.',
+    },
+    failed: {
+      title: 'Your records could not be opened',
+      message:
+        'Nothing has been deleted. Check that the device has free space, then close the app and open it again.',
+    },
+    notFound: { title: 'There is no such page', message: 'The link may be old or mistyped.' },
+  },
+  tabs: { makes: 'Makes', wheels: 'Wheels', caves: 'Caves', tasks: 'Tasks', more: 'More' },
+  common: {
+    and: '{{most}} and {{last}}',
+    andMore: '{{names}} and {{count, number}} more',
+    back: 'Back',
+    cancel: 'Cancel',
+    clear: 'Clear',
+    close: 'Close',
+    delete: 'Delete',
+    deleted: 'Deleted',
+    edit: 'Edit',
+    ok: 'OK',
+    retry: 'Try again',
+    save: 'Save',
+    saved: 'Saved',
+    search: 'Search',
+    timeOfDay: 'Time of day',
+  },
+  failures: {
+    title: 'That did not work',
+    diskFull: 'The device’s storage is full. Free some space, then try again.',
+    gone: 'That record is no longer here.',
+    unexpected: 'Something went wrong ({{detail}}). Try again.',
+  },
+  editor: {
+    new: 'New {{kind}}',
+    edit: 'Edit {{kind}}',
+    saveAnother: 'Save and add another',
+    checkFields: 'Not saved yet. Check the marked fields.',
+    notSaved: 'Not saved. {{reason}}',
+    sign: 'Plus or minus',
+    choose: 'Choose one',
+    searchForMore: 'Search to find others.',
+    nothingToChoose: 'None found.',
+    discard: {
+      title: 'Discard your changes?',
+      message: 'What you typed here has not been saved.',
+      proceed: 'Discard',
+      decline: 'Keep editing',
+    },
+    unlikely: { title: 'Is that right?', proceed: 'Save anyway', decline: 'Change it' },
+  },
+  records: {
+    details: 'Details',
+    missing: 'This {{kind}} is no longer here',
+    missingWhy: 'It was deleted, or a restore replaced it.',
+    nothingHere: 'Nothing here',
+    noMatches: { title: 'Nothing matches', message: 'Try a shorter search, or another filter.' },
+    deleteTitle: 'Delete this {{kind}}?',
+    deleteWith: 'This also deletes {{others}}. It cannot be undone.',
+    deleteAlone: 'This cannot be undone.',
+    notDeleted: 'Not deleted',
+  },
+  overview: {
+    title: 'At a glance',
+    wheels: 'Wheels in your care',
+    due: 'Tasks due or overdue',
+    makes: 'Makes logged',
+    lastMade: 'Last make',
+    choose: {
+      makes: { title: 'Choose a make', message: 'Its yield, wheels and milk appear here.' },
+      wheels: { title: 'Choose a wheel', message: 'Its weighings and care appear here.' },
+      caves: { title: 'Choose a cave', message: 'Its climate and wheels appear here.' },
+      milk: {
+        title: 'Choose a milk lot',
+        message: 'What is left of it, and its makes, appear here.',
+      },
+    },
+  },
+  more: {
+    milk: 'Lots, and what is left of each',
+    trials: 'Set makes side by side',
+    backup: 'Export or restore everything',
+    about: 'About: Cheese Make Tracker {{version}}.',
+    keptIn: {
+      android: 'Your records are kept on this device only. Nothing is collected or sent.',
+      ios: 'Your records are kept on this device, and in its own backup if you use one. Nothing is collected or sent.',
+      browser:
+        'Your records are kept in this browser only, and clearing its site data erases them. Nothing is collected or sent.',
+    },
+  },
+} as const;

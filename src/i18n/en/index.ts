@@ -1,0 +1,9 @@
+import { backup } from './backup';
+import { care } from './care';
+import { cheese } from './cheese';
+import { common } from './common';
+import { problems } from './problems';
+import { trials } from './trials';
+import { vocabulary } from './vocabulary';
+
+export const en = { ...common, ...vocabulary, ...cheese, ...care, problems, trials, backup };

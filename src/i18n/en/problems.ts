@@ -1,0 +1,28 @@
+// What is wrong with a value. Each is shown under a field, or after a field's name in an import.
+export const problems = {
+  missing: 'A value is needed.',
+  invalid: 'This value is not allowed.',
+  negative: 'Cannot be negative.',
+  moreThan: 'Must be more than {{min, number}}.',
+  atMost: 'Must be {{max, number}} or less.',
+  between: 'Must be from {{min, number}} to {{max, number}}.',
+  tooLong: 'Must be {{max, number}} characters or fewer.',
+  oneOf: 'Must be one of: {{choices}}.',
+  day: 'Must be a real date, such as 2027-01-06.',
+  instant: 'Must be a real time with its zone, such as 2027-01-06T08:00:00Z.',
+  id: 'Must be 1 to 64 letters, digits, “-” or “_”.',
+  nul: 'Holds a NUL character, which cannot be stored.',
+  ambiguous: 'That can be read two ways. Type {{whole}} or {{decimal}}.',
+  types: {
+    number: 'Must be a number.',
+    int: 'Must be a whole number.',
+    string: 'Must be text.',
+    boolean: 'Must be true or false.',
+  },
+  humidityRange: 'The lowest humidity cannot be above the highest.',
+  emptyReading: 'A reading needs a temperature, a humidity or both.',
+  notRecord: 'This entry is not a record.',
+  duplicate: 'Another record has the same id (a duplicate).',
+  reference: 'Refers to “{{id}}”, which is missing from {{entity}}.',
+  overdrawn: 'Makes use {{used}} of milk lot “{{lot}}”, which holds only {{volume}}.',
+} as const;
