@@ -1,0 +1,110 @@
+// Checks a whole backup against the model: each record, then ids, references and milk use across
+// all of its files. Only what passes here can be restored.
+import sumBy from 'lodash/sumBy';
+
+import { t } from '@/i18n';
+
+import {
+  byEntity,
+  type Entity,
+  type Fields,
+  FIELDS,
+  REFERENCES,
+  schemaOf,
+  type Workspace,
+  workspaceOf,
+} from '../entities';
+import { listed, litres } from '../figures';
+import { groupedBy } from '../grouped';
+import { litresLeft } from '../milkUse';
+import { eachBatch, type OnProgress } from '../pace';
+import { check } from '../problems';
+import { ProblemList, Refusal } from './format';
+import { missingParts } from './parts';
+import { type BackupFile, isObject } from './read';
+
+export interface Backup {
+  name: string;
+  size: number;
+  exportedAt: string;
+  workspace: Workspace;
+  /** Fields and lists that this version does not know, and so does not restore. */
+  unknown: string[];
+}
+
+const KNOWN_FIELDS = byEntity((entity) => new Set(FIELDS[entity]));
+const LINKS = byEntity((entity) => Object.entries(REFERENCES[entity]));
+
+function idShown(record: unknown, position: number): string {
+  const { id, label } = isObject(record) ? record : ({} as Fields);
+  const shown = typeof id === 'string' && id ? id : t('backup.position', { number: position + 1 });
+  return shown.slice(0, 64) + (typeof label === 'string' ? ` (${label.slice(0, 40)})` : '');
+}
+
+function checkMilkUse({ milkLots, makeMilks }: Workspace, problems: ProblemList): void {
+  const usesOf = groupedBy(makeMilks, 'milkLotId');
+  for (const lot of milkLots) {
+    const uses = usesOf(lot.id);
+    const left = litresLeft(lot, uses);
+    if (left.gte(0)) continue;
+    problems.add(
+      { entity: 'makeMilks', id: uses.at(-1)?.id ?? '', field: 'litresUsed' },
+      t('problems.overdrawn', {
+        lot: lot.id,
+        volume: litres(lot.volumeL),
+        used: litres(left.neg().plus(lot.volumeL)),
+      })
+    );
+  }
+}
+
+export async function verifyBackup(files: BackupFile[], onProgress?: OnProgress): Promise<Backup> {
+  const [first] = files;
+  const missing = missingParts(files);
+  if (!first || missing.length > 0) {
+    const parts = listed(missing.map(String));
+    throw new Refusal(t('backup.missingParts', { count: missing.length, parts }));
+  }
+
+  const problems = new ProblemList();
+  const unknown = new Set(files.flatMap((file) => file.unknown));
+  const ids = byEntity(() => new Set<unknown>());
+  const accepted = byEntity<unknown[]>(() => []);
+
+  const verify = (entity: Entity, record: unknown, position: number) => {
+    const report = (field: string, problem: string) =>
+      problems.add({ entity, id: idShown(record, position), field }, problem);
+    if (!isObject(record)) return report('id', t('problems.notRecord'));
+
+    const checked = check(schemaOf(entity), record);
+    if (checked.problems) Object.entries(checked.problems).forEach((found) => report(...found));
+    else accepted[entity].push(checked.value);
+
+    // A faulty record's id still counts, so that its children are not blamed too.
+    if (record.id && ids[entity].has(record.id)) report('id', t('problems.duplicate'));
+    ids[entity].add(record.id);
+
+    // Parents come first, so every id that may be referred to has been seen by now.
+    for (const [field, targetOf] of LINKS[entity]) {
+      const id = record[field];
+      if (id == null || checked.problems?.[field] || ids[targetOf(record)].has(id)) continue;
+      report(field, t('problems.reference', { entity: targetOf(record), id: String(id) }));
+    }
+    for (const field in record) {
+      if (!KNOWN_FIELDS[entity].has(field)) unknown.add(`${entity}.${field}`);
+    }
+  };
+
+  await eachBatch(
+    workspaceOf((entity) => files.flatMap((file) => file.data[entity])),
+    (entity, records, offset) =>
+      records.forEach((record, index) => verify(entity, record, offset + index)),
+    { onProgress }
+  );
+  const workspace = workspaceOf((entity) => accepted[entity]);
+  checkMilkUse(workspace, problems);
+  problems.refuseIfAny();
+
+  const { name, exportedAt } = first;
+  return { name, exportedAt, size: sumBy(files, 'size'), workspace, unknown: [...unknown] };
+}

@@ -1,0 +1,53 @@
+// Calendar days ("2027-01-06"), wall-clock times ("2027-01-06T08:00") and instants (ISO, UTC).
+// The zone is always named, because Hermes keeps the one it started in after the phone has moved.
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import memoize from 'lodash/memoize';
+
+import { region } from '@/i18n/region';
+
+const clockIn = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hour12: false,
+    })
+);
+
+export function wallTime(instant: string): string {
+  const shown = clockIn(region.timeZone).format(new Date(instant));
+  const [month, day, year = '', hour, minute] = shown.match(/\d+/g) ?? [];
+  return `${year.padStart(4, '0')}-${month}-${day}T${hour === '24' ? '00' : hour}:${minute}`;
+}
+
+export function instantAt(wall: string): string {
+  const asIfUtc = (time: string) => Date.parse(`${time}:00.000Z`);
+  const corrected = (guess: number) =>
+    guess + asIfUtc(wall) - asIfUtc(wallTime(new Date(guess).toISOString()));
+  // The first correction can land on the far side of a daylight-saving change.
+  return new Date(corrected(corrected(asIfUtc(wall)))).toISOString();
+}
+
+export const dayOf = (instant: string): string => wallTime(instant).slice(0, 10);
+
+export const daysBetween = (from: string, to: string): number =>
+  differenceInCalendarDays(parseISO(to), parseISO(from));
+
+export const daysAfter = (day: string, count: number): string =>
+  format(addDays(parseISO(day), count), 'yyyy-MM-dd');
+
+export const formatDay = (day: string): string => format(parseISO(day), 'd MMM yyyy');
+
+export const formatDayOfYear = (day: string): string => format(parseISO(day), 'd MMM');
+
+export function formatInstant(instant: string): string {
+  const wall = wallTime(instant);
+  return `${formatDay(wall.slice(0, 10))}, ${wall.slice(11)}`;
+}

@@ -1,0 +1,33 @@
+// Values that are legal but very unlikely: usually kilograms typed as grams, or a slipped digit.
+// Each check gives the question to ask before saving, or null.
+import { Big } from 'big.js';
+
+import { t } from '@/i18n';
+
+import { grams, yieldFigure } from './figures';
+import type { Weighed } from './weightChange';
+import type { Yield } from './yield';
+
+const SMALLEST_WHEEL_G = 20;
+const HIGHEST_YIELD = 5;
+const WEIGHING_SHARE = { lowest: 0.5, highest: 1.2 };
+
+export function doubtWheel(massG: number, before: Yield, after: Yield): string | null {
+  const mass = grams(massG);
+  if (massG < SMALLEST_WHEEL_G) return t('wheels.doubts.tiny', { mass });
+
+  const isHigh = (result: Yield) => result.kgPer10L?.gt(HIGHEST_YIELD) ?? false;
+  return isHigh(after) && !isHigh(before)
+    ? t('wheels.doubts.highYield', { mass, figure: yieldFigure(after) })
+    : null;
+}
+
+export function doubtWeighing({ originalMassG, massG }: Weighed): string | null {
+  const original = new Big(originalMassG);
+  const isLikely =
+    original.times(WEIGHING_SHARE.lowest).lte(massG) &&
+    original.times(WEIGHING_SHARE.highest).gte(massG);
+  return isLikely
+    ? null
+    : t('wheels.doubts.weighing', { mass: grams(massG), original: grams(originalMassG) });
+}

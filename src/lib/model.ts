@@ -1,0 +1,164 @@
+// The twelve kinds of record. Each type and range is written here once; editors, writes and the
+// importer all check against it. What may be left out of a file is filled in as null or "".
+import { z } from 'zod';
+
+import { t } from '@/i18n';
+
+export const ANIMALS = ['cow', 'goat', 'sheep', 'buffalo', 'mixed', 'other'] as const;
+export const TREATMENTS = ['raw', 'thermized', 'pasteurized', 'unknown'] as const;
+export const ACTIVE_STATUSES = ['pressing', 'brining', 'aging'] as const;
+export const STATUSES = [...ACTIVE_STATUSES, 'consumed', 'discarded'] as const;
+export const CARE_TYPES = ['turn', 'brush', 'wash', 'wax', 'salt', 'inspect', 'other'] as const;
+export const TARGET_TYPES = ['wheel', 'cave'] as const;
+export const SALT_MODES = ['dry', 'brine'] as const;
+
+export function between(min: number, max: number) {
+  const error = () => t('problems.between', { min, max });
+  return z.number().min(min, { error }).max(max, { error });
+}
+
+const optional = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);
+
+// SQLite would cut the text short at a NUL.
+const text = z.string().regex(/^[^\0]*$/, { error: () => t('problems.nul') });
+const freeText = (schema = text) => z.preprocess((value) => value ?? '', schema).default('');
+
+const id = z.string().regex(/^[\w-]{1,64}$/, { error: () => t('problems.id') });
+const day = z.iso.date();
+const positive = z.number().positive();
+
+// Instants are stored in one spelling, so that they sort as text.
+const STORED_LENGTH = '2027-01-06T08:00:00.000Z'.length;
+export const instant = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((value) =>
+    value.length === STORED_LENGTH && value.endsWith('Z') ? value : new Date(value).toISOString()
+  )
+  .length(STORED_LENGTH, { error: () => t('problems.instant') });
+
+const record = <Shape extends z.ZodRawShape>(fields: Shape) =>
+  z.object({ id, ...fields, createdAt: instant, updatedAt: instant });
+
+export const milkLot = record({
+  date: day,
+  source: freeText(text.max(80)),
+  animal: z.enum(ANIMALS),
+  volumeL: positive.max(10_000),
+  fatPct: optional(between(0, 20)),
+  proteinPct: optional(between(0, 20)),
+  treatment: z.enum(TREATMENTS),
+  notes: freeText(text.max(2000)),
+});
+
+export const make = record({
+  date: day,
+  recipeName: text.min(1).max(80),
+  cultureNotes: freeText(),
+  rennetMl: optional(z.number()),
+  setTempC: optional(z.number()),
+  cutMinutes: optional(z.number()),
+  cookTempC: optional(z.number()),
+  millingPh: optional(between(3, 8)),
+  notes: freeText(text.max(4000)),
+});
+
+export const makeMilk = record({ makeId: id, milkLotId: id, litresUsed: positive });
+
+export const cave = record({
+  name: text.min(1).max(60),
+  targetTempC: optional(z.number()),
+  targetHumidityMin: optional(between(0, 100)),
+  targetHumidityMax: optional(between(0, 100)),
+  notes: freeText(),
+}).refine((row) => (row.targetHumidityMin ?? 0) <= (row.targetHumidityMax ?? 100), {
+  path: ['targetHumidityMin'],
+  error: () => t('problems.humidityRange'),
+});
+
+export const climateReading = record({
+  caveId: id,
+  at: instant,
+  tempC: optional(between(-10, 40)),
+  humidityPct: optional(between(0, 100)),
+}).refine((row) => row.tempC !== null || row.humidityPct !== null, {
+  path: ['tempC'],
+  error: () => t('problems.emptyReading'),
+});
+
+export const wheel = record({
+  makeId: id,
+  caveId: optional(id),
+  label: text.min(1).max(40),
+  shape: optional(text),
+  originalMassG: positive.max(200_000),
+  formedOn: day,
+  status: z.enum(STATUSES),
+});
+
+export const weightRecord = record({ wheelId: id, at: day, massG: positive });
+
+export const careTask = record({
+  targetType: z.enum(TARGET_TYPES),
+  targetId: id,
+  type: z.enum(CARE_TYPES),
+  dueOn: day,
+  repeatDays: optional(between(1, 365).int()),
+  state: z.enum(['open', 'done', 'skipped']),
+  notify: z.boolean(),
+});
+
+export const careEvent = record({
+  wheelId: optional(id),
+  caveId: optional(id),
+  taskId: optional(id),
+  type: z.enum(CARE_TYPES),
+  at: instant,
+  note: freeText(),
+});
+
+export const saltCalc = record({
+  makeId: optional(id),
+  wheelId: optional(id),
+  mode: z.enum(SALT_MODES),
+  baseMassG: z.number(),
+  pct: z.number(),
+  resultG: z.number(),
+});
+
+export const observation = record({
+  makeId: optional(id),
+  wheelId: optional(id),
+  at: instant,
+  text: freeText(text.max(4000)),
+  ph: optional(z.number()),
+  tempC: optional(z.number()),
+});
+
+export const tastingNote = record({
+  wheelId: id,
+  at: instant,
+  ageDays: z.number().int(),
+  texture: freeText(),
+  flavour: freeText(),
+  aroma: freeText(),
+  score: optional(between(1, 10).int()),
+});
+
+export type MilkLot = z.infer<typeof milkLot>;
+export type Make = z.infer<typeof make>;
+export type MakeMilk = z.infer<typeof makeMilk>;
+export type Cave = z.infer<typeof cave>;
+export type ClimateReading = z.infer<typeof climateReading>;
+export type Wheel = z.infer<typeof wheel>;
+export type WeightRecord = z.infer<typeof weightRecord>;
+export type CareTask = z.infer<typeof careTask>;
+export type CareEvent = z.infer<typeof careEvent>;
+export type SaltCalc = z.infer<typeof saltCalc>;
+export type Observation = z.infer<typeof observation>;
+export type TastingNote = z.infer<typeof tastingNote>;
+
+export type Status = Wheel['status'];
+export type CareType = CareEvent['type'];
+
+export const isActive = (status: Status): boolean =>
+  ACTIVE_STATUSES.some((active) => active === status);

@@ -1,0 +1,12 @@
+// A weighing or a tasting happens between the day its wheel was formed and today.
+import { t } from '@/i18n';
+
+import { formatDay } from './days';
+import type { Wheel } from './model';
+import { RuleError } from './problems';
+
+export function requireWithinLife(day: string, { formedOn }: Wheel, today: string): void {
+  if (day > today) throw new RuleError(t('wheels.inFuture'), 'at');
+  if (day < formedOn)
+    throw new RuleError(t('wheels.beforeFormed', { day: formatDay(formedOn) }), 'at');
+}
