@@ -1,0 +1,92 @@
+// A cave's readings, and the series that its charts draw. A long series is thinned to the lowest
+// and highest value of each short stretch of time, so that no spike is lost.
+import range from 'lodash/range';
+
+import type { Session } from './database';
+import { draftOf, type DraftRequest, type Owner, type Page, paged, selectRecords } from './records';
+
+export interface ClimatePoint {
+  /** Milliseconds since 1970. */
+  time: number;
+  value: number;
+}
+
+export interface ClimateSeries {
+  tempC: ClimatePoint[];
+  humidityPct: ClimatePoint[];
+}
+
+const MOST_POINTS = 400;
+const DAY_MS = 86_400_000;
+
+export const listReadings = (session: Session, cave: Owner, page: Page) =>
+  selectRecords(
+    session,
+    'climateReadings',
+    `WHERE caveId = ? ORDER BY at DESC, rowid DESC ${paged(page)}`,
+    cave.id
+  );
+
+export const draftReading = (session: Session, request: DraftRequest) =>
+  draftOf(session, 'climateReadings', request, async () => ({
+    caveId: request.caveId ?? null,
+    at: session.now,
+    tempC: null,
+    humidityPct: null,
+  }));
+
+type Sample = { time: number } & Record<keyof ClimateSeries, number | null>;
+
+async function thinned(session: Session, caveId: string, from: string): Promise<Sample[]> {
+  const last = await session.first<{ at: string }>(
+    'SELECT max(at) AS at FROM climateReadings WHERE caveId = ?',
+    caveId
+  );
+  const start = Date.parse(from);
+  const buckets = MOST_POINTS / 2;
+  const width = Math.ceil((Date.parse(last?.at ?? from) + 1 - start) / buckets);
+  const edge = (index: number) => new Date(start + index * width).toISOString();
+
+  // One walk along the index for each bucket; GROUP BY would sort every reading first.
+  const rows = await session.all<{ extremes: string }>(
+    `SELECT (
+       SELECT json_array(min(tempC), min(humidityPct), max(tempC), max(humidityPct))
+       FROM climateReadings WHERE caveId = ? AND at >= value ->> 0 AND at < value ->> 1
+     ) AS extremes FROM json_each(?)`,
+    caveId,
+    JSON.stringify(range(buckets).map((index) => [edge(index), edge(index + 1)]))
+  );
+  return rows.flatMap((row, index) => {
+    const [lowC, lowPct, highC, highPct] = JSON.parse(row.extremes) as (number | null)[];
+    const time = start + (index + 0.5) * width;
+    const unlessSame = (high?: number | null, low?: number | null) =>
+      high === low ? null : (high ?? null);
+    return [
+      { time, tempC: lowC ?? null, humidityPct: lowPct ?? null },
+      { time, tempC: unlessSame(highC, lowC), humidityPct: unlessSame(highPct, lowPct) },
+    ];
+  });
+}
+
+/** The last `days` days, or with null every reading. */
+export async function climateSeries(
+  session: Session,
+  { caveId, days }: { caveId: string; days: number | null }
+): Promise<ClimateSeries> {
+  const since =
+    days === null ? '' : new Date(Date.parse(session.now) - days * DAY_MS).toISOString();
+  const readings = await session.all<Omit<Sample, 'time'> & { at: string }>(
+    `SELECT at, tempC, humidityPct FROM climateReadings WHERE caveId = ? AND at >= ?
+     ORDER BY at LIMIT ${MOST_POINTS + 1}`,
+    caveId,
+    since
+  );
+  const samples =
+    readings[0] && readings.length > MOST_POINTS
+      ? await thinned(session, caveId, readings[0].at)
+      : readings.map((reading) => ({ ...reading, time: Date.parse(reading.at) }));
+
+  const pointsOf = (measure: keyof ClimateSeries) =>
+    samples.flatMap(({ time, [measure]: value }) => (value === null ? [] : { time, value }));
+  return { tempC: pointsOf('tempC'), humidityPct: pointsOf('humidityPct') };
+}

@@ -1,0 +1,87 @@
+// The copy of the previous workspace. It is stored as the very files that an export would have
+// given, so it outlives any migration, and needs no reader or writer of its own.
+import isEqual from 'lodash/isEqual';
+
+import { t } from '@/i18n';
+import { Refusal } from '@/lib/backup/format';
+import { type BackupFile, readBackupText } from '@/lib/backup/read';
+import { type Backup, verifyBackup } from '@/lib/backup/verify';
+import { writeBackup } from '@/lib/backup/write';
+import { type Counts, countsOf, type Workspace } from '@/lib/entities';
+import type { OnProgress } from '@/lib/pace';
+
+import type { Session } from './database';
+
+export interface CopySummary {
+  takenAt: string;
+  bytes: number;
+  parts: number;
+  counts: Counts;
+}
+
+export async function describeCopy(session: Session): Promise<CopySummary | null> {
+  const row = await session.first<Omit<CopySummary, 'counts'> & { counts: string }>(
+    `SELECT takenAt, sum(bytes) AS bytes, count(*) AS parts, counts FROM workspaceSnapshots
+     HAVING count(*) > 0`
+  );
+  return row && { ...row, counts: JSON.parse(row.counts) as Counts };
+}
+
+/** Each stored file in turn, counted from 1. Only one is held in memory at a time. */
+export async function eachCopyFile(
+  session: Session,
+  visit: (text: string, index: number, bytes: number) => void
+): Promise<void> {
+  const parts = await session.all<{ part: number }>(
+    'SELECT part FROM workspaceSnapshots ORDER BY part'
+  );
+  for (const { part } of parts) {
+    const sql = 'SELECT payload, bytes FROM workspaceSnapshots WHERE part = ?';
+    const file = await session.first<{ payload: string; bytes: number }>(sql, part);
+    if (file) visit(file.payload, part, file.bytes);
+  }
+}
+
+/** Checked as an import would be. Throws a Refusal if the copy is damaged. */
+export async function readCopy(session: Session, onProgress?: OnProgress): Promise<Backup | null> {
+  const summary = await describeCopy(session);
+  if (!summary) return null;
+  try {
+    const files: BackupFile[] = [];
+    await eachCopyFile(session, (text, _, bytes) =>
+      files.push(readBackupText(text, t('backup.copy.title'), bytes))
+    );
+    const copy = await verifyBackup(files, onProgress);
+    if (!isEqual(countsOf(copy.workspace), summary.counts)) throw new Refusal('');
+    return copy;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    throw new Refusal(t('backup.copy.damaged'), error.problems, error.hasMore);
+  }
+}
+
+export const deleteCopy = (session: Session) => session.run('DELETE FROM workspaceSnapshots');
+
+export async function replaceCopy(
+  session: Session,
+  workspace: Workspace,
+  appVersion: string,
+  onProgress?: OnProgress
+): Promise<void> {
+  const files = await writeBackup(workspace, { exportedAt: session.now, appVersion }, onProgress);
+  await deleteCopy(session);
+  for (const [position, build] of files.entries()) {
+    const { text, bytes } = build();
+    await session.run(
+      `INSERT INTO workspaceSnapshots
+         (id, takenAt, createdAt, updatedAt, reason, part, bytes, counts, payload)
+       VALUES (?1, ?2, ?2, ?2, 'pre-restore', ?3, ?4, ?5, ?6)`,
+      session.newId(),
+      session.now,
+      position + 1,
+      bytes,
+      JSON.stringify(countsOf(workspace)),
+      text
+    );
+  }
+}

@@ -1,0 +1,99 @@
+// Makes as lists and details read them, each with its yield.
+import { fold } from '@/lib/fold';
+import { groupedBy } from '@/lib/grouped';
+import type { Make, MakeMilk, MilkLot, Wheel } from '@/lib/model';
+import { type Yield, yieldOf } from '@/lib/yield';
+
+import type { Session, SqlValue } from './database';
+import { columnsOf, findRecord, IN_LIST, type Owner, type Page, paged } from './records';
+
+export type MakeRow = Pick<Make, 'id' | 'date' | 'recipeName'> & { yield: Yield };
+export type MilkUsed = MilkLot & Pick<MakeMilk, 'makeId' | 'litresUsed'> & { useId: string };
+
+export interface MakeFilter {
+  search: string;
+  oldestFirst?: boolean;
+}
+
+const byDate = (direction: 'ASC' | 'DESC') =>
+  `ORDER BY date ${direction}, createdAt ${direction}, id ${direction}`;
+
+/** What each of these makes' yield is worked out from. */
+export async function yieldSources(session: Session, ids: string[]) {
+  const list = JSON.stringify(ids);
+  const milk = await session.all<Pick<MakeMilk, 'makeId' | 'litresUsed'>>(
+    `SELECT makeId, litresUsed FROM makeMilks WHERE makeId ${IN_LIST}`,
+    list
+  );
+  const wheels = await session.all<Pick<Wheel, 'makeId' | 'originalMassG'>>(
+    `SELECT makeId, originalMassG FROM wheels WHERE makeId ${IN_LIST}`,
+    list
+  );
+  return { milkOf: groupedBy(milk, 'makeId'), wheelsOf: groupedBy(wheels, 'makeId') };
+}
+
+async function selectRows(session: Session, clauses: string, ...params: SqlValue[]) {
+  const makes = await session.all<Omit<MakeRow, 'yield'>>(
+    `SELECT id, date, recipeName FROM makes ${clauses}`,
+    ...params
+  );
+  const { milkOf, wheelsOf } = await yieldSources(
+    session,
+    makes.map(({ id }) => id)
+  );
+  return makes.map((make): MakeRow => ({
+    ...make,
+    yield: yieldOf(milkOf(make.id), wheelsOf(make.id)),
+  }));
+}
+
+export const listMakes = (session: Session, { search, oldestFirst }: MakeFilter, page: Page) =>
+  selectRows(
+    session,
+    `WHERE instr(search, ?) ${byDate(oldestFirst ? 'ASC' : 'DESC')} ${paged(page)}`,
+    fold(search)
+  );
+
+export const countMakes = (session: Session, { search }: MakeFilter) =>
+  session.count('SELECT count(*) FROM makes WHERE instr(search, ?)', fold(search));
+
+export const listMakesOfLot = (session: Session, lot: Owner, page: Page) =>
+  selectRows(
+    session,
+    `WHERE id IN (SELECT makeId FROM makeMilks WHERE milkLotId = ?) ${byDate('DESC')} ${paged(page)}`,
+    lot.id
+  );
+
+export const findMakeRows = (session: Session, ids: string[]) =>
+  selectRows(session, `WHERE id ${IN_LIST} ${byDate('ASC')}`, JSON.stringify(ids));
+
+export const milkUsedBy = (session: Session, makeIds: string[]) =>
+  session.all<MilkUsed>(
+    `SELECT ${columnsOf('milkLots')}, makeId, litresUsed, makeMilks.id AS useId
+     FROM makeMilks JOIN milkLots ON milkLots.id = milkLotId
+     WHERE makeId ${IN_LIST} ORDER BY makeMilks.rowid`,
+    JSON.stringify(makeIds)
+  );
+
+export async function findMake(session: Session, id: string) {
+  const make = await findRecord(session, 'makes', id);
+  if (!make) return null;
+  const { milkOf, wheelsOf } = await yieldSources(session, [id]);
+  return {
+    ...make,
+    milk: await milkUsedBy(session, [id]),
+    yield: yieldOf(milkOf(id), wheelsOf(id)),
+    wheelCount: wheelsOf(id).length,
+  };
+}
+
+export type MakeDetails = NonNullable<Awaited<ReturnType<typeof findMake>>>;
+
+/** Earlier recipe names that contain what has been typed, most recently made first. */
+export async function suggestRecipes(session: Session, typed: string): Promise<string[]> {
+  const recent = await session.all<Pick<Make, 'recipeName'>>(
+    `SELECT recipeName FROM makes WHERE instr(search, ?) ${byDate('DESC')} LIMIT 100`,
+    fold(typed)
+  );
+  return [...new Set(recent.map((make) => make.recipeName))].slice(0, 4);
+}

@@ -1,0 +1,82 @@
+// Wheels as lists and details read them, each with its latest weight change.
+import { fold } from '@/lib/fold';
+import { ACTIVE_STATUSES, type Status, type Wheel } from '@/lib/model';
+import { changeOf, type WeightChange } from '@/lib/weightChange';
+
+import type { Session, SqlValue } from './database';
+import { columnsOf, type Owner, type Page, paged } from './records';
+import { weighingOrder } from './weighings';
+
+export type WheelRow = Wheel & {
+  recipeName: string;
+  makeDate: string;
+  caveName: string | null;
+  change: WeightChange | null;
+};
+
+export interface WheelFilter {
+  search: string;
+  /** "active" is every wheel not yet consumed or discarded. */
+  status: Status | 'active' | 'all';
+  makeId?: string;
+}
+
+/** A cave holds only these; a finished wheel keeps its cave as history. */
+export const IS_ACTIVE = `status IN (${ACTIVE_STATUSES.map((status) => `'${status}'`).join(', ')})`;
+
+const NEWEST_FIRST = 'ORDER BY formedOn DESC, createdAt, id';
+export const AS_ADDED = 'ORDER BY createdAt, rowid';
+
+export async function selectWheels(session: Session, clauses: string, ...params: SqlValue[]) {
+  const rows = await session.all<Omit<WheelRow, 'change'> & { massG: number | null }>(
+    `SELECT ${columnsOf('wheels')},
+       (SELECT recipeName FROM makes WHERE id = makeId) AS recipeName,
+       (SELECT date FROM makes WHERE id = makeId) AS makeDate,
+       (SELECT name FROM caves WHERE id = caveId) AS caveName,
+       (SELECT massG FROM weightRecords WHERE wheelId = wheels.id ${weighingOrder('DESC')}) AS massG
+     FROM wheels ${clauses}`,
+    ...params
+  );
+  return rows.map(({ massG, ...wheel }): WheelRow => {
+    const { originalMassG } = wheel;
+    return { ...wheel, change: massG === null ? null : changeOf({ originalMassG, massG }) };
+  });
+}
+
+function matching({ search, status, makeId }: WheelFilter): [where: string, ...SqlValue[]] {
+  const conditions = [status === 'active' ? IS_ACTIVE : 'true'];
+  const params: SqlValue[] = [];
+  const add = (condition: string, ...values: SqlValue[]) => {
+    conditions.push(condition);
+    params.push(...values);
+  };
+  const folded = fold(search);
+  if (status !== 'active' && status !== 'all') add('status = ?', status);
+  if (makeId) add('makeId = ?', makeId);
+  if (folded) {
+    const byRecipe = 'makeId IN (SELECT id FROM makes WHERE instr(makes.search, ?))';
+    add(`(instr(search, ?) OR ${byRecipe})`, folded, folded);
+  }
+  return [`WHERE ${conditions.join(' AND ')}`, ...params];
+}
+
+export function listWheels(session: Session, filter: WheelFilter, page: Page) {
+  const [where, ...params] = matching(filter);
+  return selectWheels(session, `${where} ${NEWEST_FIRST} ${paged(page)}`, ...params);
+}
+
+export function countWheels(session: Session, filter: WheelFilter) {
+  const [where, ...params] = matching(filter);
+  return session.count(`SELECT count(*) FROM wheels ${where}`, ...params);
+}
+
+export function listWheelsOf(session: Session, owner: Owner, page: Page) {
+  const clauses =
+    owner.kind === 'cave'
+      ? `WHERE caveId = ? AND ${IS_ACTIVE} ${NEWEST_FIRST}`
+      : `WHERE makeId = ? ${AS_ADDED}`;
+  return selectWheels(session, `${clauses} ${paged(page)}`, owner.id);
+}
+
+export const findWheel = async (session: Session, id: string) =>
+  (await selectWheels(session, 'WHERE id = ?', id))[0] ?? null;

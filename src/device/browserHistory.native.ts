@@ -1,0 +1,4 @@
+// A phone has no address bar: every way out of a screen goes through the navigator.
+export const undoBrowserBack = (): void => {};
+
+export const warnBeforeUnload = (): (() => void) => () => {};

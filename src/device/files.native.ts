@@ -1,0 +1,66 @@
+// Files on a phone. They pass through the cache folder, and leave only by the person's own share
+// sheet or into a folder that they pick.
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import once from 'lodash/once';
+import { Dimensions } from 'react-native';
+
+import { type Files, MEDIA_TYPES } from './files.types';
+import { newId } from './ids';
+
+/** Emptied once for each launch: a receiving app may read a shared file some time later. */
+const outbox = once(() => {
+  const directory = new Directory(Paths.cache, 'outbox');
+  if (directory.exists) directory.delete();
+  return directory;
+});
+
+async function pickFolder(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (/cancelled/i.test(String(error))) return null;
+    throw error;
+  }
+}
+
+export const files: Files = {
+  write(name, kind, text) {
+    const folder = new Directory(outbox(), newId());
+    folder.create({ intermediates: true });
+    const file = new File(folder, name);
+    file.create();
+    file.write(text);
+    return { name, kind, uri: file.uri };
+  },
+
+  share({ name, kind, uri }) {
+    // An iPad shows the sheet as a popover, which needs a point to hang from.
+    const { width, height } = Dimensions.get('window');
+    const anchor = { x: width / 2, y: height / 2, width: 1, height: 1 };
+    return shareAsync(uri, { ...MEDIA_TYPES[kind], dialogTitle: name, anchor });
+  },
+
+  async saveToFolder(outgoing) {
+    const folder = await pickFolder();
+    if (!folder) return false;
+    for (const { name, kind, uri } of outgoing) {
+      folder.createFile(name, MEDIA_TYPES[kind].mimeType).write(await new File(uri).bytes());
+    }
+    return true;
+  },
+
+  async pick(read) {
+    // Providers mislabel JSON and misreport sizes, so any type is allowed and the copy is measured.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const [asset] = assets ?? [];
+    if (!asset) return null;
+    const copy = new File(asset.uri);
+    try {
+      return await read({ name: asset.name, size: copy.size, bytes: () => copy.bytes() });
+    } finally {
+      if (copy.exists) copy.delete();
+    }
+  },
+};
