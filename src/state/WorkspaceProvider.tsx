@@ -1,0 +1,73 @@
+// Opens the database and hands it to the app, with the cache through which screens read it.
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { connect } from '@/db/connection';
+import type { Database } from '@/db/database';
+import { NewerDatabaseError, openDatabase } from '@/db/open';
+import { newId } from '@/device/ids';
+import { becomeSoleInstance } from '@/device/soleInstance';
+import { adoptRegion, now } from '@/device/system';
+
+export type Opening =
+  | { status: 'opening' | 'elsewhere' | 'newer' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'open'; database: Database };
+
+export function useOpening(): Opening {
+  const [opening, setOpening] = useState<Opening>({ status: 'opening' });
+  useEffect(() => {
+    const open = async () => {
+      adoptRegion();
+      await becomeSoleInstance(() => setOpening({ status: 'elsewhere' }));
+      setOpening({ status: 'open', database: await openDatabase(await connect(), { now, newId }) });
+    };
+    open().catch((error: unknown) =>
+      setOpening(
+        error instanceof NewerDatabaseError ? { status: 'newer' } : { status: 'failed', error }
+      )
+    );
+  }, []);
+  return opening;
+}
+
+const DatabaseContext = createContext<Database | null>(null);
+
+export function useDatabase(): Database {
+  const database = use(DatabaseContext);
+  if (!database) throw new Error('useDatabase needs a WorkspaceProvider above it.');
+  return database;
+}
+
+// Only this app changes the data, so an answer holds until the next write.
+const createCache = () =>
+  new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } },
+  });
+
+export function WorkspaceProvider({
+  database,
+  children,
+}: {
+  database: Database;
+  children: ReactNode;
+}) {
+  const [cache] = useState(createCache);
+
+  // While the app was away, the clock, the region or the notification permission may have changed.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      adoptRegion();
+      void cache.invalidateQueries();
+    });
+    return () => subscription.remove();
+  }, [cache]);
+
+  return (
+    <DatabaseContext value={database}>
+      <QueryClientProvider client={cache}>{children}</QueryClientProvider>
+    </DatabaseContext>
+  );
+}

@@ -1,0 +1,103 @@
+// Questions that need an answer before anything else happens. Each sheet has a host of its own,
+// so that its dialogs are drawn above it.
+import { createContext, type ReactNode, use, useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, View } from 'react-native';
+
+import { corners, sizes, spacing } from '@/theme';
+
+import { ButtonRow } from './Button';
+import { Overlay } from './Overlay';
+import { themed } from './styles';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+interface Question {
+  title: string;
+  message: string;
+  /** The button that goes ahead. Without one, the dialog only informs. */
+  proceed?: string;
+  decline?: string;
+  isDestructive?: boolean;
+}
+
+type Asked = Question & { answer(agreed: boolean): void };
+
+const AskContext = createContext<(question: Question) => Promise<boolean>>(async () => false);
+
+export const useConfirm = () => use(AskContext);
+
+function Dialog({ title, message, proceed, decline, isDestructive, answer }: Asked) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const dismiss = () => answer(false);
+  useAnnouncement(`${title} ${message}`);
+  return (
+    <Overlay label={title} onDismiss={dismiss}>
+      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
+        <View style={styles.dialog}>
+          <Text variant="heading" heading={2}>
+            {title}
+          </Text>
+          <Text>{message}</Text>
+          <ButtonRow
+            buttons={[
+              { label: decline ?? t(proceed ? 'common.cancel' : 'common.ok'), onPress: dismiss },
+              proceed !== undefined && {
+                label: proceed,
+                look: isDestructive ? 'danger' : 'main',
+                onPress: () => answer(true),
+              },
+            ]}
+          />
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+export function DialogHost({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const [asked, setAsked] = useState<Asked | null>(null);
+  const declineOpenQuestion = useRef(() => {});
+
+  const ask = useCallback(
+    (question: Question) =>
+      new Promise<boolean>((resolve) => {
+        Keyboard.dismiss();
+        declineOpenQuestion.current();
+        declineOpenQuestion.current = () => resolve(false);
+        const answer = (agreed: boolean) => {
+          setAsked(null);
+          resolve(agreed);
+        };
+        setAsked({ ...question, answer });
+      }),
+    []
+  );
+
+  return (
+    <AskContext value={ask}>
+      <View aria-hidden={asked !== null} collapsable={false} style={styles.fill}>
+        {children}
+      </View>
+      {asked && <Dialog {...asked} />}
+    </AskContext>
+  );
+}
+
+const useStyles = themed((colour) => ({
+  fill: { flex: 1 },
+  backdrop: { flex: 1, backgroundColor: colour.backdrop },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  dialog: {
+    width: '100%',
+    maxWidth: 440,
+    gap: spacing.lg,
+    padding: spacing.xl,
+    borderRadius: corners.card,
+    borderWidth: sizes.outline,
+    borderColor: colour.edge,
+    backgroundColor: colour.card,
+  },
+}));

@@ -1,0 +1,65 @@
+// The filled card with one large figure. Where there is no figure, it gives the reason instead.
+import { View } from 'react-native';
+
+import { corners, sizes, spacing } from '@/theme';
+
+import { Card } from './Card';
+import { themed } from './styles';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  figure: string | null;
+  unit?: string;
+  reason?: string;
+  note?: string;
+}
+
+/** Past this many characters, a huge figure would not fit a small phone. */
+const LONGEST_HUGE = 6;
+
+export function FigureCard({ title, figure, unit, reason, note }: Props) {
+  const styles = useStyles();
+  return (
+    <Card title={title} isFilled>
+      {figure === null ? (
+        <Text variant="heading" tone="onFill">
+          {reason}
+        </Text>
+      ) : (
+        <Text
+          variant="figureHuge"
+          tone="onFill"
+          style={figure.length > LONGEST_HUGE && styles.long}
+        >
+          {figure}
+          {unit && (
+            <Text variant="figureLarge" tone="onFill" style={styles.unit}>{` ${unit}`}</Text>
+          )}
+        </Text>
+      )}
+      {note && (
+        <View style={styles.note}>
+          <Text variant="figure" tone="onFill">
+            {note}
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themed((colour) => ({
+  long: { fontSize: 36, letterSpacing: -0.5 },
+  unit: { letterSpacing: 0 },
+  note: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: corners.button,
+    borderWidth: sizes.outline,
+    borderColor: colour.onFill,
+    backgroundColor: colour.cream,
+  },
+}));

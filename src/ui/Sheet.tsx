@@ -1,0 +1,131 @@
+// The frame of every editor: a bottom sheet on a narrow window, a centred panel on a wide one.
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Easing, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { corners, sizes, spacing } from '@/theme';
+
+import { DialogHost } from './Dialogs';
+import { Icon } from './Icon';
+import { KeyboardScroll } from './KeyboardScroll';
+import { Overlay } from './Overlay';
+import { themed } from './styles';
+import { Text } from './Text';
+import { Touch } from './Touch';
+import { useLayout } from './useLayout';
+import { useReducedMotion } from './useReducedMotion';
+
+const RISE = { distance: 40, duration: 160 };
+
+function useRise(): Animated.Value {
+  const isReduced = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(isReduced ? 0 : RISE.distance));
+  useEffect(() => {
+    Animated.timing(offset, {
+      toValue: 0,
+      duration: RISE.duration,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  }, [offset]);
+  return offset;
+}
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function Sheet({ title, onClose, children }: Props) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const translateY = useRise();
+  const clearance = { paddingTop: top + spacing.sm, paddingLeft: left, paddingRight: right };
+  return (
+    <Overlay label={title} onDismiss={onClose}>
+      <DialogHost>
+        <View
+          style={styles.backdrop}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        {/* Android draws edge to edge, so it needs the padding as much as iOS does. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={[styles.stage, isWide && styles.centred, clearance]}
+        >
+          <Animated.View
+            style={[
+              styles.panel,
+              isWide
+                ? [styles.floating, { marginBottom: bottom + spacing.sm }]
+                : { paddingBottom: bottom },
+              { transform: [{ translateY }] },
+            ]}
+          >
+            <View style={styles.top}>
+              <Text variant="heading" heading={1} style={styles.title}>
+                {title}
+              </Text>
+              <Touch aria-label={t('common.close')} onPress={onClose} style={styles.close}>
+                <Icon name="x" size={24} />
+              </Touch>
+            </View>
+            {children}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </DialogHost>
+    </Overlay>
+  );
+}
+
+/** The sheet's scrolling content, with `footer` pinned below it and above the keyboard. */
+export function SheetBody({ footer, children }: { footer?: ReactNode; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <>
+      <KeyboardScroll style={styles.scroll} contentContainerStyle={styles.content}>
+        {children}
+      </KeyboardScroll>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </>
+  );
+}
+
+const useStyles = themed((colour) => ({
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colour.backdrop },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centred: { justifyContent: 'center' },
+  panel: {
+    width: '100%',
+    flexShrink: 1,
+    borderTopLeftRadius: corners.sheet,
+    borderTopRightRadius: corners.sheet,
+    borderWidth: sizes.outline,
+    borderBottomWidth: 0,
+    borderColor: colour.edge,
+    backgroundColor: colour.page,
+  },
+  floating: {
+    maxWidth: sizes.column,
+    borderRadius: corners.sheet,
+    borderBottomWidth: sizes.outline,
+  },
+  top: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xl, padding: spacing.sm },
+  title: { flex: 1 },
+  close: { alignItems: 'center' },
+  scroll: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xs },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colour.rule,
+  },
+}));

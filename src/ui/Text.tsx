@@ -1,0 +1,31 @@
+// The only text component. It follows the system's text size.
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { type Colours, textStyles } from '@/theme';
+
+import { useColours } from './styles';
+
+export type Tone = Exclude<keyof Colours, 'series'>;
+type Variant = keyof typeof textStyles;
+
+interface Props extends TextProps {
+  variant?: Variant;
+  tone?: Tone;
+  /** Makes it a heading of this level for a screen reader. */
+  heading?: 1 | 2;
+}
+
+// These would not fit the screen at twice their size. All but the tab label are large already.
+const MOST_SCALE: Partial<Record<Variant, number>> = { title: 1.4, figureHuge: 1.2, tab: 1.3 };
+
+export function Text({ variant = 'body', tone = 'ink', heading, style, ...rest }: Props) {
+  const colour = useColours();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MOST_SCALE[variant]}
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      style={[textStyles[variant], { color: colour[tone], flexShrink: 1 }, style]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+// Axes: round values to label, and the mapping from values to points on the screen.
+import range from 'lodash/range';
+
+export type Domain = [low: number, high: number];
+
+export function extentOf(values: number[]): Domain {
+  return values.reduce<Domain>(
+    ([low, high], value) => [Math.min(low, value), Math.max(high, value)],
+    [Infinity, -Infinity]
+  );
+}
+
+/** Round values that enclose the domain, in at most about `steps` steps. */
+export function roundTicks([low, high]: Domain, steps: number, smallestStep = 0.1): number[] {
+  const rough = Math.max((high - low) / steps, smallestStep);
+  const magnitude = 10 ** Math.floor(Math.log10(rough));
+  const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= rough) ?? 10);
+  const first = Math.floor(low / step);
+  const count = Math.min(Math.max(Math.ceil(high / step) - first, 1), 2 * steps);
+  return range(count + 1).map((index) => Number(((first + index) * step).toPrecision(12)));
+}
+
+export const linear =
+  ([low, high]: Domain, from: number, to: number) =>
+  (value: number): number =>
+    high === low ? (from + to) / 2 : from + ((value - low) / (high - low)) * (to - from);
