@@ -1,0 +1,1 @@
+export { Linked as default } from '@/features/records/Linked';

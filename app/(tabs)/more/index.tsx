@@ -1,0 +1,1 @@
+export { MoreMenu as default } from '@/features/more/MoreMenu';

@@ -1,0 +1,9 @@
+import { LotsList } from '@/features/milk/LotsList';
+import { ListStack } from '@/features/shell/Stacks';
+
+// A screen reached by a link has the list beneath it, for Back to return to.
+export const unstable_settings = { anchor: 'index' };
+
+export default function MilkLayout() {
+  return <ListStack path="/more/milk" List={LotsList} />;
+}

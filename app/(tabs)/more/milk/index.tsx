@@ -1,0 +1,5 @@
+import { Overview } from '@/features/shell/Overview';
+
+export default function NoLotChosen() {
+  return <Overview of="milk" />;
+}

@@ -1,0 +1,1 @@
+export { TasksList as default } from '@/features/tasks/TasksList';

@@ -1,0 +1,9 @@
+import { ListStack } from '@/features/shell/Stacks';
+import { WheelsList } from '@/features/wheels/WheelsList';
+
+// A screen reached by a link has the list beneath it, for Back to return to.
+export const unstable_settings = { anchor: 'index' };
+
+export default function WheelsLayout() {
+  return <ListStack path="/wheels" List={WheelsList} />;
+}

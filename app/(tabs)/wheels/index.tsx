@@ -1,0 +1,5 @@
+import { Overview } from '@/features/shell/Overview';
+
+export default function NoWheelChosen() {
+  return <Overview of="wheels" />;
+}

@@ -1,0 +1,1 @@
+export { CareEditor as default } from '@/features/tasks/CareEditor';

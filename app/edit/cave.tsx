@@ -1,0 +1,1 @@
+export { CaveEditor as default } from '@/features/caves/CaveEditor';

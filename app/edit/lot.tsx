@@ -1,0 +1,1 @@
+export { LotEditor as default } from '@/features/milk/LotEditor';

@@ -1,0 +1,1 @@
+export { MakeEditor as default } from '@/features/makes/MakeEditor';

@@ -1,0 +1,1 @@
+export { ObservationEditor as default } from '@/features/notes/ObservationEditor';

@@ -1,0 +1,1 @@
+export { ReadingEditor as default } from '@/features/caves/ReadingEditor';

@@ -1,0 +1,1 @@
+export { SaltCalculator as default } from '@/features/salt/SaltCalculator';

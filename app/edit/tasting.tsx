@@ -1,0 +1,1 @@
+export { TastingEditor as default } from '@/features/notes/TastingEditor';

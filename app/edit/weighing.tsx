@@ -1,0 +1,1 @@
+export { WeighingEditor as default } from '@/features/wheels/WeighingEditor';

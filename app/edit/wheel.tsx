@@ -1,0 +1,1 @@
+export { WheelEditor as default } from '@/features/wheels/WheelEditor';

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { ButtonRow } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Page } from '@/ui/Page';
+import { Text } from '@/ui/Text';
+
+import { goBack } from '../shell/navigation';
+import { CopyCard } from './CopyCard';
+import { ExportControls } from './ExportControls';
+import { exportWorkspace } from './exports';
+import { useStartRestore } from './useStartRestore';
+
+export function BackupScreen() {
+  const { t } = useTranslation();
+  const { chooseFile } = useStartRestore();
+  return (
+    <Page title={t('backup.title')} onBack={goBack}>
+      <Card title={t('backup.exportTitle')}>
+        <Text>{t('backup.exportWhy')}</Text>
+        <ExportControls
+          exporter={exportWorkspace}
+          label={t('backup.export')}
+          look="main"
+          folderLabel={t('backup.toFolder')}
+        />
+      </Card>
+      <Card title={t('backup.importTitle')}>
+        <Text>{t('backup.importWhy')}</Text>
+        <ButtonRow
+          buttons={[{ label: t('backup.import'), icon: 'download', onPress: chooseFile }]}
+        />
+      </Card>
+      <CopyCard />
+    </Page>
+  );
+}

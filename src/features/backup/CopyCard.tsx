@@ -1,0 +1,74 @@
+// The copy that the last restore put aside, and what can be done with it.
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { deleteCopy, describeCopy } from '@/db/copy';
+import { formatInstant } from '@/lib/days';
+import { countedRecords, dotted, fileSize } from '@/lib/figures';
+import { useRead, useWrite } from '@/state/queries';
+import { ButtonRow } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { useConfirm } from '@/ui/Dialogs';
+import { Text } from '@/ui/Text';
+import { toast } from '@/ui/Toasts';
+
+import { ReadFailure } from '../records/Loaded';
+import { useGuarded } from '../shell/useGuarded';
+import { ExportCopy } from './ExportCopy';
+import { useStartRestore } from './useStartRestore';
+
+export function CopyCard() {
+  const { t } = useTranslation();
+  const { data: copy, error, refetch } = useRead(describeCopy, null);
+  const { openCopy } = useStartRestore();
+  const write = useWrite();
+  const confirm = useConfirm();
+  const guarded = useGuarded();
+  const contents = (copy && countedRecords(copy.counts)) || t('backup.noRecords');
+
+  const remove = async () => {
+    const agreed = await confirm({
+      title: t('backup.copy.deleteTitle'),
+      message: t('backup.copy.deleteMessage', { contents }),
+      proceed: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!agreed) return;
+    await write(deleteCopy);
+    toast(t('common.deleted'));
+  };
+
+  return (
+    <Card title={t('backup.copy.title')}>
+      {error && <ReadFailure error={error} onRetry={() => void refetch()} />}
+      {copy === null && <Text tone="muted">{t('backup.copy.explanation')}</Text>}
+      {copy && (
+        <>
+          <Text variant="heading">{dotted(formatInstant(copy.takenAt), fileSize(copy.bytes))}</Text>
+          <Text>{t('backup.copy.holds', { contents })}</Text>
+          <ButtonRow
+            buttons={[
+              {
+                label: t('backup.copy.browse'),
+                icon: 'eye',
+                onPress: () => router.navigate('/more/backup/copy'),
+              },
+              { label: t('backup.copy.restore'), icon: 'rotate-ccw', onPress: openCopy },
+            ]}
+          />
+          <ExportCopy key={copy.takenAt} />
+          <ButtonRow
+            buttons={[
+              {
+                label: t('backup.copy.delete'),
+                icon: 'trash-2',
+                look: 'caution',
+                onPress: () => guarded(remove),
+              },
+            ]}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,100 @@
+// Each entity's count now and afterwards, and what would be removed, changed and added.
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatNumber } from '@/i18n/numbers';
+import type { Difference } from '@/lib/backup/difference';
+import { ENTITIES, type Entity } from '@/lib/entities';
+import { corners, sizes, spacing } from '@/theme';
+import { themed } from '@/ui/styles';
+import { Text } from '@/ui/Text';
+
+const EFFECTS = ['removed', 'changed', 'added'] as const;
+
+export function DifferenceTable({
+  difference,
+  isCopy,
+}: {
+  difference: Difference;
+  isCopy: boolean;
+}) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const now = t('backup.table.now');
+  const other = t(isCopy ? 'backup.table.copy' : 'backup.table.file');
+
+  const renderRow = (entity: Entity) => {
+    const name = t(`plural.${entity}`);
+    const before = formatNumber(difference.before[entity]);
+    const after = formatNumber(difference.after[entity]);
+    const effects = EFFECTS.filter((effect) => difference[effect][entity] > 0).map((effect) =>
+      t(`backup.table.${effect}`, { count: difference[effect][entity] })
+    );
+    const isAtRisk = difference.removed[entity] + difference.changed[entity] > 0;
+    const change = effects.join('\n') || t('backup.table.same');
+    return (
+      <View
+        key={entity}
+        accessible
+        role="row"
+        aria-label={`${name}: ${now} ${before}, ${other} ${after}, ${change}`}
+        style={[styles.row, styles.ruled]}
+      >
+        <Text role="rowheader" variant="small" tone="muted" style={styles.name}>
+          {name}
+        </Text>
+        <Text role="cell" variant="figure" style={styles.count}>
+          {before}
+        </Text>
+        <Text role="cell" variant="figure" style={styles.count}>
+          {after}
+        </Text>
+        <Text
+          role="cell"
+          variant={effects.length > 0 ? 'smallStrong' : 'small'}
+          tone={effects.length > 0 ? 'ink' : 'muted'}
+          style={[styles.change, isAtRisk && styles.marked]}
+        >
+          {change}
+        </Text>
+      </View>
+    );
+  };
+
+  const headings = [
+    { text: t('backup.table.records'), style: styles.name },
+    { text: now, style: styles.count },
+    { text: other, style: styles.count },
+    { text: t('backup.table.change'), style: styles.change },
+  ];
+  return (
+    <View role="table" style={styles.table}>
+      <View role="row" style={styles.row}>
+        {headings.map(({ text, style }) => (
+          <Text key={text} role="columnheader" variant="smallStrong" style={style}>
+            {text}
+          </Text>
+        ))}
+      </View>
+      {ENTITIES.map(renderRow)}
+    </View>
+  );
+}
+
+const cell = { paddingVertical: spacing.sm, paddingLeft: spacing.sm, flexBasis: 0 };
+
+const useStyles = themed((colour) => ({
+  table: {
+    overflow: 'hidden',
+    borderWidth: sizes.outline,
+    borderRadius: corners.card,
+    borderColor: colour.edge,
+    backgroundColor: colour.card,
+  },
+  row: { flexDirection: 'row' },
+  ruled: { borderTopWidth: 1, borderTopColor: colour.rule },
+  name: { ...cell, flexGrow: 5, paddingLeft: spacing.md },
+  count: { ...cell, flexGrow: 4, fontSize: 14, paddingLeft: spacing.xs },
+  change: { ...cell, flexGrow: 5 },
+  marked: { backgroundColor: colour.marked },
+}));

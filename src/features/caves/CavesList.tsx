@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { countCaves, listCaves } from '@/db/caves';
+import { formatInstant } from '@/lib/days';
+import { dotted } from '@/lib/figures';
+import { useRead } from '@/state/queries';
+import { EmptyState } from '@/ui/EmptyState';
+import { ListRow } from '@/ui/ListRow';
+
+import { PagedList } from '../records/PagedList';
+import { openEditor, openFromList } from '../shell/navigation';
+import type { ListProps } from '../shell/Stacks';
+import { describeReading, describeTarget } from './describeClimate';
+
+export function CavesList({ openId }: ListProps) {
+  const { t } = useTranslation();
+  const { data: count } = useRead(countCaves, null);
+  return (
+    <PagedList
+      name="caves"
+      query={listCaves}
+      args={{ search: '' }}
+      header={{ title: t('tabs.caves'), status: count ? t('counted.caves', { count }) : undefined }}
+      empty={<EmptyState {...t('caves.empty', { returnObjects: true })} />}
+      action={{ label: t('caves.new'), onPress: () => openEditor('cave') }}
+      renderRow={(cave) => (
+        <ListRow
+          title={cave.name}
+          lines={[
+            dotted(describeTarget(cave), t('counted.wheels', { count: cave.wheelCount })),
+            cave.readAt
+              ? t('caves.latest', {
+                  reading: describeReading(cave),
+                  time: formatInstant(cave.readAt),
+                })
+              : t('logs.readings.none'),
+          ]}
+          isOpen={cave.id === openId}
+          onPress={() => openFromList('/caves', cave.id)}
+        />
+      )}
+    />
+  );
+}

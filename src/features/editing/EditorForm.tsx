@@ -1,0 +1,137 @@
+// The one form scaffold. It checks, asks about unlikely values, saves once, and on any failure
+// stays open with everything still typed.
+import { type FormikErrors, FormikProvider, useFormik } from 'formik';
+import noop from 'lodash/noop';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Session } from '@/db/database';
+import type { Fields } from '@/lib/entities';
+import { type Checked, explainFailure, type Problems, RuleError } from '@/lib/problems';
+import { useWrite } from '@/state/queries';
+import { useDatabase } from '@/state/WorkspaceProvider';
+import { ButtonRow } from '@/ui/Button';
+import { useConfirm } from '@/ui/Dialogs';
+import { Notice } from '@/ui/Notice';
+import { SheetBody } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { toast } from '@/ui/Toasts';
+
+import { DeleteButton, type Deletion } from '../records/DeleteButton';
+import { FieldOrder, FieldOrderContext } from './fieldOrder';
+import { useLeaveGuard } from './useLeaveGuard';
+
+export interface Saving<Data> {
+  /** A question to ask first about a legal but unlikely value, if there is one. */
+  question?(session: Session, data: Data): Promise<string | null>;
+  save(session: Session, data: Data): Promise<void>;
+  /** Runs once the editor has closed. */
+  afterSave?(data: Data): void;
+}
+
+interface Props<Values, Data> extends Saving<Data> {
+  initialValues: Values;
+  read(values: Values): Checked<Data>;
+  /** Offers "Save and add another", and is called in place of closing. */
+  onAnother?(data: Data): void;
+  /** Says what the last "Save and add another" saved. */
+  savedNote?: string;
+  deletion?: Deletion;
+  children: ReactNode;
+}
+
+export function EditorForm<Values extends Fields, Data>(props: Props<Values, Data>) {
+  const { initialValues, read, question, save, afterSave, onAnother, savedNote, deletion } = props;
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const write = useWrite();
+  const confirm = useConfirm();
+  const [failure, setFailure] = useState<string>();
+  const [hasTried, setHasTried] = useState(false);
+  const [order] = useState(() => new FieldOrder());
+  const isSaving = useRef(false);
+  const agreedTo = useRef<string | null>(null);
+
+  const form = useFormik<Values>({
+    initialValues,
+    validate: (values) => read(values).problems ?? {},
+    validateOnChange: hasTried,
+    // Saving has more outcomes than Formik's submit knows, so `submit` below does it.
+    onSubmit: noop,
+  });
+  const leave = useLeaveGuard(form.dirty);
+
+  const show = (problems: Problems) => {
+    form.setErrors(problems as FormikErrors<Values>);
+    order.focusFirstOf(problems);
+  };
+
+  async function isMeant(data: Data): Promise<boolean> {
+    const message = question && (await database.read((session) => question(session, data)));
+    if (!message || message === agreedTo.current) return true;
+    const agreed = await confirm({ ...t('editor.unlikely', { returnObjects: true }), message });
+    if (agreed) agreedTo.current = message;
+    return agreed;
+  }
+
+  /** Resolves to the saved data, or to null if the editor must stay as it is. */
+  async function attempt(): Promise<Data | null> {
+    const checked = read(form.values);
+    show(checked.problems ?? {});
+    if (checked.problems) return null;
+    try {
+      if (!(await isMeant(checked.value))) return null;
+      await write((session) => save(session, checked.value));
+      return checked.value;
+    } catch (error) {
+      if (error instanceof RuleError && error.field) show({ [error.field]: error.message });
+      else setFailure(t('editor.notSaved', { reason: explainFailure(error) }));
+      return null;
+    }
+  }
+
+  async function submit(instead?: (data: Data) => void): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    setHasTried(true);
+    setFailure(undefined);
+    const saved = await attempt();
+    // After a save this form is on its way out, and stays deaf to further taps.
+    if (!saved) isSaving.current = false;
+    else if (instead) instead(saved);
+    else {
+      leave(() => afterSave?.(saved));
+      toast(t('common.saved'));
+    }
+  }
+
+  const footer = (
+    <>
+      {failure && <Notice kind="problem" message={failure} />}
+      {Object.keys(form.errors).length > 0 && (
+        <Text variant="smallStrong" tone="wax">
+          {t('editor.checkFields')}
+        </Text>
+      )}
+      <ButtonRow
+        endsRight
+        buttons={[
+          onAnother && { label: t('editor.saveAnother'), onPress: () => submit(onAnother) },
+          { label: t('common.save'), look: 'main', onPress: submit },
+        ]}
+      />
+    </>
+  );
+
+  return (
+    <FormikProvider value={form}>
+      <FieldOrderContext value={{ order, submit: () => void submit() }}>
+        <SheetBody footer={footer}>
+          {savedNote && <Notice kind="success" message={savedNote} />}
+          {props.children}
+          {deletion && <DeleteButton {...deletion} onDeleted={() => leave()} />}
+        </SheetBody>
+      </FieldOrderContext>
+    </FormikProvider>
+  );
+}

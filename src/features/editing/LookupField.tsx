@@ -1,0 +1,102 @@
+// Chooses another record. It unfolds in place into the likeliest few, with search for the rest.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRead } from '@/state/queries';
+import { spacing } from '@/theme';
+import { Tick } from '@/ui/Checkbox';
+import { Labelled } from '@/ui/form/Labelled';
+import { SearchBox } from '@/ui/form/SearchBox';
+import { useWellStyles } from '@/ui/form/TextBox';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { Touch } from '@/ui/Touch';
+
+import { type FieldProps, useFormField } from './fields';
+import { type Lookup, MOST_OPTIONS } from './lookups';
+
+interface Props extends FieldProps {
+  lookup: Lookup;
+  /** The make that narrows or adjusts the choices, if any. */
+  makeId?: string;
+  /** What choosing no record is called. Without it, one must be chosen. */
+  none?: string;
+  startsOpen?: boolean;
+}
+
+interface OptionsProps extends Pick<Props, 'lookup' | 'makeId' | 'none'> {
+  label: string;
+  value: string | null;
+  onChoose(id: string | null): void;
+}
+
+function Options({ lookup, makeId, none, label, value, onChoose }: OptionsProps) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const { data: found } = useRead(lookup.options, { search, makeId }, { keepPrevious: true });
+  const hasMore = (found?.length ?? 0) > MOST_OPTIONS;
+  const options = [
+    ...(none ? [{ id: null, name: none }] : []),
+    ...(found ?? []).slice(0, MOST_OPTIONS),
+  ];
+  return (
+    <>
+      {(hasMore || search !== '') && <SearchBox onSearch={setSearch} />}
+      {options.length > 0 && (
+        <View role="radiogroup" aria-label={label}>
+          {options.map(({ id, name }) => (
+            <Touch
+              key={id}
+              role="radio"
+              aria-checked={id === value}
+              onPress={() => onChoose(id)}
+              style={{
+                flexDirection: 'row',
+                alignItems: 'center',
+                justifyContent: 'flex-start',
+                gap: spacing.md,
+              }}
+            >
+              <Tick isTicked={id === value} isRound />
+              <Text>{name}</Text>
+            </Touch>
+          ))}
+        </View>
+      )}
+      {(hasMore || found?.length === 0) && (
+        <Text variant="small" tone="muted">
+          {t(hasMore ? 'editor.searchForMore' : 'editor.nothingToChoose')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function LookupField({ lookup, makeId, none, startsOpen = false, ...props }: Props) {
+  const { t } = useTranslation();
+  const wellStyles = useWellStyles();
+  const { value, label, error, setValue } = useFormField<string | null>(props);
+  const [isOpen, setIsOpen] = useState(startsOpen || (value === null && !none));
+  const { data: name } = useRead(lookup.nameOf, { id: value, makeId });
+  const shown = value === null ? (none ?? t('editor.choose')) : (name ?? '');
+
+  const choose = (id: string | null) => {
+    setValue(id);
+    setIsOpen(false);
+  };
+  return (
+    <Labelled label={label} error={error}>
+      <Touch
+        aria-label={`${label}: ${shown}`}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+        style={[wellStyles.well, error !== undefined && wellStyles.invalid]}
+      >
+        <Text style={{ flex: 1, paddingVertical: spacing.xs }}>{shown}</Text>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" />
+      </Touch>
+      {isOpen && <Options {...{ lookup, makeId, none, label, value }} onChoose={choose} />}
+    </Labelled>
+  );
+}

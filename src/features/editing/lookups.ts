@@ -1,0 +1,59 @@
+// The records that an editor can choose between, and how each is named there.
+import { findCave, listCaves } from '@/db/caves';
+import type { Session } from '@/db/database';
+import { findMakeRows, listMakes } from '@/db/makes';
+import { findLot, listLotsWithMilk } from '@/db/milkLots';
+import type { PagedQuery } from '@/db/records';
+import { findWheel, listWheels } from '@/db/wheels';
+import { t } from '@/i18n';
+import { formatDay } from '@/lib/days';
+import { dotted, litres, lotName } from '@/lib/figures';
+
+export const MOST_OPTIONS = 6;
+
+type Search = { search: string; makeId?: string };
+
+export interface Lookup {
+  /** One more than can be shown, if there are that many. */
+  options(session: Session, search: Search): Promise<{ id: string; name: string }[]>;
+  nameOf(session: Session, chosen: { id: string | null; makeId?: string }): Promise<string | null>;
+}
+
+function lookup<Row extends { id: string }>(
+  list: PagedQuery<Search, Row>,
+  find: (session: Session, id: string, makeId?: string) => Promise<Row | null | undefined>,
+  name: (row: Row) => string
+): Lookup {
+  return {
+    async options(session, search) {
+      const rows = await list(session, search, { offset: 0, limit: MOST_OPTIONS + 1 });
+      return rows.map((row) => ({ id: row.id, name: name(row) }));
+    },
+    async nameOf(session, { id, makeId }) {
+      const row = id && (await find(session, id, makeId));
+      return row ? name(row) : null;
+    },
+  };
+}
+
+export const lotLookup = lookup(
+  listLotsWithMilk,
+  (session, id, makeId) => findLot(session, { id, makeId }),
+  (lot) => dotted(lotName(lot), formatDay(lot.date), t('milk.left', { litres: litres(lot.left) }))
+);
+
+export const makeLookup = lookup(
+  listMakes,
+  async (session, id) => (await findMakeRows(session, [id]))[0],
+  (make) => dotted(make.recipeName, formatDay(make.date))
+);
+
+export const caveLookup = lookup(listCaves, findCave, (cave) => cave.name);
+
+/** All of one make's wheels, or else every wheel that still needs care. */
+export const wheelLookup = lookup(
+  (session, { search, makeId }, page) =>
+    listWheels(session, { search, makeId, status: makeId ? 'all' : 'active' }, page),
+  findWheel,
+  (wheel) => dotted(wheel.label, wheel.recipeName)
+);

@@ -1,0 +1,35 @@
+// Every way out of an editor ends in the navigator: Close, a tap outside, Escape and each Back.
+// So this is the one place that asks before typed text is thrown away.
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { undoBrowserBack, warnBeforeUnload } from '@/device/browserHistory';
+import { useConfirm } from '@/ui/Dialogs';
+
+import { goBack } from '../shell/navigation';
+
+/** Gives the way to leave without being asked. `next` runs once the editor has gone. */
+export function useLeaveGuard(hasChanges: boolean): (next?: () => void) => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const leaving = useRef<{ next?: () => void } | null>(null);
+
+  const leave = (next?: () => void) => {
+    leaving.current = { next };
+    goBack();
+  };
+
+  usePreventRemove(hasChanges, async ({ data: { action } }) => {
+    if (leaving.current) return navigation.dispatch(action);
+    if (action.type === 'RESET') undoBrowserBack();
+    const question = t('editor.discard', { returnObjects: true });
+    if (await confirm({ ...question, isDestructive: true })) leave();
+  });
+
+  useEffect(() => (hasChanges ? warnBeforeUnload() : undefined), [hasChanges]);
+  useEffect(() => () => leaving.current?.next?.(), []);
+  return leave;
+}

@@ -1,0 +1,120 @@
+// One make: its yield first, then the wheels and milk that it comes from.
+import { useTranslation } from 'react-i18next';
+
+import { findMake, type MakeDetails } from '@/db/makes';
+import { withSameRecipe } from '@/db/trials';
+import { formatDay } from '@/lib/days';
+import { dotted, kilograms, litres, lotName, measure, yieldFigure } from '@/lib/figures';
+import { UNITS } from '@/lib/form';
+import { useRead } from '@/state/queries';
+import { useDatabase } from '@/state/WorkspaceProvider';
+import { Card } from '@/ui/Card';
+import { Facts } from '@/ui/Fact';
+import { FigureCard } from '@/ui/FigureCard';
+import { Text } from '@/ui/Text';
+
+import { describeMilk } from '../milk/describeMilk';
+import { NotesCards } from '../notes/NotesCards';
+import { DetailPage } from '../records/DetailPage';
+import { Loaded } from '../records/Loaded';
+import { LogCard } from '../records/Log';
+import { useOpenLinked, useOpenTrials } from '../shell/navigation';
+import { useGuarded } from '../shell/useGuarded';
+import { wheelLog } from '../wheels/logs';
+
+const PROCESS_FIGURES = ['rennetMl', 'setTempC', 'cutMinutes', 'cookTempC', 'millingPh'] as const;
+
+function YieldCard({ make }: { make: MakeDetails }) {
+  const { t } = useTranslation();
+  const { kgPer10L, massKg, litres: milk } = make.yield;
+  const mass = kilograms(massKg);
+  return (
+    <FigureCard
+      title={t('yield.title')}
+      figure={kgPer10L && yieldFigure(make.yield)}
+      unit={t('yield.unit')}
+      reason={yieldFigure(make.yield)}
+      note={
+        kgPer10L
+          ? t('yield.from', { mass, litres: litres(milk) })
+          : make.wheelCount > 0
+            ? mass
+            : undefined
+      }
+    />
+  );
+}
+
+function MilkCard({ make }: { make: MakeDetails }) {
+  const { t } = useTranslation();
+  const openLinked = useOpenLinked();
+  return (
+    <Card title={t('milk.title')}>
+      {make.milk.length === 0 && <Text tone="muted">{t('makes.noMilk')}</Text>}
+      <Facts
+        facts={make.milk.map((lot) => ({
+          label: lotName(lot),
+          detail: dotted(formatDay(lot.date), describeMilk(lot)),
+          figure: litres(lot.litresUsed),
+          onPress: () => openLinked({ kind: 'lot', id: lot.id }),
+        }))}
+      />
+    </Card>
+  );
+}
+
+function ProcessCard({ make }: { make: MakeDetails }) {
+  const { t } = useTranslation();
+  const facts = [
+    make.cultureNotes && { label: t('fields.cultureNotes'), detail: make.cultureNotes },
+    ...PROCESS_FIGURES.map((field) => {
+      const value = make[field];
+      return (
+        value !== null && { label: t(`fields.${field}`), figure: measure(value, UNITS[field]) }
+      );
+    }),
+    make.notes && { label: t('fields.notes'), detail: make.notes },
+  ];
+  return (
+    <Card title={t('makes.process')}>
+      {facts.some(Boolean) ? (
+        <Facts facts={facts} />
+      ) : (
+        <Text tone="muted">{t('makes.noProcess')}</Text>
+      )}
+    </Card>
+  );
+}
+
+export function MakeDetail({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const guarded = useGuarded();
+  const openTrials = useOpenTrials();
+  const record = { kind: 'make', id } as const;
+  const compare = () =>
+    guarded(async () => openTrials(await database.read((session) => withSameRecipe(session, id))));
+  return (
+    <Loaded query={useRead(findMake, id)} what="make">
+      {(make) => (
+        <DetailPage
+          record={record}
+          title={make.recipeName}
+          status={formatDay(make.date)}
+          aside={<NotesCards owner={record} canTaste={make.wheelCount > 0} />}
+        >
+          <YieldCard make={make} />
+          <LogCard
+            log={wheelLog}
+            owner={record}
+            shown={12}
+            add={{ label: t('wheels.add'), look: 'main', editor: 'wheel' }}
+            otherButton={{ label: t('makes.compare'), onPress: compare }}
+          />
+          <MilkCard make={make} />
+          <ProcessCard make={make} />
+        </DetailPage>
+      )}
+    </Loaded>
+  );
+}

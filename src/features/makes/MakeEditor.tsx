@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { draftMake, type MakeDraft, saveMake } from '@/db/makeEditing';
+import { suggestRecipes } from '@/db/makes';
+import { useRead } from '@/state/queries';
+import { useDraftRequest } from '@/state/useDraft';
+import { Chip, ChipStrip } from '@/ui/Chip';
+import { FieldRow } from '@/ui/form/Labelled';
+
+import { EditorForm } from '../editing/EditorForm';
+import { EditorSheet } from '../editing/EditorSheet';
+import { DateField, NumberField, TextField, useFormField } from '../editing/fields';
+import { openFromList } from '../shell/navigation';
+import { readMakeValues, toMakeValues } from './makeForm';
+import { MilkRows } from './MilkRows';
+
+function RecipeSuggestions() {
+  const { value, setValue } = useFormField({ name: 'recipeName' });
+  const { data: names = [] } = useRead(suggestRecipes, value, { keepPrevious: true });
+  const others = names.filter((name) => name !== value);
+  return (
+    others.length > 0 && (
+      <ChipStrip>
+        {others.map((name) => (
+          <Chip key={name} label={name} onPress={() => setValue(name)} />
+        ))}
+      </ChipStrip>
+    )
+  );
+}
+
+function MakeForm({ draft, isNew }: { draft: MakeDraft; isNew: boolean }) {
+  const [initialValues] = useState(() => toMakeValues(draft, isNew));
+  return (
+    <EditorForm
+      initialValues={initialValues}
+      read={(values) => readMakeValues(values, draft)}
+      save={saveMake}
+      afterSave={isNew ? ({ make }) => openFromList('/makes', make.id) : undefined}
+    >
+      <FieldRow least={240}>
+        <>
+          <TextField name="recipeName" autoFocus={isNew} />
+          <RecipeSuggestions />
+        </>
+        <DateField name="date" />
+      </FieldRow>
+      <MilkRows draft={draft} />
+      <FieldRow>
+        <TextField name="cultureNotes" />
+        <NumberField name="rennetMl" />
+      </FieldRow>
+      <FieldRow>
+        <NumberField name="setTempC" />
+        <NumberField name="cutMinutes" />
+      </FieldRow>
+      <FieldRow>
+        <NumberField name="cookTempC" />
+        <NumberField name="millingPh" />
+      </FieldRow>
+      <TextField name="notes" multiline />
+    </EditorForm>
+  );
+}
+
+export function MakeEditor() {
+  const { t } = useTranslation();
+  const isNew = !useDraftRequest().id;
+  return (
+    <EditorSheet
+      title={t(isNew ? 'editor.new' : 'editor.edit', { kind: t('singular.makes') })}
+      load={draftMake}
+    >
+      {(draft) => <MakeForm draft={draft} isNew={isNew} />}
+    </EditorSheet>
+  );
+}

@@ -1,0 +1,63 @@
+// The app's first screen: every make, with its yield.
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { countMakes, listMakes } from '@/db/makes';
+import { useRemembered } from '@/state/memory';
+import { useRead } from '@/state/queries';
+import { Chip, ChipRow } from '@/ui/Chip';
+import { EmptyState } from '@/ui/EmptyState';
+import { SearchBox } from '@/ui/form/SearchBox';
+
+import { NoMatches, PagedList } from '../records/PagedList';
+import { openEditor, openFromList } from '../shell/navigation';
+import type { ListProps } from '../shell/Stacks';
+import { MakeListRow } from './MakeListRow';
+
+export function MakesList({ openId }: ListProps) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useRemembered('makes search', '');
+  const [oldestFirst, setOldestFirst] = useRemembered('makes order', false);
+  const { data: count } = useRead(countMakes, { search: '' });
+
+  const order = t(oldestFirst ? 'makes.oldest' : 'makes.newest');
+  const controls = (
+    <ChipRow>
+      <SearchBox initial={search} onSearch={setSearch} />
+      <Chip
+        label={order}
+        aria-label={t('makes.sorted', { order })}
+        icon={oldestFirst ? 'arrow-up' : 'arrow-down'}
+        onPress={() => setOldestFirst(!oldestFirst)}
+      />
+    </ChipRow>
+  );
+  const noMakes = (
+    <EmptyState
+      {...t('makes.empty', { returnObjects: true })}
+      action={{
+        label: t('makes.restore'),
+        onPress: () => router.navigate('/more/backup', { withAnchor: true }),
+      }}
+    />
+  );
+
+  return (
+    <PagedList
+      name="makes"
+      query={listMakes}
+      args={{ search, oldestFirst }}
+      header={{ title: t('tabs.makes'), status: count ? t('counted.makes', { count }) : undefined }}
+      controls={count !== 0 && controls}
+      empty={count === 0 ? noMakes : count ? <NoMatches /> : null}
+      action={{ label: t('makes.new'), onPress: () => openEditor('make') }}
+      renderRow={(make) => (
+        <MakeListRow
+          make={make}
+          isOpen={make.id === openId}
+          onPress={() => openFromList('/makes', make.id)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+// The makes that drew on a milk lot.
+import { listMakesOfLot } from '@/db/makes';
+import { formatDay } from '@/lib/days';
+import { dotted, litres, yieldWithUnit } from '@/lib/figures';
+
+import { entriesOf, type Log } from '../records/Log';
+
+export const makeLog: Log = {
+  name: 'makes',
+  owners: ['lot'],
+  opens: { kind: 'make' },
+  entries: entriesOf(listMakesOfLot, (make) => ({
+    label: make.recipeName,
+    detail: dotted(formatDay(make.date), litres(make.yield.litres)),
+    figure: yieldWithUnit(make.yield),
+  })),
+};

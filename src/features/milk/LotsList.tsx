@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { countLots, listLots } from '@/db/milkLots';
+import { formatDay } from '@/lib/days';
+import { dotted, litres, lotName } from '@/lib/figures';
+import { useRead } from '@/state/queries';
+import { EmptyState } from '@/ui/EmptyState';
+import { ListRow } from '@/ui/ListRow';
+
+import { PagedList } from '../records/PagedList';
+import { openEditor, openFromList } from '../shell/navigation';
+import type { ListProps } from '../shell/Stacks';
+import { describeMilk } from './describeMilk';
+
+export function LotsList({ openId }: ListProps) {
+  const { t } = useTranslation();
+  const { data: count } = useRead(countLots, null);
+  return (
+    <PagedList
+      name="milk"
+      query={listLots}
+      args={null}
+      header={{
+        title: t('milk.title'),
+        status: count ? t('counted.milkLots', { count }) : undefined,
+        onBack: () => router.dismissTo('/more'),
+      }}
+      empty={<EmptyState {...t('milk.empty', { returnObjects: true })} />}
+      action={{ label: t('milk.new'), onPress: () => openEditor('lot') }}
+      renderRow={(lot) => (
+        <ListRow
+          title={lotName(lot)}
+          lines={[dotted(formatDay(lot.date), describeMilk(lot))]}
+          figure={litres(lot.volumeL)}
+          unit={lot.left.gt(0) ? t('milk.left', { litres: litres(lot.left) }) : t('milk.allUsed')}
+          isOpen={lot.id === openId}
+          onPress={() => openFromList('/more/milk', lot.id)}
+        />
+      )}
+    />
+  );
+}

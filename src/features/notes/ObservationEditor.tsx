@@ -1,0 +1,18 @@
+import { draftObservation } from '@/db/observations';
+import { FieldRow } from '@/ui/form/Labelled';
+
+import { DateField, NumberField, TextField } from '../editing/fields';
+import { RecordEditor } from '../editing/RecordEditor';
+
+export function ObservationEditor() {
+  return (
+    <RecordEditor entity="observations" load={draftObservation}>
+      <TextField name="text" multiline autoFocus />
+      <FieldRow>
+        <NumberField name="ph" />
+        <NumberField name="tempC" />
+      </FieldRow>
+      <DateField name="at" hasTime />
+    </RecordEditor>
+  );
+}

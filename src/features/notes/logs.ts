@@ -1,0 +1,38 @@
+// Observations and tastings. On a make, each says which wheel it is about.
+import { listObservations } from '@/db/observations';
+import { listTastings } from '@/db/tastings';
+import { t } from '@/i18n';
+import { dayOf, formatDay, formatInstant } from '@/lib/days';
+import { celsius, dotted } from '@/lib/figures';
+
+import { entriesOf, type Log } from '../records/Log';
+
+export const observationLog: Log = {
+  name: 'observations',
+  owners: ['make', 'wheel'],
+  opens: { editor: 'observation' },
+  entries: entriesOf(listObservations, ({ text, at, label, ph, tempC }, owner) => ({
+    label: text || t('notes.observation'),
+    detail: dotted(
+      owner.kind === 'make' && label,
+      formatInstant(at),
+      ph !== null && t('notes.ph', { ph }),
+      tempC !== null && celsius(tempC)
+    ),
+  })),
+};
+
+export const tastingLog: Log = {
+  name: 'tastings',
+  owners: ['make', 'wheel'],
+  opens: { editor: 'tasting' },
+  entries: entriesOf(listTastings, (tasting, owner) => ({
+    label: dotted(tasting.texture, tasting.flavour, tasting.aroma) || t('notes.tasting'),
+    detail: dotted(
+      owner.kind === 'make' && tasting.label,
+      formatDay(dayOf(tasting.at)),
+      t('wheels.age', { count: tasting.ageDays })
+    ),
+    figure: tasting.score === null ? null : t('notes.score', { score: tasting.score }),
+  })),
+};

@@ -1,0 +1,59 @@
+// Every delete goes through here: it says what goes with the record, and asks.
+import { useTranslation } from 'react-i18next';
+
+import { deleteRecord, planDelete } from '@/db/deletes';
+import type { Entity } from '@/lib/entities';
+import { countedRecords } from '@/lib/figures';
+import { useWrite } from '@/state/queries';
+import { useDatabase } from '@/state/WorkspaceProvider';
+import { Button } from '@/ui/Button';
+import { useConfirm } from '@/ui/Dialogs';
+import { toast } from '@/ui/Toasts';
+
+import { goBack } from '../shell/navigation';
+import { useGuarded } from '../shell/useGuarded';
+
+export interface Deletion {
+  entity: Entity;
+  id: string;
+  onDeleted?(): void;
+}
+
+export function useDelete() {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const write = useWrite();
+  const confirm = useConfirm();
+  const guarded = useGuarded();
+
+  return ({ entity, id, onDeleted }: Deletion) =>
+    guarded(async () => {
+      const others = countedRecords(
+        await database.read((session) => planDelete(session, entity, id))
+      );
+      const agreed = await confirm({
+        title: t('records.deleteTitle', { kind: t(`singular.${entity}`) }),
+        message: others ? t('records.deleteWith', { others }) : t('records.deleteAlone'),
+        proceed: t('common.delete'),
+        isDestructive: true,
+      });
+      if (!agreed) return;
+      await write((session) => deleteRecord(session, entity, id));
+      onDeleted?.();
+      toast(t('common.deleted'));
+    }, t('records.notDeleted'));
+}
+
+export function DeleteButton({ onDeleted = goBack, ...record }: Deletion) {
+  const { t } = useTranslation();
+  const remove = useDelete();
+  return (
+    <Button
+      label={t('common.delete')}
+      look="caution"
+      icon="trash-2"
+      onPress={() => remove({ ...record, onDeleted })}
+      style={{ alignSelf: 'flex-start' }}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+// A screen that is one long list. Only the rows in view are mounted.
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
+
+import { useMemorySlot } from '@/state/memory';
+import { sizes, spacing } from '@/theme';
+import type { ButtonProps } from '@/ui/Button';
+import { FloatingButton, useFloatingClearance } from '@/ui/FloatingButton';
+import { Header, type HeaderProps } from '@/ui/Header';
+import { themed } from '@/ui/styles';
+
+export interface ListScreenProps<Row> {
+  /** Under which its scroll position is remembered. */
+  name: string;
+  /** Undefined while they are being read, so that the empty state never flashes. */
+  rows: Row[] | undefined;
+  header: HeaderProps;
+  /** Search and filters, below the header. */
+  controls?: ReactNode;
+  empty: ReactElement | null;
+  action?: ButtonProps;
+  onEndReached?(): void;
+  renderRow(row: Row, previous: Row | undefined): ReactElement;
+}
+
+// FlashList would otherwise hold the scroll position steady, and so hide a new first row.
+const UNANCHORED = { disabled: true };
+
+export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Row>) {
+  const { name, rows, header, controls, empty, action, onEndReached, renderRow } = props;
+  const styles = useStyles();
+  const place = useMemorySlot(`${name} offset`, 0);
+  const list = useRef<FlashListRef<Row>>(null);
+  const paddingBottom = useFloatingClearance();
+
+  return (
+    <View style={styles.page}>
+      <View style={styles.column}>
+        <FlashList
+          ref={list}
+          data={rows}
+          keyExtractor={(row) => row.id}
+          renderItem={({ item, index }) => (
+            <View style={styles.row}>{renderRow(item, rows?.[index - 1])}</View>
+          )}
+          ListHeaderComponent={
+            <View style={styles.top}>
+              <Header {...header} />
+              {controls}
+              {rows?.length === 0 && empty}
+            </View>
+          }
+          contentContainerStyle={{ paddingBottom }}
+          maintainVisibleContentPosition={UNANCHORED}
+          keyboardShouldPersistTaps="handled"
+          onEndReached={onEndReached}
+          onEndReachedThreshold={1}
+          onLoad={() => list.current?.scrollToOffset({ offset: place.recall(), animated: false })}
+          onScroll={({ nativeEvent }) => place.remember(nativeEvent.contentOffset.y)}
+        />
+        {action && <FloatingButton {...action} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((colour) => ({
+  page: { flex: 1, alignItems: 'center', backgroundColor: colour.page },
+  column: { flex: 1, width: '100%', maxWidth: sizes.column },
+  top: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  row: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,77 @@
+// The root of the app: providers, then the stack that holds the tabs and any editor above them.
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
+
+import { i18n } from '@/i18n';
+import { MemoryProvider } from '@/state/memory';
+import { ReminderKeeper } from '@/state/reminders';
+import { RestoreProvider } from '@/state/restoreFlow';
+import { TodayProvider } from '@/state/today';
+import { useOpening, WorkspaceProvider } from '@/state/WorkspaceProvider';
+import { DialogHost } from '@/ui/Dialogs';
+import { useColours } from '@/ui/styles';
+import { Toasts } from '@/ui/Toasts';
+import { useAppFonts } from '@/ui/useAppFonts';
+
+import { CannotOpen } from './CannotOpen';
+
+void preventAutoHideAsync();
+
+// Screens paint their own page, so that a list can show through the empty stack above it.
+const seeThrough = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: 'transparent' },
+};
+
+const sheetOptions = { presentation: 'transparentModal', animation: 'none' } as const;
+
+function Screens() {
+  return (
+    <ThemeProvider value={seeThrough}>
+      <DialogHost>
+        <Stack
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            ...(route.name.startsWith('edit/') && sheetOptions),
+          })}
+        />
+      </DialogHost>
+      <Toasts />
+      <ReminderKeeper />
+    </ThemeProvider>
+  );
+}
+
+export function App() {
+  const opening = useOpening();
+  const isReady = useAppFonts() && opening.status !== 'opening';
+  const backgroundColor = useColours().page;
+
+  useEffect(() => {
+    if (isReady) void hideAsync();
+  }, [isReady]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <StatusBar style="auto" />
+      <View style={{ flex: 1, backgroundColor }}>
+        {isReady && opening.status !== 'open' && <CannotOpen opening={opening} />}
+        {isReady && opening.status === 'open' && (
+          <WorkspaceProvider database={opening.database}>
+            <TodayProvider>
+              <MemoryProvider>
+                <RestoreProvider>
+                  <Screens />
+                </RestoreProvider>
+              </MemoryProvider>
+            </TodayProvider>
+          </WorkspaceProvider>
+        )}
+      </View>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,58 @@
+// The five tabs. They keep every screen clear of the status bar and of a notch at either side.
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { IconName } from '@/ui/Icon';
+import { useColours } from '@/ui/styles';
+import { TabBar } from '@/ui/TabBar';
+
+const ICONS = {
+  makes: 'book-open',
+  wheels: 'pie-chart',
+  caves: 'thermometer',
+  tasks: 'check-circle',
+  more: 'more-horizontal',
+} satisfies Record<string, IconName>;
+
+type TabName = keyof typeof ICONS;
+
+const TABS = Object.keys(ICONS) as TabName[];
+
+function Bar({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const tabs = state.routes.map((route, index) => ({
+    label: t(`tabs.${route.name as TabName}`),
+    icon: ICONS[route.name as TabName],
+    isActive: index === state.index,
+    onPress() {
+      // A comparison opened from a make stands alone in More; the tab itself leads to the menu.
+      if (route.state?.routes[0]?.name === 'trials') {
+        return navigation.navigate(route.name, { state: { routes: [{ name: 'index' }] } });
+      }
+      // The tab's stack hears this, and returns to its list if it was already showing.
+      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+      if (index !== state.index) navigation.navigate(route.name);
+    },
+  }));
+  return <TabBar tabs={tabs} />;
+}
+
+export function MainTabs() {
+  const { top, left, right } = useSafeAreaInsets();
+  const backgroundColor = useColours().page;
+  return (
+    <Tabs
+      backBehavior="fullHistory"
+      tabBar={(props) => <Bar {...props} />}
+      screenOptions={{
+        headerShown: false,
+        sceneStyle: { backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right },
+      }}
+    >
+      {TABS.map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

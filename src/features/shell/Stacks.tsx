@@ -1,0 +1,46 @@
+// A tab's stack of screens, alone or beside a list.
+import { Stack } from 'expo-router';
+import type { ComponentProps, ComponentType } from 'react';
+
+import { Panes } from '@/ui/Panes';
+import { useLayout } from '@/ui/useLayout';
+import { useReducedMotion } from '@/ui/useReducedMotion';
+
+import { type ListPath, StackContext, type StackPath } from './navigation';
+
+interface StackProps {
+  path: StackPath;
+  layout?: ComponentProps<typeof Stack>['layout'];
+}
+
+export function TabStack({ path, layout }: StackProps) {
+  const { isWide } = useLayout();
+  const animation = useReducedMotion() || isWide ? 'none' : 'default';
+  return (
+    <StackContext value={path}>
+      <Stack layout={layout} screenOptions={{ headerShown: false, animation }} />
+    </StackContext>
+  );
+}
+
+export interface ListProps {
+  /** The record that the stack was opened on. */
+  openId?: string;
+}
+
+export function ListStack({ path, List }: { path: ListPath; List: ComponentType<ListProps> }) {
+  return (
+    <TabStack
+      path={path}
+      layout={({ state, children }) => {
+        const opened = state.routes.find((route) => route.name === '[id]');
+        const front = state.routes[state.index]?.name === 'index' ? 'list' : 'detail';
+        return (
+          <Panes front={front} list={<List openId={(opened?.params as { id?: string })?.id} />}>
+            {children}
+          </Panes>
+        );
+      }}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+// Where taps lead. A link between records stays on the current tab's stack, so that Back retraces
+// it step by step.
+import { router, useNavigation, useRoute } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
+import { createContext, use } from 'react';
+
+import type { DraftRequest } from '@/db/records';
+import { useLayout } from '@/ui/useLayout';
+
+export type ListPath = '/makes' | '/wheels' | '/caves' | '/more/milk';
+export type StackPath = ListPath | '/more';
+
+export type EditorName =
+  | 'make'
+  | 'wheel'
+  | 'move'
+  | 'weighing'
+  | 'lot'
+  | 'cave'
+  | 'reading'
+  | 'task'
+  | 'care'
+  | 'salt'
+  | 'observation'
+  | 'tasting';
+
+export const StackContext = createContext<StackPath>('/makes');
+
+export const openEditor = (editor: EditorName, request: DraftRequest = {}): void =>
+  router.navigate({ pathname: `/edit/${editor}`, params: { ...request } });
+
+/** Shows a list's row in place of whatever its stack held, so that history does not pile up. */
+export function openFromList(list: ListPath, id: string): void {
+  router.dismissTo(list);
+  router.push({ pathname: `${list}/[id]`, params: { id } });
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/makes');
+}
+
+/** A detail beside its list has nothing to go back to. */
+export function useBack(): (() => void) | undefined {
+  const { isWide } = useLayout();
+  return useRoute().name === '[id]' && isWide ? undefined : goBack;
+}
+
+/** `kind` is a kind of record, or the name of a log together with the kind that it is `of`. */
+export function useOpenLinked() {
+  const stack = use(StackContext);
+  return (params: { kind: string; id: string; of?: string }) =>
+    router.push({ pathname: `${stack}/[kind]/[id]`, params });
+}
+
+export function useOpenTrials() {
+  const stack = use(StackContext);
+  const navigation = useNavigation();
+  return (makeIds: string[]) => {
+    const params = { makes: makeIds.join(',') };
+    if (stack.startsWith('/more')) return router.push({ pathname: '/more/trials', params });
+    // With nothing beneath it in More, Back returns to the make that it was opened from.
+    navigation.dispatch(
+      CommonActions.navigate('more', { state: { routes: [{ name: 'trials', params }] } })
+    );
+  };
+}

@@ -1,0 +1,25 @@
+// Care that was given without a task, or a correction to any that was logged.
+import { useTranslation } from 'react-i18next';
+
+import { draftCareEvent } from '@/db/careEvents';
+import { CARE_TYPES } from '@/lib/model';
+
+import { ChoiceField, DateField, TextField } from '../editing/fields';
+import { RecordEditor } from '../editing/RecordEditor';
+
+export function CareTypeField() {
+  const { t } = useTranslation();
+  return (
+    <ChoiceField name="type" options={CARE_TYPES} labelOf={(type) => t(`careTypes.${type}`)} />
+  );
+}
+
+export function CareEditor() {
+  return (
+    <RecordEditor entity="careEvents" load={draftCareEvent}>
+      <CareTypeField />
+      <DateField name="at" hasTime />
+      <TextField name="note" multiline />
+    </RecordEditor>
+  );
+}

@@ -1,0 +1,103 @@
+// One open task. Every action has a button; a swipe is only a shortcut to the same ones.
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import type { TaskRow } from '@/db/tasks';
+import { taskName } from '@/lib/schedule';
+import { corners, spacing } from '@/theme';
+import { ButtonRow } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Icon, type IconName } from '@/ui/Icon';
+import { themed } from '@/ui/styles';
+import { Text } from '@/ui/Text';
+import { Touch } from '@/ui/Touch';
+
+import { openEditor } from '../shell/navigation';
+import { describeDue } from './logs';
+
+interface Props {
+  task: TaskRow;
+  isOverdue: boolean;
+  onDone(): void;
+  onSkip(): void;
+  onDelete(): void;
+}
+
+export function TaskCard({ task, isOverdue, onDone, onSkip, onDelete }: Props) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const name = taskName(task);
+
+  // Hidden from screen readers and the keyboard, which have the buttons.
+  const revealed = (...actions: [IconName, () => void][]) => (
+    <View aria-hidden style={styles.revealed}>
+      {actions.map(([icon, act]) => (
+        <Touch
+          key={icon}
+          tabIndex={-1}
+          testID={`swipe-${icon}`}
+          style={styles.shortcut}
+          onPress={() => {
+            swipeable.current?.close();
+            act();
+          }}
+        >
+          <Icon name={icon} tone="onFill" size={26} />
+        </Touch>
+      ))}
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      renderLeftActions={() => revealed(['check', onDone])}
+      renderRightActions={() => revealed(['skip-forward', onSkip], ['trash-2', onDelete])}
+    >
+      <Card>
+        <View style={styles.top}>
+          <Touch
+            accessibilityHint={t('common.edit')}
+            onPress={() => openEditor('task', { id: task.id })}
+            style={styles.words}
+          >
+            <Text variant="heading">{name}</Text>
+            <Text variant="small" tone={isOverdue ? 'wax' : 'muted'}>
+              {describeDue(task)}
+            </Text>
+          </Touch>
+          <Touch
+            aria-label={t('common.delete')}
+            accessibilityHint={name}
+            onPress={onDelete}
+            style={styles.icon}
+          >
+            <Icon name="trash-2" tone="muted" />
+          </Touch>
+        </View>
+        <ButtonRow
+          buttons={[
+            { label: t('tasks.skip'), hint: name, onPress: onSkip },
+            { label: t('tasks.done'), hint: name, icon: 'check', look: 'main', onPress: onDone },
+          ]}
+        />
+      </Card>
+    </Swipeable>
+  );
+}
+
+const useStyles = themed((colour) => ({
+  top: { flexDirection: 'row', marginTop: -spacing.xs },
+  words: { flex: 1 },
+  icon: { alignItems: 'center', marginRight: -spacing.sm },
+  revealed: { flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
+  shortcut: {
+    width: 72,
+    alignItems: 'center',
+    borderRadius: corners.field,
+    backgroundColor: colour.rind,
+  },
+}));

@@ -1,0 +1,92 @@
+// Open tasks, soonest first, under Overdue, Today and Upcoming.
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { closeTask, countDueTasks, listOpenTasks } from '@/db/tasks';
+import { pulseSuccess } from '@/device/haptics';
+import { formatDay } from '@/lib/days';
+import { dotted } from '@/lib/figures';
+import { dueGroup } from '@/lib/schedule';
+import { useRead, useWrite } from '@/state/queries';
+import { useToday } from '@/state/today';
+import { spacing } from '@/theme';
+import { EmptyState } from '@/ui/EmptyState';
+import { Text } from '@/ui/Text';
+import { toast } from '@/ui/Toasts';
+
+import { useDelete } from '../records/DeleteButton';
+import { PagedList } from '../records/PagedList';
+import { openEditor } from '../shell/navigation';
+import { useGuarded } from '../shell/useGuarded';
+import { RemindersOff } from './RemindersOff';
+import { TaskCard } from './TaskCard';
+
+/** The next task slides under the finger, so the second half of a double tap must not reach it. */
+const DOUBLE_TAP_MS = 400;
+
+function useCloseTask() {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const guarded = useGuarded();
+  const isSettling = useRef(false);
+
+  return (id: string, state: 'done' | 'skipped') =>
+    guarded(async () => {
+      if (isSettling.current) return;
+      isSettling.current = true;
+      setTimeout(() => (isSettling.current = false), DOUBLE_TAP_MS);
+
+      const closed = await write((session) => closeTask(session, id, state));
+      if (!closed) return;
+      if (state === 'done') pulseSuccess();
+      const next = closed.nextDueOn && t('tasks.next', { day: formatDay(closed.nextDueOn) });
+      toast(dotted(t(`tasks.closed.${state}`), next));
+    });
+}
+
+export function TasksList() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { data: count } = useRead(countDueTasks, today);
+  const close = useCloseTask();
+  const remove = useDelete();
+  return (
+    <GestureHandlerRootView>
+      <PagedList
+        name="tasks"
+        query={listOpenTasks}
+        args={null}
+        header={{
+          title: t('tabs.tasks'),
+          status: count ? t('tasks.dueCount', { count }) : formatDay(today),
+        }}
+        controls={<RemindersOff owner={null} />}
+        empty={<EmptyState {...t('tasks.empty', { returnObjects: true })} />}
+        action={{ label: t('tasks.new'), onPress: () => openEditor('task') }}
+        renderRow={(task, previous) => {
+          const group = dueGroup(task.dueOn, today);
+          return (
+            <View style={{ gap: spacing.sm }}>
+              {(!previous || dueGroup(previous.dueOn, today) !== group) && (
+                <Text variant="overline" tone={group === 'overdue' ? 'wax' : 'muted'} heading={2}>
+                  {t(`tasks.groups.${group}`)}
+                </Text>
+              )}
+              {/* Keyed, so that a recycled row does not inherit a half-finished swipe. */}
+              <TaskCard
+                key={task.id}
+                task={task}
+                isOverdue={group === 'overdue'}
+                onDone={() => close(task.id, 'done')}
+                onSkip={() => close(task.id, 'skipped')}
+                onDelete={() => remove({ entity: 'careTasks', id: task.id })}
+              />
+            </View>
+          );
+        }}
+      />
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,82 @@
+// Weight change against age: one line for each wheel, through its real weighings. With many makes,
+// the key picks one out from the rest.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatNumber, formatSigned } from '@/i18n/numbers';
+import { percentChange, withUnit } from '@/lib/figures';
+import type { AgedWheel, ComparedMake } from '@/lib/trials/comparison';
+import { agesText } from '@/lib/trials/rows';
+import { makeName } from '@/lib/trials/table';
+import { changeOf } from '@/lib/weightChange';
+import { Card } from '@/ui/Card';
+import { LineChart, type Point } from '@/ui/chart/LineChart';
+import { Marker } from '@/ui/chart/Marker';
+import { extentOf, roundTicks } from '@/ui/chart/scale';
+import { Chip, ChipRow } from '@/ui/Chip';
+import { Text } from '@/ui/Text';
+
+import { shortNames } from './shortNames';
+
+/** From the day the wheel was formed, when by definition nothing had changed. */
+const lineOf = ({ originalMassG, weighings }: AgedWheel): Point[] =>
+  [{ age: 0, massG: originalMassG }, ...weighings]
+    .sort((a, b) => a.age - b.age)
+    .map(({ age, massG }) => ({ x: age, y: changeOf({ originalMassG, massG }).pct.toNumber() }));
+
+export function ChangeChart({ makes }: { makes: ComparedMake[] }) {
+  const { t } = useTranslation();
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const title = t('trials.chart');
+  const names = shortNames(makes);
+  const weighed = makes.flatMap((each, index) =>
+    each.latest ? { ...each, latest: each.latest, index } : []
+  );
+
+  if (weighed.length === 0) {
+    return (
+      <Card title={title}>
+        <Text tone="muted">{t('trials.noWeighings')}</Text>
+      </Card>
+    );
+  }
+
+  const picked = weighed.find(({ make }) => make.id === chosenId);
+  const series = weighed.map(({ wheels, index }) => ({
+    index,
+    lines: wheels.filter((wheel) => wheel.weighings.length > 0).map(lineOf),
+    isDimmed: picked !== undefined && picked.index !== index,
+  }));
+  const ages = extentOf(series.flatMap(({ lines }) => lines.flat().map((point) => point.x)));
+  const spoken = weighed.map(
+    ({ make, latest }) =>
+      `${makeName(make)}: ${percentChange(latest.pct)}, ${agesText(latest.ages)}`
+  );
+  return (
+    <Card title={title}>
+      <LineChart
+        label={`${title}. ${spoken.join('; ')}`}
+        series={series}
+        xTicks={roundTicks(ages, 5, 1)}
+        formatX={formatNumber}
+        formatY={(pct) => withUnit(formatSigned(pct), '%')}
+        height={260}
+      />
+      <Text variant="small" tone="muted">
+        {t('trials.chartKey')}
+      </Text>
+      <ChipRow>
+        {weighed.map(({ make, index }) => (
+          <Chip
+            key={make.id}
+            role="switch"
+            label={names[index] ?? ''}
+            leading={<Marker series={index} />}
+            isChosen={make.id === chosenId}
+            onPress={() => setChosenId(make.id === chosenId ? null : make.id)}
+          />
+        ))}
+      </ChipRow>
+    </Card>
+  );
+}

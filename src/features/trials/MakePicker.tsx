@@ -1,0 +1,79 @@
+// Choosing 2 to 10 makes from a searchable list.
+import { router } from 'expo-router';
+import xor from 'lodash/xor';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listMakes } from '@/db/makes';
+import { TRIAL_SIZE } from '@/lib/trials/comparison';
+import { Chip, ChipRow } from '@/ui/Chip';
+import { useConfirm } from '@/ui/Dialogs';
+import { EmptyState } from '@/ui/EmptyState';
+import { SearchBox } from '@/ui/form/SearchBox';
+import { Notice } from '@/ui/Notice';
+
+import { MakeListRow } from '../makes/MakeListRow';
+import { NoMatches, PagedList } from '../records/PagedList';
+import { goBack } from '../shell/navigation';
+
+interface Props {
+  ids: string[];
+  notices: string[];
+  onChange(ids: string[]): void;
+  onDone(): void;
+}
+
+export function MakePicker({ ids, notices, onChange, onDone }: Props) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const [search, setSearch] = useState('');
+  const count = ids.length;
+
+  const toggle = (id: string) => {
+    const next = xor(ids, [id]);
+    if (next.length <= TRIAL_SIZE.most) return onChange(next);
+    void confirm({
+      title: t('trials.fullTitle', TRIAL_SIZE),
+      message: t('trials.fullMessage', TRIAL_SIZE),
+    });
+  };
+  const noMakes = (
+    <EmptyState
+      {...t('trials.empty', { returnObjects: true })}
+      action={{ label: t('makes.goTo'), onPress: () => router.navigate('/makes') }}
+    />
+  );
+
+  return (
+    <PagedList
+      name="trials"
+      query={listMakes}
+      args={{ search }}
+      header={{
+        title: t('trials.title'),
+        status: t('trials.chosen', { count, ...TRIAL_SIZE }),
+        onBack: goBack,
+      }}
+      controls={
+        <>
+          {notices.map((notice) => (
+            <Notice key={notice} message={notice} />
+          ))}
+          <ChipRow>
+            <SearchBox onSearch={setSearch} />
+            {count > 0 && <Chip label={t('trials.untickAll')} onPress={() => onChange([])} />}
+          </ChipRow>
+        </>
+      }
+      empty={search ? <NoMatches /> : noMakes}
+      action={
+        count >= TRIAL_SIZE.least
+          ? { label: t('trials.compare', { count }), icon: 'columns', onPress: onDone }
+          : undefined
+      }
+      renderRow={(make) => (
+        <MakeListRow make={make} isTicked={ids.includes(make.id)} onPress={() => toggle(make.id)} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,230 @@
+// The table's rows. They scroll sideways under their labels, and every cell tells a screen reader
+// its row and its make.
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Platform, View } from 'react-native';
+
+import type { Comparison } from '@/lib/trials/comparison';
+import { type Cell, makeName, type TableRow, type TableSection } from '@/lib/trials/table';
+import { corners, sizes, spacing } from '@/theme';
+import { Tick } from '@/ui/Checkbox';
+import { Pinned } from '@/ui/Pinned';
+import { themed } from '@/ui/styles';
+import { Text } from '@/ui/Text';
+import { Touch } from '@/ui/Touch';
+
+import { NearDayField } from './NearDayField';
+import type { TableFrame } from './useTableFrame';
+import type { TrialChoice } from './useTrialChoice';
+
+const DIFFERS = '≠ ';
+
+function Row({
+  label,
+  frame,
+  children,
+}: {
+  label: string;
+  frame: TableFrame;
+  children: ReactNode;
+}) {
+  const styles = useStyles();
+  return (
+    <View role="row" style={styles.row}>
+      <Pinned
+        role="rowheader"
+        scrollX={frame.scrollX}
+        style={[styles.cell, styles.label, { width: frame.label }]}
+      >
+        <Text variant="small" tone="muted">
+          {label}
+        </Text>
+      </Pinned>
+      {children}
+    </View>
+  );
+}
+
+/** A row with one cell, as wide as what is in view. */
+function Band({
+  frame,
+  isTitle,
+  children,
+}: {
+  frame: TableFrame;
+  isTitle?: boolean;
+  children: ReactNode;
+}) {
+  const styles = useStyles();
+  return (
+    <View role="row" style={[styles.row, isTitle && styles.title]}>
+      <Pinned
+        role="cell"
+        scrollX={frame.scrollX}
+        style={[styles.cell, styles.band, { width: frame.viewport }]}
+      >
+        {children}
+      </Pinned>
+    </View>
+  );
+}
+
+function Value({
+  cell,
+  row,
+  make,
+  width,
+}: {
+  cell: Cell;
+  row: TableRow;
+  make: string;
+  width: number;
+}) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const spoken = [
+    `${row.label}, ${make}: ${cell.text}`,
+    cell.note,
+    cell.delta
+      ? t('trials.fromBaseline', { delta: cell.delta })
+      : cell.isMarked && t('trials.notBaseline'),
+  ];
+  return (
+    <View
+      accessible
+      role="cell"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      style={[styles.cell, cell.isMarked && styles.marked, { width }]}
+    >
+      <Text
+        variant={cell.shown ? 'figure' : cell.isMissing ? 'small' : 'smallStrong'}
+        tone={cell.isMissing ? 'muted' : 'ink'}
+        numberOfLines={cell.shown ? undefined : 6}
+      >
+        {cell.isMarked && DIFFERS}
+        {cell.text}
+      </Text>
+      {[cell.note, cell.delta].map(
+        (line) =>
+          line && (
+            <Text key={line} variant="caption" tone="muted">
+              {line}
+            </Text>
+          )
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  comparison: Comparison;
+  sections: TableSection[];
+  frame: TableFrame;
+  choice: TrialChoice;
+}
+
+export function TableBody({ comparison, sections, frame, choice }: Props) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { scrollX, body, column } = frame;
+  const names = comparison.makes.map(({ make }) => makeName(make));
+  const onScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        useNativeDriver: Platform.OS !== 'web',
+      }),
+    [scrollX]
+  );
+
+  const baselineRow = (
+    <Row label={t('trials.baseline')} frame={frame}>
+      {comparison.makes.map(({ make }, index) => (
+        <View key={make.id} role="cell" style={{ width: column }}>
+          <Touch
+            role="radio"
+            aria-label={`${t('trials.baseline')}: ${names[index]}`}
+            aria-checked={index === comparison.baseline}
+            onPress={() => choice.setBaseline(make.id)}
+            style={styles.baseline}
+          >
+            <Tick isTicked={index === comparison.baseline} isRound />
+          </Touch>
+        </View>
+      ))}
+    </Row>
+  );
+
+  const renderSection = ({ key, note, rows }: TableSection) => {
+    const hasDayField = key === 'change' && comparison.day !== null;
+    if (rows.length === 0 && !note && !hasDayField) return null;
+    return (
+      <View key={key} role="rowgroup">
+        <Band frame={frame} isTitle>
+          <Text variant="overline" tone="muted" heading={2}>
+            {t(`trials.sections.${key}`)}
+          </Text>
+        </Band>
+        {rows.map((row) => (
+          <Row key={row.key} label={row.label} frame={frame}>
+            {row.cells.map((cell, index) => (
+              <Value key={index} cell={cell} row={row} make={names[index] ?? ''} width={column} />
+            ))}
+          </Row>
+        ))}
+        {(hasDayField || note) && (
+          <Band frame={frame}>
+            {hasDayField && <NearDayField day={comparison.day ?? 0} onChange={choice.setDay} />}
+            {note && (
+              <Text variant="small" tone="muted">
+                {note}
+              </Text>
+            )}
+          </Band>
+        )}
+      </View>
+    );
+  };
+
+  return (
+    <View style={styles.body}>
+      <Animated.ScrollView
+        ref={body}
+        horizontal
+        bounces={false}
+        overScrollMode="never"
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={1}
+        onScroll={onScroll}
+      >
+        <View role="table" aria-label={t('trials.comparison')}>
+          {baselineRow}
+          {sections.map(renderSection)}
+        </View>
+      </Animated.ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themed((colour) => ({
+  body: {
+    overflow: 'hidden',
+    borderWidth: sizes.outline,
+    borderTopWidth: 0,
+    borderBottomLeftRadius: corners.card,
+    borderBottomRightRadius: corners.card,
+    borderColor: colour.edge,
+    backgroundColor: colour.card,
+  },
+  row: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colour.rule },
+  title: { backgroundColor: colour.well },
+  cell: { padding: spacing.sm },
+  label: {
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.sm + 2,
+    backgroundColor: colour.card,
+  },
+  band: { paddingHorizontal: spacing.md },
+  marked: { backgroundColor: colour.marked },
+  baseline: { paddingHorizontal: spacing.sm },
+}));

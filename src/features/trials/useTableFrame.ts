@@ -1,0 +1,42 @@
+// The table's measures and sideways position, shared by its headings and its body.
+import { useRef, useState } from 'react';
+import { Animated, type LayoutChangeEvent, type ScrollView } from 'react-native';
+
+import { sizes, spacing } from '@/theme';
+import { useLayout } from '@/ui/useLayout';
+
+export const CHARTS_WIDTH = 420;
+
+const LABEL = { narrow: 104, wide: 148 };
+const LEAST_COLUMN = 112;
+const MARGINS = 2 * (spacing.lg + sizes.outline);
+
+export function useTableFrame(makeCount: number, { isBesidePicker }: { isBesidePicker: boolean }) {
+  const { width: windowWidth, fontScale, isWide, hasTwoColumns, listWidth } = useLayout();
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const body = useRef<ScrollView>(null);
+  // The window gives the first frame its width; layout then takes off any notch.
+  const [measured, setMeasured] = useState<number>();
+  const page = measured ?? windowWidth - (isBesidePicker ? listWidth : 0);
+
+  const label = Math.min((isWide ? LABEL.wide : LABEL.narrow) * fontScale, 0.4 * page);
+  const leastColumn = Math.min(LEAST_COLUMN * fontScale, page - MARGINS - label);
+  const hasChartsBeside =
+    hasTwoColumns && label + makeCount * leastColumn + MARGINS + CHARTS_WIDTH <= page;
+  const viewport = page - MARGINS - (hasChartsBeside ? CHARTS_WIDTH : 0);
+  const column = Math.max(leastColumn, (viewport - label) / makeCount);
+
+  return {
+    label,
+    column,
+    viewport,
+    hasChartsBeside,
+    scrollX,
+    body,
+    onLayout: ({ nativeEvent }: LayoutChangeEvent) => {
+      if (nativeEvent.layout.width > 0) setMeasured(nativeEvent.layout.width);
+    },
+  };
+}
+
+export type TableFrame = ReturnType<typeof useTableFrame>;

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { draftWeighing, questionWeighing, saveWeighing } from '@/db/weighings';
+import { formatDay } from '@/lib/days';
+import { grams } from '@/lib/figures';
+import { FieldRow } from '@/ui/form/Labelled';
+
+import { DateField, NumberField } from '../editing/fields';
+import { RecordEditor } from '../editing/RecordEditor';
+
+export function WeighingEditor() {
+  const { t } = useTranslation();
+  return (
+    <RecordEditor
+      entity="weightRecords"
+      load={draftWeighing}
+      question={questionWeighing}
+      save={saveWeighing}
+      another={({ massG, at, wheelId }) => ({
+        note: t('wheels.savedOne', { label: formatDay(at), mass: grams(massG) }),
+        request: { wheelId },
+      })}
+    >
+      <FieldRow>
+        <NumberField name="massG" autoFocus />
+        <DateField name="at" label={t('fields.date')} />
+      </FieldRow>
+    </RecordEditor>
+  );
+}

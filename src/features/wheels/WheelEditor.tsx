@@ -1,0 +1,53 @@
+// The mass comes first and takes the focus: everything else has a default.
+import { useTranslation } from 'react-i18next';
+
+import { draftWheel, questionWheel, saveWheel } from '@/db/wheelEditing';
+import { grams } from '@/lib/figures';
+import { STATUSES } from '@/lib/model';
+import { useDraftRequest } from '@/state/useDraft';
+import { FieldRow } from '@/ui/form/Labelled';
+
+import { ChoiceField, DateField, NumberField, TextField } from '../editing/fields';
+import { LookupField } from '../editing/LookupField';
+import { caveLookup, makeLookup } from '../editing/lookups';
+import { RecordEditor } from '../editing/RecordEditor';
+
+export function WheelEditor() {
+  const { t } = useTranslation();
+  const isNew = !useDraftRequest().id;
+  return (
+    <RecordEditor
+      entity="wheels"
+      load={draftWheel}
+      question={questionWheel}
+      save={saveWheel}
+      another={({ label, originalMassG, makeId }) => ({
+        note: t('wheels.savedOne', { label, mass: grams(originalMassG) }),
+        request: { makeId },
+      })}
+    >
+      <FieldRow>
+        <NumberField name="originalMassG" autoFocus={isNew} />
+        <TextField name="label" />
+      </FieldRow>
+      <FieldRow>
+        <DateField name="formedOn" />
+        <TextField name="shape" />
+      </FieldRow>
+      <ChoiceField name="status" options={STATUSES} labelOf={(status) => t(`statuses.${status}`)} />
+      <FieldRow least={240}>
+        <LookupField name="caveId" lookup={caveLookup} none={t('wheels.noCave')} />
+        <LookupField name="makeId" lookup={makeLookup} />
+      </FieldRow>
+    </RecordEditor>
+  );
+}
+
+export function MoveEditor() {
+  const { t } = useTranslation();
+  return (
+    <RecordEditor entity="wheels" title={t('wheels.move')} load={draftWheel} save={saveWheel}>
+      <LookupField name="caveId" lookup={caveLookup} none={t('wheels.noCave')} startsOpen />
+    </RecordEditor>
+  );
+}

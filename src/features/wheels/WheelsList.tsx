@@ -1,0 +1,81 @@
+// Every wheel, starting on those not yet consumed or discarded.
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { countMakes } from '@/db/makes';
+import { countWheels, listWheels, type WheelFilter } from '@/db/wheels';
+import { dotted, gramsChange, percentChange } from '@/lib/figures';
+import { STATUSES } from '@/lib/model';
+import { useRemembered } from '@/state/memory';
+import { useRead } from '@/state/queries';
+import { useToday } from '@/state/today';
+import { ChipStrip, Choices } from '@/ui/Chip';
+import { EmptyState } from '@/ui/EmptyState';
+import { SearchBox } from '@/ui/form/SearchBox';
+import { ListRow } from '@/ui/ListRow';
+
+import { NoMatches, PagedList } from '../records/PagedList';
+import { openEditor, openFromList } from '../shell/navigation';
+import type { ListProps } from '../shell/Stacks';
+import { wheelAge } from './wheelAge';
+
+const FILTERS = ['active', 'all', ...STATUSES] as const;
+
+export function WheelsList({ openId }: ListProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [search, setSearch] = useRemembered('wheels search', '');
+  const [status, setStatus] = useRemembered<WheelFilter['status']>('wheels status', 'active');
+  const { data: count } = useRead(countWheels, { search: '', status: 'all' });
+  const { data: makes } = useRead(countMakes, { search: '' });
+
+  const controls = (
+    <>
+      <SearchBox initial={search} onSearch={setSearch} />
+      <ChipStrip>
+        <Choices
+          label={t('fields.status')}
+          options={FILTERS}
+          labelOf={(filter) => t(`statuses.${filter}`)}
+          value={status}
+          onChange={setStatus}
+        />
+      </ChipStrip>
+    </>
+  );
+  const noWheels = (
+    <EmptyState
+      {...t('wheels.empty', { returnObjects: true })}
+      action={
+        makes === 0
+          ? { label: t('makes.goTo'), onPress: () => router.navigate('/makes') }
+          : undefined
+      }
+    />
+  );
+
+  return (
+    <PagedList
+      name="wheels"
+      query={listWheels}
+      args={{ search, status }}
+      header={{ title: t('tabs.wheels'), status: count ? t('wheels.inAll', { count }) : undefined }}
+      controls={count !== 0 && controls}
+      empty={count === 0 ? noWheels : count ? <NoMatches /> : null}
+      action={makes ? { label: t('wheels.new'), onPress: () => openEditor('wheel') } : undefined}
+      renderRow={(wheel) => (
+        <ListRow
+          title={wheel.label}
+          lines={[
+            dotted(wheel.recipeName, wheelAge(wheel, today)),
+            dotted(t(`statuses.${wheel.status}`), wheel.caveName),
+          ]}
+          figure={wheel.change ? percentChange(wheel.change.pct) : '—'}
+          unit={wheel.change ? gramsChange(wheel.change.grams) : t('yield.notWeighed')}
+          isOpen={wheel.id === openId}
+          onPress={() => openFromList('/wheels', wheel.id)}
+        />
+      )}
+    />
+  );
+}
