@@ -22,6 +22,7 @@ module.exports = {
       ...shared,
       displayName: 'node',
       testEnvironment: 'node',
+      setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
       testMatch: [
         '<rootDir>/src/{lib,db,i18n}/**/*.test.ts',
         '<rootDir>/src/*.test.ts',

@@ -9,7 +9,7 @@ const light = {
   muted: '#66563C',
   rind: '#F7C948',
   annatto: '#F5923A',
-  cellar: '#1D6658',
+  cellar: '#1C6557',
   wax: '#A92A20',
   onFill: darkInk,
   onWax: '#FFFDF6',
@@ -25,7 +25,7 @@ const light = {
   /** One for each make in a comparison. */
   series: [
     darkInk,
-    '#1D6658',
+    '#1C6557',
     '#A92A20',
     '#2456A6',
     '#9A5B00',

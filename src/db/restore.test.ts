@@ -1,0 +1,176 @@
+import fc from 'fast-check';
+import pickBy from 'lodash/pickBy';
+
+import { countsOf } from '@/lib/entities';
+import { explainFailure } from '@/lib/problems';
+import { exportFiles, importFiles, testDatabase } from '@test/database';
+import { anyEdits, applyEdits, editLot, editWheel } from '@test/edits';
+import { IDS, sample, sampleText } from '@test/sample';
+import { backupText, synthetic } from '@test/synthetic';
+
+import { describeCopy, readCopy } from './copy';
+import { deleteRecord } from './deletes';
+import { previewRestore, restore, StalePreviewError } from './restore';
+
+const AGREED = { appVersion: '1.0.0', discardCopy: true };
+const other = () => synthetic({ makes: 3, wheels: 4, weighings: 4, tasks: 1 });
+
+async function workspaceWith(data) {
+  const workspace = await testDatabase(data);
+  const preview = async (source) =>
+    workspace.read(
+      previewRestore,
+      source === 'copy' ? source : await importFiles(...(await exportFiles(source)))
+    );
+  return {
+    ...workspace,
+    preview,
+    restoreFrom: async (source) => workspace.write(restore, await preview(source), AGREED),
+    copy: async () => (await workspace.read(readCopy)).workspace,
+  };
+}
+
+test('the sample imports, and exports again with every value the same', async () => {
+  const { read, write, dump } = await testDatabase();
+  await write(restore, await read(previewRestore, await importFiles(sampleText)), AGREED);
+  expect(JSON.parse((await exportFiles(await dump()))[0])).toEqual(JSON.parse(sampleText));
+});
+
+test('any workspace that the app can build comes back identical, and two swaps change nothing', () =>
+  fc.assert(
+    fc.asyncProperty(anyEdits, async (edits) => {
+      const source = await testDatabase(sample());
+      await applyEdits(source.database, edits);
+      const built = await source.dump();
+
+      const { restoreFrom, dump, copy } = await workspaceWith(other());
+      await restoreFrom(built);
+      expect([await dump(), await copy()]).toEqual([built, other()]);
+      await restoreFrom('copy');
+      expect([await dump(), await copy()]).toEqual([other(), built]);
+      await restoreFrom('copy');
+      expect([await dump(), await copy()]).toEqual([built, other()]);
+    }),
+    { numRuns: 25 }
+  ));
+
+test('a workspace over the import limits is still kept, and comes back whole', async () => {
+  const large = synthetic({ lots: 2001 });
+  const { restoreFrom, read, dump } = await workspaceWith(large);
+  await restoreFrom(sample());
+  expect(await read(describeCopy)).toMatchObject({ parts: 2, counts: countsOf(large) });
+  await restoreFrom('copy');
+  expect(await dump()).toEqual(large);
+});
+
+describe('the preview', () => {
+  test('counts what would be removed, changed and added', async () => {
+    const { write, preview } = await workspaceWith(sample());
+    await write(editLot, {}, { volumeL: 5 });
+    await write(editWheel, { id: IDS.wheel }, { label: 'Renamed' });
+    await write(deleteRecord, 'makes', IDS.gouda);
+
+    const { difference } = await preview(sample());
+    expect(pickBy(difference.removed)).toEqual({ milkLots: 1 });
+    expect(pickBy(difference.changed)).toEqual({ wheels: 1 });
+    expect(pickBy(difference.added)).toEqual({ makes: 1, makeMilks: 2 });
+    expect(difference.lastSavedAt).toMatch(/^2027-01-06T12/);
+  });
+
+  test('no longer holds once the workspace has changed', async () => {
+    const { write, preview, dump } = await workspaceWith(sample());
+    const seen = await preview(other());
+    await write(editLot, {}, { volumeL: 5 });
+    await expect(write(restore, seen, AGREED)).rejects.toBeInstanceOf(StalePreviewError);
+    expect((await dump()).milkLots).toHaveLength(7);
+  });
+});
+
+describe('dropping the earlier copy', () => {
+  test('needs agreement when it holds records found nowhere else', async () => {
+    const { restoreFrom, preview, write, copy } = await workspaceWith(sample());
+    await restoreFrom(other());
+    const incoming = sample();
+    incoming.wheels[0].originalMassG = 999;
+    const seen = await preview(incoming);
+    expect(pickBy(seen.lostWithCopy)).toEqual({ wheels: 1 });
+    await expect(write(restore, seen, { ...AGREED, discardCopy: false })).rejects.toThrow(
+      'Discard that copy'
+    );
+    expect(await copy()).toEqual(sample());
+  });
+
+  test('asks nothing when only timestamps differ, or for a swap', async () => {
+    const { restoreFrom, preview } = await workspaceWith(sample());
+    await restoreFrom(other());
+    const incoming = sample();
+    incoming.wheels[0].updatedAt = '2027-01-01T00:00:00.000Z';
+    expect((await preview(incoming)).lostWithCopy).toBeNull();
+    expect((await preview('copy')).lostWithCopy).toBeNull();
+  });
+});
+
+test.each([
+  ['cut short', sampleText.slice(0, 900)],
+  ['missing records', backupText({ ...sample(), observations: [] })],
+])('a copy that is %s says so, and is not dropped unasked', async (_, payload) => {
+  const { restoreFrom, preview, connection, dump } = await workspaceWith(sample());
+  await restoreFrom(other());
+  await connection.all('UPDATE workspaceSnapshots SET payload = ?', [payload]);
+  await expect(preview('copy')).rejects.toThrow('damaged');
+  expect((await preview(sample())).lostWithCopy).toBe('unreadable');
+  expect(await dump()).toEqual(other());
+});
+
+describe('a restore that fails', () => {
+  test('at any statement leaves the workspace and the earlier copy as they were', async () => {
+    const { restoreFrom, preview, connection, write, dump, copy } = await workspaceWith(sample());
+    await restoreFrom(other());
+    const seen = await preview(sample());
+    const working = { ...connection };
+
+    let failures = 0;
+    for (; ; failures += 1) {
+      let statements = 0;
+      for (const call of ['exec', 'all']) {
+        connection[call] = (...args) =>
+          statements++ === failures
+            ? Promise.reject(new Error('injected'))
+            : working[call](...args);
+      }
+      const error = await write(restore, seen, AGREED).catch((thrown) => thrown);
+      Object.assign(connection, working);
+      if (!error) break;
+      expect(explainFailure(error)).toContain('injected');
+      expect([await dump(), await copy()]).toEqual([other(), sample()]);
+    }
+    // BEGIN, the old copy out and the new one in, twelve deletes, twelve inserts and COMMIT.
+    expect(failures).toBe(28);
+  });
+
+  test.each([
+    ['the copy', synthetic({ readings: 3000 }), sample()],
+    ['the new records', other(), synthetic({ readings: 3000 })],
+  ])('for want of disk for %s changes nothing, and says why', async (_, current, incoming) => {
+    const { restoreFrom, connection, dump, copy } = await workspaceWith(sample());
+    await restoreFrom(current);
+    const [{ page_count: pages }] = await connection.all('PRAGMA page_count', []);
+    await connection.exec(`PRAGMA max_page_count = ${pages + 5}`);
+
+    expect(explainFailure(await restoreFrom(incoming).catch((error) => error))).toContain(
+      'storage is full'
+    );
+    expect([await dump(), await copy()]).toEqual([current, sample()]);
+  });
+});
+
+test('nothing lands in the middle of a restore', async () => {
+  const { preview, write, dump } = await workspaceWith(sample());
+  const seen = await preview(other());
+  const [, during] = await Promise.all([
+    write(restore, seen, AGREED),
+    dump(),
+    write(editLot, {}, { volumeL: 5 }),
+  ]);
+  expect(during).toEqual(other());
+});

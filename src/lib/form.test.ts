@@ -1,0 +1,51 @@
+import { setRegion } from '@/i18n/region';
+import { ENGLISH, FRENCH, GERMAN } from '@test/regions';
+import { sample } from '@test/sample';
+
+import { ENTITIES, schemaOf } from './entities';
+import { readFormValues, toFormValues } from './form';
+
+const edit = (entity, typed, stored = sample()[entity][0]) =>
+  readFormValues(schemaOf(entity), { ...toFormValues(stored), ...typed }, stored);
+
+test.each([ENGLISH, GERMAN, FRENCH])('opening and saving changes no value (%#)', (region) => {
+  setRegion({ ...region, timeZone: 'Pacific/Auckland' });
+  const data = sample();
+  Object.assign(data.makes[0], { rennetMl: 1.234, cutMinutes: -1e-7, notes: ' a\r\nb ' });
+  Object.assign(data.wheels[0], { originalMassG: 1234.567, shape: '' });
+  data.climateReadings[0].at = '2026-12-16T12:00:59.123Z';
+  for (const entity of ENTITIES) {
+    for (const record of data[entity]) expect(edit(entity, {}, record)).toEqual({ value: record });
+  }
+});
+
+test.each([
+  ['makes', { recipeName: '   ' }, 'A value is needed.'],
+  ['makes', { recipeName: 'x'.repeat(81) }, 'Must be 80 characters or fewer.'],
+  ['makes', { millingPh: '9' }, 'Must be from 3 to 8.'],
+  ['makes', { cutMinutes: '-5' }, 'Cannot be negative.'],
+  ['makes', { rennetMl: 'some' }, 'Must be a number.'],
+  ['makes', { date: '' }, 'A value is needed.'],
+  ['wheels', { originalMassG: '0' }, 'Must be more than 0.'],
+  ['wheels', { originalMassG: '200,001' }, 'Must be 200,000 or less.'],
+  ['careTasks', { repeatDays: '1.5' }, 'Must be a whole number.'],
+  ['caves', { targetHumidityMin: '95' }, 'The lowest humidity cannot be above the highest.'],
+  ['climateReadings', { at: '' }, 'A value is needed.'],
+])('%s with %j', (entity, typed, problem) => {
+  expect(edit(entity, typed).problems).toEqual({ [Object.keys(typed)[0]]: problem });
+});
+
+test('a temperature can be below zero, and cleared text is empty', () => {
+  expect(edit('makes', { setTempC: '-1,5', notes: '', rennetMl: '' }).value).toMatchObject({
+    setTempC: -1.5,
+    notes: '',
+    rennetMl: null,
+  });
+});
+
+test('a typed time is local', () => {
+  setRegion({ timeZone: 'America/Los_Angeles' });
+  expect(edit('climateReadings', { at: '2027-01-06T23:30' }).value.at).toBe(
+    '2027-01-07T07:30:00.000Z'
+  );
+});

@@ -1,0 +1,145 @@
+// Stand-ins for the native packages, built from their types and source. They show that the app
+// handles each outcome; they cannot show that a real phone behaves this way.
+import { memoryConnection } from '../database';
+
+const fresh = () => ({
+  connection: memoryConnection(),
+  locale: { decimalSeparator: '.', digitGroupingSeparator: ',' },
+  timeZone: 'UTC',
+  disk: new Map<string, Buffer>(),
+  shared: [],
+  fileToPick: null,
+  folderToPick: null,
+  permission: { granted: false, canAskAgain: true },
+  answerToPrompt: true,
+  pending: new Map(),
+  notificationCalls: [],
+  failsToSchedule: false,
+  tapListeners: new Set<() => void>(),
+  haptics: 0,
+});
+
+export const phone = fresh();
+
+export const resetPhone = () => Object.assign(phone, fresh());
+
+export const sqlite = {
+  openDatabaseAsync: async () => ({
+    execAsync: (sql) => phone.connection.exec(sql),
+    prepareAsync: async (sql) => ({
+      async executeAsync(params) {
+        const rows = await phone.connection.all(sql, params);
+        return { getAllAsync: async () => rows };
+      },
+      finalizeAsync: async () => {},
+    }),
+  }),
+};
+
+class Entry {
+  uri: string;
+
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join('/');
+  }
+
+  get exists() {
+    return phone.disk.has(this.uri);
+  }
+
+  create() {
+    if (this.exists) throw new Error(`${this.uri} already exists`);
+    phone.disk.set(this.uri, Buffer.alloc(0));
+  }
+
+  delete() {
+    phone.disk.delete(this.uri);
+  }
+}
+
+class File extends Entry {
+  get size() {
+    return phone.disk.get(this.uri).length;
+  }
+
+  write(content) {
+    phone.disk.set(this.uri, Buffer.from(content));
+  }
+
+  async bytes() {
+    return new Uint8Array(phone.disk.get(this.uri));
+  }
+}
+
+class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (!phone.folderToPick) throw new Error('The file picker was cancelled by the user');
+    return new Directory(phone.folderToPick);
+  }
+
+  createFile(name) {
+    const file = new File(this, name);
+    file.create();
+    return file;
+  }
+}
+
+export const fileSystem = { File, Directory, Paths: { cache: 'file:///cache' } };
+
+export const sharing = {
+  async shareAsync(uri, options) {
+    phone.shared.push({
+      name: uri.split('/').pop(),
+      text: phone.disk.get(uri).toString(),
+      ...options,
+    });
+  },
+};
+
+export const documentPicker = {
+  async getDocumentAsync() {
+    if (phone.fileToPick === null) return { canceled: true, assets: null };
+    const uri = 'file:///cache/picked';
+    phone.disk.set(uri, Buffer.from(phone.fileToPick));
+    // Providers really do report no size.
+    return { canceled: false, assets: [{ uri, name: 'backup.json', size: 0 }] };
+  },
+};
+
+export const notifications = {
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async () => void phone.notificationCalls.push('channel'),
+  getPermissionsAsync: async () => phone.permission,
+  async requestPermissionsAsync() {
+    phone.notificationCalls.push('prompt');
+    return (phone.permission = { granted: phone.answerToPrompt, canAskAgain: false });
+  },
+  getAllScheduledNotificationsAsync: async () => [...phone.pending.values()],
+  async scheduleNotificationAsync(request) {
+    if (phone.failsToSchedule) throw new Error('Too many alarms');
+    phone.notificationCalls.push('schedule');
+    phone.pending.set(request.identifier, request);
+  },
+  async cancelScheduledNotificationAsync(identifier) {
+    phone.notificationCalls.push('cancel');
+    phone.pending.delete(identifier);
+  },
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse() {},
+  addNotificationResponseReceivedListener(listener) {
+    phone.tapListeners.add(listener);
+    return { remove: () => phone.tapListeners.delete(listener) };
+  },
+};
+
+export const localization = {
+  getLocales: () => [phone.locale],
+  getCalendars: () => [{ timeZone: phone.timeZone }],
+};
+
+export const haptics = {
+  NotificationFeedbackType: { Success: 'success' },
+  notificationAsync: async () => void (phone.haptics += 1),
+};

@@ -1,0 +1,113 @@
+import {
+  confirmReplace,
+  control,
+  dump,
+  importBackup,
+  launch,
+  press,
+  screen,
+  sees,
+  type,
+} from '../phone/app';
+import { phone } from '../phone/standIns';
+import { sample, sampleText } from '../sample';
+import { backupText, synthetic } from '../synthetic';
+
+const replaceButton = () => control('Replace current workspace');
+
+async function deleteGouda() {
+  await press('Makes', 'tab');
+  await press(/Gouda/);
+  await press('Delete');
+  await press('Delete');
+  await press('More', 'tab');
+}
+
+test('acceptance check 9: a deleted make comes back, and the copy is without it', async () => {
+  await launch('/more/backup', { data: sample() });
+  await press('Export backup');
+  expect(phone.shared).toMatchObject([
+    { name: 'cheese-log-2027-01-06-0900.json', mimeType: 'application/json' },
+  ]);
+  await deleteGouda();
+
+  await importBackup(phone.shared[0].text);
+  expect(replaceButton()).toBeDisabled();
+  await confirmReplace();
+  expect(screen.getByRole('heading', { name: 'Restored' })).toBeOnTheScreen();
+  expect(await dump()).toEqual(sample());
+  expect(phone.disk.has('file:///cache/picked')).toBe(false);
+
+  await press('Finish');
+  expect(sees('It holds 4 makes')).toBe(true);
+  await press('Look through it');
+  expect([sees('Chèvre frais'), sees('Gouda')]).toEqual([true, false]);
+  await press('Makes', 'tab');
+  expect(sees('Gouda')).toBe(true);
+});
+
+test('acceptance check 10: a broken reference is named, and restore is disabled', async () => {
+  const data = sample();
+  data.wheels[0].makeId = 'missing';
+  await launch('/more/backup');
+  await importBackup(backupText(data));
+  expect(sees(`wheels · ${data.wheels[0].id} (T1-1) · makeId`)).toBe(true);
+  expect(replaceButton()).toBeDisabled();
+});
+
+test('acceptance check 11: 17 MB and schema 2 are refused, and nothing changes', async () => {
+  await launch('/more/backup', { data: sample() });
+  await importBackup(sampleText.padEnd(17 * 1024 * 1024));
+  expect(sees('too large')).toBe(true);
+  await importBackup(backupText(sample(), { schema: 2 }));
+  expect(sees('schema 2, from a newer version')).toBe(true);
+  expect(replaceButton()).toBeDisabled();
+  expect(await dump()).toEqual(sample());
+});
+
+test('a workspace changed since the preview gets a fresh one', async () => {
+  await launch('/more/backup', { data: sample() });
+  await importBackup(backupText(synthetic({ makes: 1 })));
+  expect(sees('5 makes, 8 wheels, 16 weighings')).toBe(true);
+  await deleteGouda();
+  await confirmReplace();
+  expect([sees('fresh preview'), sees('4 makes, 8 wheels')]).toEqual([true, true]);
+  expect(replaceButton()).toBeDisabled();
+});
+
+test('a second restore waits until the real data in the copy is given up', async () => {
+  await launch('/more/backup', { data: sample() });
+  await importBackup(backupText(synthetic({ seed: 1 })));
+  await confirmReplace();
+  await press('Finish');
+
+  await importBackup(backupText(synthetic({ seed: 2 })));
+  await type('Type REPLACE to confirm', 'replace');
+  expect(sees('That copy holds 5 makes')).toBe(true);
+  expect(replaceButton()).toBeDisabled();
+  await press('Export this copy');
+  expect(JSON.parse(phone.shared[0].text).data).toEqual(sample());
+  await press('Discard that copy', 'checkbox');
+  expect(replaceButton()).toBeEnabled();
+});
+
+test('a full disk is explained, and nothing changes', async () => {
+  await launch('/more/backup', { data: sample() });
+  await importBackup(backupText(synthetic({ readings: 2000 })));
+  await phone.connection.exec('PRAGMA max_page_count = 1');
+  await confirmReplace();
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /are unchanged. The device’s storage is full/
+  );
+  expect(await dump()).toEqual(sample());
+});
+
+test('Save to folder writes every part, and a cancel is no failure', async () => {
+  await launch('/more/backup', { data: synthetic({ lots: 2001 }) });
+  await press('Save to folder');
+  expect(sees('Not exported')).toBe(false);
+  phone.folderToPick = 'content://documents';
+  await press('Save to folder');
+  const saved = [...phone.disk].filter(([uri]) => uri.startsWith('content:'));
+  expect(saved.map(([, bytes]) => JSON.parse(bytes.toString()).part.index)).toEqual([1, 2]);
+});

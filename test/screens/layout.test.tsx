@@ -1,0 +1,34 @@
+import { control, field, launch, press, resize, screen, sees, settle, type } from '../phone/app';
+import { IDS, sample } from '../sample';
+
+test('crossing the breakpoint keeps the open record and a half-filled editor', async () => {
+  await launch(`/makes/${IDS.tomme}`, { data: sample() });
+  expect(sees('Gouda')).toBe(false);
+  await press('Add wheel');
+  await type('Original mass', '98');
+
+  resize({ width: 1180, height: 820 });
+  await settle();
+  expect(field('Original mass')).toHaveDisplayValue('98');
+  await press('Save');
+  expect([sees('Gouda'), sees('T1-3 · 98 g')]).toEqual([true, true]);
+  expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/5 Sep 2026/);
+});
+
+test.each([
+  ['/makes', '1.24', 'New make'],
+  [`/makes/${IDS.tomme}`, '1.10 kg/10 L', 'Add wheel'],
+  ['/wheels', '−10.0 %', 'New wheel'],
+  [`/wheels/${IDS.wheel}`, '−100 g (−10.0 %)', 'Add weighing'],
+  [`/caves/${IDS.cave}`, '12.4 °C', 'Add reading'],
+  ['/tasks', 'Brush · T1-1', 'New task'],
+  [`/more/trials?makes=${IDS.tommes}`, '1.16', 'Export report'],
+  ['/more/backup', 'Previous workspace', 'Export backup'],
+  ['/edit/make', 'Litres used', 'Save'],
+])('at font scale 2, %s shows %s uncut, and %s', async (url, text, action) => {
+  await launch(url, { data: sample(), window: { width: 320, height: 568, fontScale: 2 } });
+  const [shown] = screen.getAllByText(text);
+  expect(shown.props).not.toHaveProperty('numberOfLines', expect.any(Number));
+  expect(shown.props.allowFontScaling).not.toBe(false);
+  expect(control(action)).toBeEnabled();
+});

@@ -1,0 +1,121 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { router } from 'expo-router';
+import { act, fireEvent } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+
+import { control, dump, field, launch, press, screen, sees, settle, type } from '../phone/app';
+import { phone } from '../phone/standIns';
+import { IDS, sample } from '../sample';
+
+async function startMake(litres = '20') {
+  await press('New make');
+  await type('Recipe name', 'Tomme');
+  await type('Litres used', litres);
+}
+
+test('acceptance checks 1 and 2: yield, and weight change kept separate', async () => {
+  await launch();
+  expect(sees('No makes yet')).toBe(true);
+  await startMake();
+  await press('Save');
+  await press('Add wheel');
+  await type('Original mass', '1,000');
+  await press('Save and add another');
+  await type('Original mass', '1,200');
+  await press('Save');
+  expect(screen.getByText('2.20 kg from 20 L')).toBeOnTheScreen();
+  expect(screen.getByText('1.10 kg/10 L')).toBeOnTheScreen();
+
+  await press(/T1-1/);
+  await press('Add weighing');
+  await type('Mass', '900');
+  await press('Save');
+  expect(screen.getByText('−100 g (−10.0 %)')).toBeOnTheScreen();
+  await press('Back');
+  expect(screen.getByText('−100 g (−10.0 %)')).toBeOnTheScreen();
+  expect(screen.getByText('1.10 kg/10 L')).toBeOnTheScreen();
+});
+
+test('in German and in Auckland, a comma is the decimal mark and the date is local', async () => {
+  phone.locale = { decimalSeparator: ',', digitGroupingSeparator: '.' };
+  phone.timeZone = 'Pacific/Auckland';
+  await launch('/', { now: '2027-01-05T11:30:00.000Z' });
+  await startMake('7.6');
+  await press('Save');
+  expect(sees('7,6 L')).toBe(true);
+  expect(await dump()).toMatchObject({
+    makes: [{ date: '2027-01-06' }],
+    milkLots: [{ volumeL: 7.6 }],
+  });
+});
+
+test('the system’s date picker sets the day', async () => {
+  await launch();
+  await startMake();
+  await press('Date, 6 Jan 2027');
+  const picker =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
+      : screen.UNSAFE_getByType('DateTimePicker').props;
+  act(() => picker.onValueChange({}, new Date('2026-12-31T12:00:00.000Z')));
+  await press('Save');
+  expect((await dump()).makes[0].date).toBe('2026-12-31');
+});
+
+test('bad input is shown at its field, a failed save keeps the text, and a double tap saves once', async () => {
+  await launch();
+  await startMake('1,200');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Type 1200 or 1.2/);
+
+  await type('Litres used', '12');
+  await phone.connection.exec('PRAGMA query_only = ON');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Not saved/);
+  expect(field('Recipe name')).toHaveDisplayValue('Tomme');
+
+  await phone.connection.exec('PRAGMA query_only = OFF');
+  fireEvent.press(control('Save'));
+  await press('Save');
+  expect((await dump()).makes).toHaveLength(1);
+});
+
+test('Back asks before typed text is thrown away', async () => {
+  const app = await launch();
+  await startMake();
+  act(() => router.back());
+  await settle();
+  await press('Keep editing');
+  expect(field('Recipe name')).toHaveDisplayValue('Tomme');
+  await press('Close');
+  await press('Discard');
+  expect(app.getPathname()).toBe('/makes');
+});
+
+test('an unlikely mass asks first, showing how it was read', async () => {
+  await launch(`/makes/${IDS.gouda}`, { data: sample() });
+  await press('Add wheel');
+  await type('Original mass', '1.2');
+  await press('Save');
+  expect(sees('read as 1.2 g')).toBe(true);
+  await press('Save anyway');
+  expect((await dump()).wheels.at(-1)).toMatchObject({ label: 'G1-1', originalMassG: 1.2 });
+});
+
+test('a temperature takes a minus without one on the keypad', async () => {
+  await launch(`/edit/reading?caveId=${IDS.cave}`, { data: sample() });
+  await type('Temperature', '1,5');
+  await press('Plus or minus');
+  await press('Save');
+  expect((await dump()).climateReadings.at(-1).tempC).toBe(-1.5);
+});
+
+test.each([
+  ['PRAGMA user_version = 99', 'come from a newer version'],
+  ['CREATE TABLE makes (clash)', 'could not be opened'],
+])('after "%s" the app says that its records %s', async (sql, message) => {
+  await phone.connection.exec(`CREATE TABLE kept (x); ${sql}`);
+  await launch();
+  expect(sees(message)).toBe(true);
+  expect(await phone.connection.all('SELECT * FROM kept', [])).toEqual([]);
+});

@@ -1,0 +1,101 @@
+import { act } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+
+import { daysAfter } from '@/lib/days';
+
+import { confirmReplace, dump, importBackup, launch, press, settle } from '../phone/app';
+import { phone } from '../phone/standIns';
+import { sample } from '../sample';
+import { backupText } from '../synthetic';
+
+function withTasksOn(...days) {
+  const data = sample();
+  const task = { ...data.careTasks[1], repeatDays: null };
+  return {
+    ...data,
+    careEvents: [],
+    careTasks: days.map((dueOn, index) => ({ ...task, id: `task-${index}`, dueOn })),
+  };
+}
+
+const pending = () => [...phone.pending.values()];
+
+beforeEach(() => {
+  phone.permission = { granted: true, canAskAgain: true };
+});
+
+test('300 tasks leave 60 reminders, one for each date, naming its tasks', async () => {
+  const days = Array.from({ length: 300 }, (_, index) => daysAfter('2027-01-07', index % 150));
+  await launch('/', { data: withTasksOn(...days) });
+  expect(pending()).toHaveLength(60);
+  expect(pending()[0].content).toEqual({
+    title: '2 cheese tasks are due today',
+    body: 'Brush · T1-1, Brush · T1-1',
+  });
+});
+
+test.each([
+  ['07:00', 1],
+  ['09:00', 0],
+])('at %s a task due today has %d reminder', async (time, count) => {
+  await launch('/', {
+    data: withTasksOn('2027-01-05', '2027-01-06'),
+    now: `2027-01-06T${time}:00.000Z`,
+  });
+  expect(pending()).toHaveLength(count);
+});
+
+test('reminders stay at 08:00 across a daylight-saving change', async () => {
+  phone.timeZone = 'Europe/Berlin';
+  await launch('/', { data: withTasksOn('2027-03-27', '2027-03-28') });
+  expect(pending().map(({ trigger }) => trigger)).toMatchObject(
+    Platform.OS === 'ios'
+      ? [27, 28].map((day) => ({ type: 'calendar', year: 2027, month: 3, day, hour: 8, minute: 0 }))
+      : ['2027-03-27T07:00Z', '2027-03-28T06:00Z'].map((time) => ({
+          type: 'date',
+          date: new Date(time),
+        }))
+  );
+});
+
+test.each([[['Done']], [['Skip']], [['Delete', 'Delete']]])(
+  '%j leaves no reminder behind',
+  async (taps) => {
+    await launch('/tasks', { data: withTasksOn('2027-01-10') });
+    expect(pending()).toHaveLength(1);
+    for (const name of taps) await press(name);
+    expect(pending()).toEqual([]);
+  }
+);
+
+test('a restore cancels every reminder and rebuilds them', async () => {
+  await launch('/more/backup', { data: withTasksOn('2027-01-10', '2027-01-11') });
+  phone.notificationCalls.length = 0;
+  await importBackup(backupText(withTasksOn('2027-01-11')));
+  await confirmReplace();
+  expect(phone.notificationCalls.filter((call) => call !== 'channel')).toEqual([
+    'cancel',
+    'cancel',
+    'schedule',
+  ]);
+  expect([...phone.pending.keys()]).toEqual(['care-2027-01-11T08:00:00.000Z']);
+});
+
+test('a failure to schedule does not fail a save', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  phone.failsToSchedule = true;
+  await launch('/tasks', { data: withTasksOn('2027-01-10') });
+  await press('New task');
+  await press(/T1-2/, 'radio');
+  await press('Save');
+  expect((await dump()).careTasks).toHaveLength(2);
+  expect(warn).toHaveBeenCalledWith(new Error('Too many alarms'));
+  warn.mockRestore();
+});
+
+test('tapping a reminder opens Tasks', async () => {
+  const app = await launch();
+  act(() => phone.tapListeners.forEach((listener) => listener()));
+  await settle();
+  expect(app.getPathname()).toBe('/tasks');
+});
