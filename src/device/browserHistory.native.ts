@@ -1,4 +1,2 @@
 // A phone has no address bar: every way out of a screen goes through the navigator.
-export const undoBrowserBack = (): void => {};
-
-export const warnBeforeUnload = (): (() => void) => () => {};
+export const holdPage = (_onBack: () => void) => () => {};

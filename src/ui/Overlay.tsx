@@ -1,6 +1,6 @@
-// A layer over the whole window. In a browser, Modal holds the focus inside and closes on Escape.
-import { type ReactNode, useEffect, useState } from 'react';
-import { Modal } from 'react-native';
+// A layer over the whole window. In a browser it is a modal <dialog>, which makes the rest of the
+// page inert and gives the focus back afterwards.
+import { type KeyboardEvent, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 
 export interface OverlayProps {
   label: string;
@@ -8,13 +8,65 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
+const TAB_STOPS = ':is(button, input, textarea, [tabindex]):not([tabindex="-1"], :disabled)';
+
+const fullWindow = {
+  display: 'flex',
+  flexDirection: 'column',
+  width: '100%',
+  height: '100%',
+  maxWidth: 'none',
+  maxHeight: 'none',
+  margin: 0,
+  padding: 0,
+  border: 0,
+  outline: 0,
+  overflow: 'hidden',
+  background: 'none',
+} as const;
+
 export function Overlay({ label, onDismiss, children }: OverlayProps) {
-  // Noted before the first field takes the focus, which is too late for Modal's own record.
-  const [opener] = useState(() => document.activeElement as HTMLElement | null);
-  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
+  const dialog = useRef<HTMLDialogElement>(null);
+  // The content waits for the dialog to open, or its first field could not take the focus.
+  const [isOpen, setIsOpen] = useState(false);
+
+  useLayoutEffect(() => {
+    const element = dialog.current;
+    element?.showModal();
+    setIsOpen(true);
+    return () => element?.close();
+  }, []);
+
+  const onKey = (event: KeyboardEvent<HTMLDialogElement>) => {
+    const target = event.target as HTMLElement;
+    if (target.closest('dialog') !== event.currentTarget) return;
+    if (event.key === 'Escape') {
+      event.preventDefault();
+      onDismiss();
+    }
+    if (event.key !== 'Tab') return;
+
+    // Past either end, the focus would leave for the browser's own controls.
+    const stops = [...event.currentTarget.querySelectorAll<HTMLElement>(TAB_STOPS)];
+    if (event.shiftKey) stops.reverse();
+    if (target !== stops.at(-1) && target !== event.currentTarget) return;
+    event.preventDefault();
+    stops[0]?.focus();
+  };
+
   return (
-    <Modal transparent aria-label={label} onRequestClose={onDismiss}>
-      {children}
-    </Modal>
+    <dialog
+      ref={dialog}
+      aria-label={label}
+      style={fullWindow}
+      onKeyDownCapture={onKey}
+      onCancel={(event) => {
+        event.preventDefault();
+        event.stopPropagation();
+        onDismiss();
+      }}
+    >
+      {isOpen && children}
+    </dialog>
   );
 }

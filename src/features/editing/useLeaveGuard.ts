@@ -5,7 +5,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { undoBrowserBack, warnBeforeUnload } from '@/device/browserHistory';
+import { holdPage } from '@/device/browserHistory';
 import { useConfirm } from '@/ui/Dialogs';
 
 import { goBack } from '../shell/navigation';
@@ -24,12 +24,11 @@ export function useLeaveGuard(hasChanges: boolean): (next?: () => void) => void 
 
   usePreventRemove(hasChanges, async ({ data: { action } }) => {
     if (leaving.current) return navigation.dispatch(action);
-    if (action.type === 'RESET') undoBrowserBack();
     const question = t('editor.discard', { returnObjects: true });
     if (await confirm({ ...question, isDestructive: true })) leave();
   });
 
-  useEffect(() => (hasChanges ? warnBeforeUnload() : undefined), [hasChanges]);
+  useEffect(() => (hasChanges ? holdPage(goBack) : undefined), [hasChanges]);
   useEffect(() => () => leaving.current?.next?.(), []);
   return leave;
 }

@@ -34,6 +34,11 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
   const list = useRef<FlashListRef<Row>>(null);
   const paddingBottom = useFloatingClearance();
 
+  const returnToPlace = () => {
+    const offset = place.recall();
+    if (offset > 0) list.current?.scrollToOffset({ offset, animated: false });
+  };
+
   return (
     <View style={styles.page}>
       <View style={styles.column}>
@@ -56,7 +61,7 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
           keyboardShouldPersistTaps="handled"
           onEndReached={onEndReached}
           onEndReachedThreshold={1}
-          onLoad={() => list.current?.scrollToOffset({ offset: place.recall(), animated: false })}
+          onLoad={returnToPlace}
           onScroll={({ nativeEvent }) => place.remember(nativeEvent.contentOffset.y)}
         />
         {action && <FloatingButton {...action} />}

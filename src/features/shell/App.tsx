@@ -1,4 +1,6 @@
 // The root of the app: providers, then the stack that holds the tabs and any editor above them.
+import '@/device/browserHistory';
+
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';

@@ -1,5 +1,6 @@
 // A tab's stack of screens, alone or beside a list.
 import { Stack } from 'expo-router';
+import isEmpty from 'lodash/isEmpty';
 import type { ComponentProps, ComponentType } from 'react';
 
 import { Panes } from '@/ui/Panes';
@@ -18,7 +19,15 @@ export function TabStack({ path, layout }: StackProps) {
   const animation = useReducedMotion() || isWide ? 'none' : 'default';
   return (
     <StackContext value={path}>
-      <Stack layout={layout} screenOptions={{ headerShown: false, animation }} />
+      <Stack
+        layout={layout}
+        screenOptions={{ headerShown: false, animation }}
+        screenListeners={({ route, navigation }) => ({
+          // A link hands its parameters to the screen beneath it too, where they would show in the address.
+          focus: () =>
+            route.name === 'index' && !isEmpty(route.params) && navigation.replaceParams({}),
+        })}
+      />
     </StackContext>
   );
 }

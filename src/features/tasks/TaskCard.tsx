@@ -29,7 +29,12 @@ export function TaskCard({ task, isOverdue, onDone, onSkip, onDelete }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiping = useRef(false);
   const name = taskName(task);
+
+  // A drag with a mouse ends in a click on whatever it began on.
+  const unlessSwiping = (act: () => void) => () => isSwiping.current || act();
+  const swiping = (value: boolean) => () => void (isSwiping.current = value);
 
   // Hidden from screen readers and the keyboard, which have the buttons.
   const revealed = (...actions: [IconName, () => void][]) => (
@@ -54,6 +59,10 @@ export function TaskCard({ task, isOverdue, onDone, onSkip, onDelete }: Props) {
   return (
     <Swipeable
       ref={swipeable}
+      onSwipeableOpenStartDrag={swiping(true)}
+      onSwipeableCloseStartDrag={swiping(true)}
+      onSwipeableOpen={swiping(false)}
+      onSwipeableClose={swiping(false)}
       renderLeftActions={() => revealed(['check', onDone])}
       renderRightActions={() => revealed(['skip-forward', onSkip], ['trash-2', onDelete])}
     >
@@ -61,7 +70,7 @@ export function TaskCard({ task, isOverdue, onDone, onSkip, onDelete }: Props) {
         <View style={styles.top}>
           <Touch
             accessibilityHint={t('common.edit')}
-            onPress={() => openEditor('task', { id: task.id })}
+            onPress={unlessSwiping(() => openEditor('task', { id: task.id }))}
             style={styles.words}
           >
             <Text variant="heading">{name}</Text>
@@ -72,7 +81,7 @@ export function TaskCard({ task, isOverdue, onDone, onSkip, onDelete }: Props) {
           <Touch
             aria-label={t('common.delete')}
             accessibilityHint={name}
-            onPress={onDelete}
+            onPress={unlessSwiping(onDelete)}
             style={styles.icon}
           >
             <Icon name="trash-2" tone="muted" />
@@ -80,8 +89,14 @@ export function TaskCard({ task, isOverdue, onDone, onSkip, onDelete }: Props) {
         </View>
         <ButtonRow
           buttons={[
-            { label: t('tasks.skip'), hint: name, onPress: onSkip },
-            { label: t('tasks.done'), hint: name, icon: 'check', look: 'main', onPress: onDone },
+            { label: t('tasks.skip'), hint: name, onPress: unlessSwiping(onSkip) },
+            {
+              label: t('tasks.done'),
+              hint: name,
+              icon: 'check',
+              look: 'main',
+              onPress: unlessSwiping(onDone),
+            },
           ]}
         />
       </Card>

@@ -1,0 +1,146 @@
+import { formatDay } from '@/lib/days';
+
+import { IDS, sampleText } from '../test/sample';
+import { backupText, synthetic } from '../test/synthetic';
+import { button, field, openTab, press, restore, shown } from './steps';
+import { expect, test } from './test';
+
+const PHONE = { width: 390, height: 844 };
+const TABLET = { width: 1180, height: 820 };
+
+const BACKS = {
+  'the Back button': (page) => press(page, 'Back'),
+  'the browser’s Back': (page) => page.goBack(),
+};
+
+for (const [way, back] of Object.entries(BACKS)) {
+  test(`${way} retraces lineage and a comparison, step by step`, async ({ page }) => {
+    await restore(page, sampleText);
+    await openTab(page, 'Makes');
+    const trail = [
+      [/^Tomme 5 Sep/, `/makes/${IDS.tomme}`],
+      [/^T1-1 · 1,000/, `/makes/wheel/${IDS.wheel}`],
+      [/^Make Tomme/, `/makes/make/${IDS.tomme}`],
+      ['Compare', /\/more\/trials\?makes=/],
+    ];
+    for (const [name, url] of trail) {
+      await press(page, name);
+      await expect(page).toHaveURL(url);
+    }
+    for (const url of [
+      ...trail
+        .slice(0, -1)
+        .map(([, each]) => each)
+        .reverse(),
+      '/makes',
+    ]) {
+      await back(page);
+      await expect(page).toHaveURL(url);
+    }
+    await expect(button(page, 'New make')).toBeVisible();
+    await openTab(page, 'More');
+    await expect(page).toHaveURL(/\/more(\/backup\/restore)?$/);
+  });
+}
+
+test('after arriving by a link, Back leads to the list', async ({ page }) => {
+  await restore(page, sampleText);
+  for (const [url, list] of [
+    [`/wheels/${IDS.wheel}`, '/wheels'],
+    [`/more/milk/${IDS.lot}`, '/more/milk'],
+    [`/more/trials?makes=${IDS.tommes}`, '/more'],
+    ['/more/backup/copy', '/more/backup'],
+  ]) {
+    await page.goto(url);
+    await press(page, 'Back');
+    await expect(page).toHaveURL(list);
+  }
+});
+
+test('choosing rows and resizing keep the search, the place and a half-filled editor', async ({
+  page,
+}) => {
+  await page.setViewportSize(TABLET);
+  const data = synthetic({ makes: 400, wheels: 400 });
+  await restore(page, backupText(data));
+  await openTab(page, 'Makes');
+  await button(page, /^Tomme/)
+    .first()
+    .waitFor();
+  await field(page, 'Search').fill('Gouda');
+  await expect(button(page, /^(Tomme|Brie|Feta|Colby)/)).toHaveCount(0);
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 1200);
+  await expect(field(page, 'Search')).not.toBeInViewport();
+
+  const open = page.locator('[aria-current=true]');
+  for (const make of data.makes
+    .filter(({ recipeName }) => recipeName === 'Gouda')
+    .slice(-16, -13)) {
+    await press(page, new RegExp(`^Gouda ${formatDay(make.date)}`));
+    await expect(page).toHaveURL(`/makes/${make.id}`);
+  }
+  const chosen = await open.textContent();
+  await press(page, 'Add wheel');
+  await field(page, 'Original mass').fill('98');
+
+  await page.setViewportSize(PHONE);
+  await expect(field(page, 'Original mass')).toHaveValue('98');
+  await page.setViewportSize(TABLET);
+  await press(page, 'Close');
+  await press(page, 'Discard');
+  await expect(open).toHaveText(chosen);
+  await expect(open).toBeInViewport();
+  await expect(field(page, 'Search')).toHaveValue('Gouda');
+
+  await expect(page).toHaveURL(/\/makes\/.+/);
+  await page.goBack();
+  await expect(page).toHaveURL('/makes');
+  await expect(shown(page, 'Choose a make')).toBeVisible();
+  await expect(field(page, 'Search')).not.toBeInViewport();
+});
+
+test('a keyboard stays inside a sheet: Enter moves on or saves, and Escape closes', async ({
+  page,
+}) => {
+  await page.setViewportSize(TABLET);
+  await restore(page, sampleText);
+  await page.goto(`/makes/${IDS.gouda}`);
+  await button(page, 'Add wheel').press('Enter');
+  await expect(field(page, 'Original mass')).toBeFocused();
+  for (let presses = 0; presses < 25; presses += 1) {
+    await page.keyboard.press('Tab');
+    await expect(page.getByRole('dialog').locator(':focus-within').first()).toBeAttached();
+  }
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Add wheel')).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await field(page, 'Original mass').fill('1500');
+  await page.getByRole('radio', { name: 'Brining' }).press('Space');
+  await field(page, 'Original mass').press('Enter');
+  await expect(field(page, 'Label')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Enter');
+  await expect(button(page, /^G1-1 · 1,500 g Brining/)).toBeVisible();
+});
+
+test('the floating button clears the last row, and a long list mounts few rows', async ({
+  page,
+}) => {
+  const data = synthetic({ makes: 200 });
+  data.makes[0].recipeName = 'The very first';
+  await restore(page, backupText(data));
+  await openTab(page, 'Makes');
+  const last = button(page, /^The very first/);
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    const [row, floating] = [
+      await last.boundingBox({ timeout: 200 }),
+      await button(page, 'New make').boundingBox(),
+    ];
+    expect(row.y + row.height).toBeLessThan(floating.y);
+  }).toPass({ intervals: [100] });
+  expect(await button(page, / L —$/).count()).toBeLessThan(40);
+});

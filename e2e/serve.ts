@@ -1,0 +1,17 @@
+// Serves the web export on loopback. Its assets sit under a dot-folder, which must be allowed.
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import sirv from 'sirv';
+
+export function serve(folder = process.env.WEB_EXPORT ?? 'dist') {
+  const server = createServer(sirv(folder, { single: true, dotfiles: true, etag: true }));
+  return new Promise<{ origin: string; close(): void }>((resolve) =>
+    server.listen(0, '127.0.0.1', () =>
+      resolve({
+        origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+        close: () => server.close().closeAllConnections(),
+      })
+    )
+  );
+}

@@ -1,0 +1,69 @@
+// What a person does in the app, by the names on its controls.
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const press = (page: Page, name: string | RegExp) => button(page, name).click();
+
+/** A field's name starts with its label. */
+export const field = (page: Page, label: string) =>
+  page.getByRole('textbox', { name: new RegExp(`^${label}( \\(|$)`) });
+
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true }).first();
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export const choose = (page: Page, name: string | RegExp) =>
+  page.getByRole('radio', { name, exact: true }).click();
+
+export const agree = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
+export async function save(page: Page) {
+  await press(page, 'Save');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+/** `file` is the text or bytes of a file, or with `path` one on disk. */
+export async function pickFile(
+  page: Page,
+  file,
+  buttonName = 'Import backup',
+  name = 'backup.json'
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, buttonName);
+  await (
+    await chooser
+  ).setFiles(file.path ?? { name, mimeType: 'application/json', buffer: Buffer.from(file) });
+}
+
+export async function confirmReplace(page: Page) {
+  await field(page, 'Type REPLACE to confirm').fill('REPLACE');
+  const discard = page.getByRole('checkbox', { name: 'Discard that copy' });
+  if (await discard.isVisible()) await discard.click();
+  await press(page, 'Replace current workspace');
+}
+
+export const restored = (page: Page) => page.getByRole('heading', { name: 'Restored' }).waitFor();
+
+/** Restores one file, or each file of a set. */
+export async function restore(page: Page, ...files) {
+  await page.goto('/more/backup');
+  for (const [index, file] of files.entries()) {
+    await pickFile(page, file, index === 0 ? 'Import backup' : 'Choose next part');
+  }
+  await confirmReplace(page);
+  await restored(page);
+}
+
+export async function download(page: Page, buttonName: string) {
+  const started = page.waitForEvent('download');
+  await press(page, buttonName);
+  const file = await started;
+  return { name: file.suggestedFilename(), text: await readFile(await file.path(), 'utf8') };
+}
