@@ -4,8 +4,10 @@ import type { AddressInfo } from 'node:net';
 
 import sirv from 'sirv';
 
-export function serve(folder = process.env.WEB_EXPORT ?? 'dist') {
-  const server = createServer(sirv(folder, { single: true, dotfiles: true, etag: true }));
+export const EXPORT_FOLDER = process.env.WEB_EXPORT ?? 'dist';
+
+export function serve() {
+  const server = createServer(sirv(EXPORT_FOLDER, { single: true, dotfiles: true, etag: true }));
   return new Promise<{ origin: string; close(): void }>((resolve) =>
     server.listen(0, '127.0.0.1', () =>
       resolve({

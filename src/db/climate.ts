@@ -44,7 +44,8 @@ async function thinned(session: Session, caveId: string, from: string): Promise<
   );
   const start = Date.parse(from);
   const buckets = MOST_POINTS / 2;
-  const width = Math.ceil((Date.parse(last?.at ?? from) + 1 - start) / buckets);
+  const end = Date.parse(last?.at ?? from);
+  const width = Math.ceil((end + 1 - start) / buckets);
   const edge = (index: number) => new Date(start + index * width).toISOString();
 
   // One walk along the index for each bucket; GROUP BY would sort every reading first.
@@ -58,7 +59,8 @@ async function thinned(session: Session, caveId: string, from: string): Promise<
   );
   return rows.flatMap((row, index) => {
     const [lowC, lowPct, highC, highPct] = JSON.parse(row.extremes) as (number | null)[];
-    const time = start + (index + 0.5) * width;
+    // Spread from the first reading to the last, each time within its own bucket.
+    const time = start + (index * (end - start)) / (buckets - 1);
     const unlessSame = (high?: number | null, low?: number | null) =>
       high === low ? null : (high ?? null);
     return [

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   label: { textAlign: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   endsRight: { justifyContent: 'flex-end' },
-  inRow: { flexGrow: 1, flexShrink: 1, maxWidth: 360 },
+  inRow: { flexGrow: 1, flexShrink: 1, maxWidth: 360, paddingHorizontal: spacing.sm + 2 },
 });

@@ -15,8 +15,8 @@ interface Props {
   note?: string;
 }
 
-/** Past this many characters, a huge figure would not fit a small phone. */
-const LONGEST_HUGE = 6;
+/** Too long to be set huge on a small phone. A unit's letters take a third of a digit's room. */
+const isLong = (figure: string, unit = '') => figure.length + unit.length / 3 > 6.5;
 
 export function FigureCard({ title, figure, unit, reason, note }: Props) {
   const styles = useStyles();
@@ -27,11 +27,7 @@ export function FigureCard({ title, figure, unit, reason, note }: Props) {
           {reason}
         </Text>
       ) : (
-        <Text
-          variant="figureHuge"
-          tone="onFill"
-          style={figure.length > LONGEST_HUGE && styles.long}
-        >
+        <Text variant="figureHuge" tone="onFill" style={isLong(figure, unit) && styles.long}>
           {figure}
           {unit && (
             <Text variant="figureLarge" tone="onFill" style={styles.unit}>{` ${unit}`}</Text>

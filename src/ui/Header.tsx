@@ -43,7 +43,7 @@ export function Header({ title, status, onBack, actions }: HeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.sm },
+  header: { paddingTop: spacing.sm, gap: 2 },
   top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   },
   back: { flexDirection: 'row', alignItems: 'center', marginLeft: -spacing.xs - 2 },
   status: { flexGrow: 1, flexBasis: 96 },
-  aboveTitle: { alignSelf: 'flex-end', paddingBottom: 2 },
+  aboveTitle: { alignSelf: 'flex-end' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, maxWidth: '100%' },
   long: { fontSize: 24, lineHeight: 29 },
 });

@@ -21,6 +21,7 @@ export function Page({ children, aside, ...header }: Props) {
   const column = [styles.column, isSplit && styles.half];
   return (
     <KeyboardScroll
+      tabIndex={0}
       style={styles.page}
       contentContainerStyle={[styles.content, isSplit && styles.wide]}
     >

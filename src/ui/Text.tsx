@@ -1,5 +1,5 @@
 // The only text component. It follows the system's text size.
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { type Colours, textStyles } from '@/theme';
 
@@ -15,8 +15,13 @@ interface Props extends TextProps {
   heading?: 1 | 2;
 }
 
+const variants = StyleSheet.create({ ...textStyles });
+
 // These would not fit the screen at twice their size. All but the tab label are large already.
 const MOST_SCALE: Partial<Record<Variant, number>> = { title: 1.4, figureHuge: 1.2, tab: 1.3 };
+
+// Even one long word gives way and wraps, rather than push its neighbours off the screen.
+const { yielding } = StyleSheet.create({ yielding: { flexShrink: 1, minWidth: 0 } });
 
 export function Text({ variant = 'body', tone = 'ink', heading, style, ...rest }: Props) {
   const colour = useColours();
@@ -24,7 +29,7 @@ export function Text({ variant = 'body', tone = 'ink', heading, style, ...rest }
     <NativeText
       maxFontSizeMultiplier={MOST_SCALE[variant]}
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[textStyles[variant], { color: colour[tone], flexShrink: 1 }, style]}
+      style={[variants[variant], yielding, { color: colour[tone] }, style]}
       {...rest}
     />
   );

@@ -44,6 +44,7 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
       <View style={styles.column}>
         <FlashList
           ref={list}
+          tabIndex={0}
           data={rows}
           keyExtractor={(row) => row.id}
           renderItem={({ item, index }) => (

@@ -8,7 +8,7 @@ import type { Comparison } from '@/lib/trials/comparison';
 import { differingInputs, tableOf, withoutAgreement } from '@/lib/trials/table';
 import { spacing } from '@/theme';
 import { ButtonRow } from '@/ui/Button';
-import { Chip, ChipRow, Choices } from '@/ui/Chip';
+import { Chip, ChipStrip, Choices } from '@/ui/Chip';
 import { Header } from '@/ui/Header';
 import { KeyboardScroll } from '@/ui/KeyboardScroll';
 import { Notice } from '@/ui/Notice';
@@ -54,7 +54,7 @@ export function ComparisonView({ comparison, choice, notices, onChoose }: Props)
         onBack={onChoose && goBack}
         actions={reportIsAtTop && report}
       />
-      <ChipRow>
+      <ChipStrip>
         <Choices
           label={t('trials.view')}
           options={VIEWS}
@@ -69,7 +69,7 @@ export function ComparisonView({ comparison, choice, notices, onChoose }: Props)
             onPress={onChoose}
           />
         )}
-      </ChipRow>
+      </ChipStrip>
       {notices.map((notice) => (
         <Notice key={notice} message={notice} />
       ))}
@@ -79,10 +79,14 @@ export function ComparisonView({ comparison, choice, notices, onChoose }: Props)
     </View>
   );
   const charts = (
-    <>
-      <YieldBars makes={comparison.makes} />
-      <ChangeChart makes={comparison.makes} />
-    </>
+    <View style={styles.charts}>
+      <View style={styles.bars}>
+        <YieldBars makes={comparison.makes} />
+      </View>
+      <View style={styles.lines}>
+        <ChangeChart makes={comparison.makes} />
+      </View>
+    </View>
   );
 
   return (
@@ -104,20 +108,14 @@ export function ComparisonView({ comparison, choice, notices, onChoose }: Props)
             choice={choice}
           />
           <View style={styles.after}>
-            <View style={[styles.charts, styles.prose]}>
-              <Text variant="small" tone="muted">
-                {t('trials.key')}
-              </Text>
-              {!frame.hasChartsBeside && charts}
-            </View>
+            <Text variant="small" tone="muted" style={styles.prose}>
+              {t('trials.key')}
+            </Text>
+            {!frame.hasChartsBeside && charts}
           </View>
         </KeyboardScroll>
         {frame.hasChartsBeside && (
-          <ScrollView
-            tabIndex={0}
-            style={styles.beside}
-            contentContainerStyle={[styles.charts, styles.end]}
-          >
+          <ScrollView tabIndex={0} style={styles.beside} contentContainerStyle={styles.end}>
             {charts}
           </ScrollView>
         )}
@@ -134,10 +132,12 @@ const useStyles = themed((colour) => ({
   top: { gap: spacing.md, paddingBottom: spacing.md },
   prose: { maxWidth: 640 },
   // Slides over the stuck headings once the table has gone by.
-  after: { zIndex: 11, paddingTop: spacing.md, backgroundColor: colour.page },
+  after: { zIndex: 11, gap: spacing.md, paddingTop: spacing.md, backgroundColor: colour.page },
   panes: { flex: 1, flexDirection: 'row' },
   beside: { flexGrow: 0, flexBasis: CHARTS_WIDTH, paddingRight: spacing.lg },
-  charts: { gap: spacing.md },
+  charts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  bars: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  lines: { flexGrow: 2, flexShrink: 1, flexBasis: 420 },
   footer: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

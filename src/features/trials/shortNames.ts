@@ -1,4 +1,5 @@
 // Makes named as briefly as will tell them apart: five Tommes need only their dates.
+import truncate from 'lodash/truncate';
 import uniq from 'lodash/uniq';
 
 import { formatDay, formatDayOfYear } from '@/lib/days';
@@ -10,6 +11,8 @@ export function shortNames(compared: ComparedMake[]): string[] {
   const hasOneYear = uniq(makes.map((make) => make.date.slice(0, 4))).length === 1;
   return makes.map((make) => {
     const day = hasOneYear ? formatDayOfYear(make.date) : formatDay(make.date);
-    return hasOneRecipe ? day : `${day} ${make.recipeName}`;
+    return hasOneRecipe
+      ? day
+      : `${day} ${truncate(make.recipeName, { length: 24, omission: '…' })}`;
   });
 }

@@ -11,6 +11,12 @@ const LABEL = { narrow: 104, wide: 148 };
 const LEAST_COLUMN = 112;
 const MARGINS = 2 * (spacing.lg + sizes.outline);
 
+/** Where not all fit, one is visibly cut at the edge, to show that there are more. */
+function columnsInView(room: number, makeCount: number): number {
+  if (room >= makeCount) return makeCount;
+  return room < 3 ? room : Math.floor(room - 0.5) + 0.5;
+}
+
 export function useTableFrame(makeCount: number, { isBesidePicker }: { isBesidePicker: boolean }) {
   const { width: windowWidth, fontScale, isWide, hasTwoColumns, listWidth } = useLayout();
   const [scrollX] = useState(() => new Animated.Value(0));
@@ -24,7 +30,7 @@ export function useTableFrame(makeCount: number, { isBesidePicker }: { isBesideP
   const hasChartsBeside =
     hasTwoColumns && label + makeCount * leastColumn + MARGINS + CHARTS_WIDTH <= page;
   const viewport = page - MARGINS - (hasChartsBeside ? CHARTS_WIDTH : 0);
-  const column = Math.max(leastColumn, (viewport - label) / makeCount);
+  const column = (viewport - label) / columnsInView((viewport - label) / leastColumn, makeCount);
 
   return {
     label,

@@ -35,6 +35,8 @@ interface Props {
 }
 
 const MOST_MARKS = 60;
+/** A line too dense for marks is drawn lighter, so that the target shows through it. */
+const DENSE_OPACITY = 0.5;
 const EDGE = 12;
 
 export function LineChart({
@@ -97,18 +99,6 @@ export function LineChart({
             {formatX(tick)}
           </SvgText>
         ))}
-        {target.map((value, index) => (
-          <Line
-            key={index}
-            x1={left}
-            x2={right}
-            y1={y(value)}
-            y2={y(value)}
-            stroke={colour.muted}
-            strokeWidth={1.5}
-            strokeDasharray="6 5"
-          />
-        ))}
         {series.map(({ index, lines, isDimmed }) => {
           const placed = lines.map((line) => line.map(place));
           const path = placed.map((line) => `M${line.map((at) => `${at.x} ${at.y}`).join('L')}`);
@@ -119,6 +109,7 @@ export function LineChart({
                 d={path.join('')}
                 fill="none"
                 stroke={colour.series[index]}
+                strokeOpacity={marked.length > 0 ? 1 : DENSE_OPACITY}
                 strokeWidth={1.75}
                 strokeLinejoin="round"
               />
@@ -126,6 +117,18 @@ export function LineChart({
             </G>
           );
         })}
+        {target.map((value, index) => (
+          <Line
+            key={index}
+            x1={left}
+            x2={right}
+            y1={y(value)}
+            y2={y(value)}
+            stroke={colour.ink}
+            strokeWidth={1.5}
+            strokeDasharray="6 5"
+          />
+        ))}
       </Svg>
     </View>
   );
