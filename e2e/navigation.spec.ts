@@ -2,7 +2,7 @@ import { formatDay } from '@/lib/days';
 
 import { IDS, sampleText } from '../test/sample';
 import { backupText, synthetic } from '../test/synthetic';
-import { button, field, openTab, press, restore, shown } from './steps';
+import { button, download, field, openTab, press, restore, shown } from './steps';
 import { expect, test } from './test';
 
 const PHONE = { width: 390, height: 844 };
@@ -143,4 +143,24 @@ test('the floating button clears the last row, and a long list mounts few rows',
     expect(row.y + row.height).toBeLessThan(floating.y);
   }).toPass({ intervals: [100] });
   expect(await button(page, / L —$/).count()).toBeLessThan(40);
+});
+
+test('lists that are covered, or behind another tab, mount no more rows', async ({ page }) => {
+  await restore(page, backupText(synthetic({ makes: 500, wheels: 500 })));
+  await page.goto('/');
+  await button(page, /kg\/10 L/)
+    .first()
+    .waitFor();
+  await openTab(page, 'More');
+  await press(page, /^Milk/);
+  await button(page, / % fat/)
+    .first()
+    .click();
+  await button(page, /kg\/10 L/)
+    .first()
+    .click();
+  await press(page, 'Compare');
+  await download(page, 'Export report');
+  await page.waitForTimeout(1000);
+  expect(await page.locator('button').count()).toBeLessThan(100);
 });

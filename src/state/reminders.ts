@@ -23,6 +23,11 @@ export function useReminderPermission() {
   return { permission, ask };
 }
 
+/** Call it from within the tabs: any earlier, and the opening redirect to Makes would win. */
+export function useReminderTaps(): void {
+  useEffect(() => reminders.onOpened(() => router.navigate('/tasks')), []);
+}
+
 /** Draws nothing. */
 export function ReminderKeeper() {
   const database = useDatabase();
@@ -39,6 +44,5 @@ export function ReminderKeeper() {
     if (dates) reminders.keepOnly(planReminders(dates, now())).catch(console.warn);
   }, [dates]);
 
-  useEffect(() => reminders.onOpened(() => router.navigate('/tasks')), []);
   return null;
 }

@@ -16,6 +16,7 @@ const fresh = () => ({
   notificationCalls: [],
   failsToSchedule: false,
   tapListeners: new Set<() => void>(),
+  launchedBy: null,
   haptics: 0,
 });
 
@@ -126,8 +127,8 @@ export const notifications = {
     phone.notificationCalls.push('cancel');
     phone.pending.delete(identifier);
   },
-  getLastNotificationResponse: () => null,
-  clearLastNotificationResponse() {},
+  getLastNotificationResponse: () => phone.launchedBy,
+  clearLastNotificationResponse: () => void (phone.launchedBy = null),
   addNotificationResponseReceivedListener(listener) {
     phone.tapListeners.add(listener);
     return { remove: () => phone.tapListeners.delete(listener) };

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
@@ -98,4 +99,13 @@ test('tapping a reminder opens Tasks', async () => {
   act(() => phone.tapListeners.forEach((listener) => listener()));
   await settle();
   expect(app.getPathname()).toBe('/tasks');
+});
+
+test('a reminder that launches the app opens Tasks, with Makes behind it', async () => {
+  phone.launchedBy = { actionIdentifier: 'default' };
+  const app = await launch();
+  expect(app.getPathname()).toBe('/tasks');
+  act(() => router.back());
+  await settle();
+  expect([app.getPathname(), router.canGoBack()]).toEqual(['/makes', false]);
 });

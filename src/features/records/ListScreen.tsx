@@ -10,6 +10,8 @@ import { FloatingButton, useFloatingClearance } from '@/ui/FloatingButton';
 import { Header, type HeaderProps } from '@/ui/Header';
 import { themed } from '@/ui/styles';
 
+import { useHasRoom } from './useHasRoom';
+
 export interface ListScreenProps<Row> {
   /** Under which its scroll position is remembered. */
   name: string;
@@ -32,6 +34,7 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
   const styles = useStyles();
   const place = useMemorySlot(`${name} offset`, 0);
   const list = useRef<FlashListRef<Row>>(null);
+  const { frame, hasRoom } = useHasRoom();
   const paddingBottom = useFloatingClearance();
 
   const returnToPlace = () => {
@@ -41,30 +44,32 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
 
   return (
     <View style={styles.page}>
-      <View style={styles.column}>
-        <FlashList
-          ref={list}
-          tabIndex={0}
-          data={rows}
-          keyExtractor={(row) => row.id}
-          renderItem={({ item, index }) => (
-            <View style={styles.row}>{renderRow(item, rows?.[index - 1])}</View>
-          )}
-          ListHeaderComponent={
-            <View style={styles.top}>
-              <Header {...header} />
-              {controls}
-              {rows?.length === 0 && empty}
-            </View>
-          }
-          contentContainerStyle={{ paddingBottom }}
-          maintainVisibleContentPosition={UNANCHORED}
-          keyboardShouldPersistTaps="handled"
-          onEndReached={onEndReached}
-          onEndReachedThreshold={1}
-          onLoad={returnToPlace}
-          onScroll={({ nativeEvent }) => place.remember(nativeEvent.contentOffset.y)}
-        />
+      <View ref={frame} style={styles.column}>
+        {hasRoom && (
+          <FlashList
+            ref={list}
+            tabIndex={0}
+            data={rows}
+            keyExtractor={(row) => row.id}
+            renderItem={({ item, index }) => (
+              <View style={styles.row}>{renderRow(item, rows?.[index - 1])}</View>
+            )}
+            ListHeaderComponent={
+              <View style={styles.top}>
+                <Header {...header} />
+                {controls}
+                {rows?.length === 0 && empty}
+              </View>
+            }
+            contentContainerStyle={{ paddingBottom }}
+            maintainVisibleContentPosition={UNANCHORED}
+            keyboardShouldPersistTaps="handled"
+            onEndReached={onEndReached}
+            onEndReachedThreshold={1}
+            onLoad={returnToPlace}
+            onScroll={({ nativeEvent }) => place.remember(nativeEvent.contentOffset.y)}
+          />
+        )}
         {action && <FloatingButton {...action} />}
       </View>
     </View>

@@ -3,6 +3,7 @@ import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useReminderTaps } from '@/state/reminders';
 import type { IconName } from '@/ui/Icon';
 import { useColours } from '@/ui/styles';
 import { TabBar } from '@/ui/TabBar';
@@ -41,6 +42,7 @@ function Bar({ state, navigation }: BottomTabBarProps) {
 export function MainTabs() {
   const { top, left, right } = useSafeAreaInsets();
   const backgroundColor = useColours().page;
+  useReminderTaps();
   return (
     <Tabs
       backBehavior="fullHistory"
