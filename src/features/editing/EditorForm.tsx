@@ -61,9 +61,11 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
   });
   const leave = useLeaveGuard(form.dirty);
 
-  const show = (problems: Problems) => {
+  const show = (problems: Problems): null => {
+    setHasTried(true);
     form.setErrors(problems as FormikErrors<Values>);
     order.focusFirstOf(problems);
+    return null;
   };
 
   async function isMeant(data: Data): Promise<boolean> {
@@ -77,15 +79,14 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
   /** Resolves to the saved data, or to null if the editor must stay as it is. */
   async function attempt(): Promise<Data | null> {
     const checked = read(form.values);
-    show(checked.problems ?? {});
-    if (checked.problems) return null;
+    if (checked.problems) return show(checked.problems);
     try {
       if (!(await isMeant(checked.value))) return null;
       await write((session) => save(session, checked.value));
       return checked.value;
     } catch (error) {
-      if (error instanceof RuleError && error.field) show({ [error.field]: error.message });
-      else setFailure(t('editor.notSaved', { reason: explainFailure(error) }));
+      if (error instanceof RuleError && error.field) return show({ [error.field]: error.message });
+      setFailure(t('editor.notSaved', { reason: explainFailure(error) }));
       return null;
     }
   }
@@ -93,7 +94,6 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
   async function submit(instead?: (data: Data) => void): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
-    setHasTried(true);
     setFailure(undefined);
     const saved = await attempt();
     // After a save this form is on its way out, and stays deaf to further taps.

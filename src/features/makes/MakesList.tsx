@@ -1,8 +1,9 @@
 // The app's first screen: every make, with its yield.
 import { router } from 'expo-router';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countMakes, listMakes } from '@/db/makes';
+import { countMakes, listMakes, type MakeRow } from '@/db/makes';
 import { useRemembered } from '@/state/memory';
 import { useRead } from '@/state/queries';
 import { Chip, ChipRow } from '@/ui/Chip';
@@ -20,6 +21,16 @@ export function MakesList({ openId }: ListProps) {
   const [oldestFirst, setOldestFirst] = useRemembered('makes order', false);
   const { data: count } = useRead(countMakes, { search: '' });
 
+  const renderRow = useCallback(
+    (make: MakeRow) => (
+      <MakeListRow
+        make={make}
+        isOpen={make.id === openId}
+        onPress={() => openFromList('/makes', make.id)}
+      />
+    ),
+    [openId]
+  );
   const order = t(oldestFirst ? 'makes.oldest' : 'makes.newest');
   const controls = (
     <ChipRow>
@@ -51,13 +62,7 @@ export function MakesList({ openId }: ListProps) {
       controls={count !== 0 && controls}
       empty={count === 0 ? noMakes : count ? <NoMatches /> : null}
       action={{ label: t('makes.new'), onPress: () => openEditor('make') }}
-      renderRow={(make) => (
-        <MakeListRow
-          make={make}
-          isOpen={make.id === openId}
-          onPress={() => openFromList('/makes', make.id)}
-        />
-      )}
+      renderRow={renderRow}
     />
   );
 }

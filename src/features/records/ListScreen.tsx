@@ -1,6 +1,6 @@
 // A screen that is one long list. Only the rows in view are mounted.
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { View } from 'react-native';
 
 import { useMemorySlot } from '@/state/memory';
@@ -37,6 +37,13 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
   const { frame, hasRoom } = useHasRoom();
   const paddingBottom = useFloatingClearance();
 
+  // While this keeps its identity, FlashList leaves unchanged rows alone.
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<Row>) => (
+      <View style={styles.row}>{renderRow(item, rows?.[index - 1])}</View>
+    ),
+    [renderRow, rows, styles]
+  );
   const returnToPlace = () => {
     const offset = place.recall();
     if (offset > 0) list.current?.scrollToOffset({ offset, animated: false });
@@ -51,9 +58,7 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
             tabIndex={0}
             data={rows}
             keyExtractor={(row) => row.id}
-            renderItem={({ item, index }) => (
-              <View style={styles.row}>{renderRow(item, rows?.[index - 1])}</View>
-            )}
+            renderItem={renderItem}
             ListHeaderComponent={
               <View style={styles.top}>
                 <Header {...header} />

@@ -15,7 +15,7 @@ import { RestoreProvider } from '@/state/restoreFlow';
 import { TodayProvider } from '@/state/today';
 import { useOpening, WorkspaceProvider } from '@/state/WorkspaceProvider';
 import { DialogHost } from '@/ui/Dialogs';
-import { useColours } from '@/ui/styles';
+import { ColoursProvider, useColours } from '@/ui/styles';
 import { Toasts } from '@/ui/Toasts';
 import { useAppFonts } from '@/ui/useAppFonts';
 
@@ -48,7 +48,7 @@ function Screens() {
   );
 }
 
-export function App() {
+function Launch() {
   const opening = useOpening();
   const isReady = useAppFonts() && opening.status !== 'opening';
   const backgroundColor = useColours().page;
@@ -58,22 +58,30 @@ export function App() {
   }, [isReady]);
 
   return (
+    <View style={{ flex: 1, backgroundColor }}>
+      {isReady && opening.status !== 'open' && <CannotOpen opening={opening} />}
+      {isReady && opening.status === 'open' && (
+        <WorkspaceProvider database={opening.database}>
+          <TodayProvider>
+            <MemoryProvider>
+              <RestoreProvider>
+                <Screens />
+              </RestoreProvider>
+            </MemoryProvider>
+          </TodayProvider>
+        </WorkspaceProvider>
+      )}
+    </View>
+  );
+}
+
+export function App() {
+  return (
     <I18nextProvider i18n={i18n}>
-      <StatusBar style="auto" />
-      <View style={{ flex: 1, backgroundColor }}>
-        {isReady && opening.status !== 'open' && <CannotOpen opening={opening} />}
-        {isReady && opening.status === 'open' && (
-          <WorkspaceProvider database={opening.database}>
-            <TodayProvider>
-              <MemoryProvider>
-                <RestoreProvider>
-                  <Screens />
-                </RestoreProvider>
-              </MemoryProvider>
-            </TodayProvider>
-          </WorkspaceProvider>
-        )}
-      </View>
+      <ColoursProvider>
+        <StatusBar style="auto" />
+        <Launch />
+      </ColoursProvider>
     </I18nextProvider>
   );
 }

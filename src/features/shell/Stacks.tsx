@@ -33,16 +33,17 @@ export function TabStack({ path, layout }: StackProps) {
 }
 
 export interface ListProps {
-  /** The record that the stack was opened on. */
+  /** The record whose detail is showing beside the list. */
   openId?: string;
 }
 
 export function ListStack({ path, List }: { path: ListPath; List: ComponentType<ListProps> }) {
+  const { isWide } = useLayout();
   return (
     <TabStack
       path={path}
       layout={({ state, children }) => {
-        const opened = state.routes.find((route) => route.name === '[id]');
+        const opened = isWide ? state.routes.find((route) => route.name === '[id]') : undefined;
         const front = state.routes[state.index]?.name === 'index' ? 'list' : 'detail';
         return (
           <Panes front={front} list={<List openId={(opened?.params as { id?: string })?.id} />}>

@@ -1,9 +1,9 @@
 // The table's rows. They scroll sideways under their labels, and every cell tells a screen reader
 // its row and its make.
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View } from 'react-native';
 
+import { t } from '@/i18n';
 import type { Comparison } from '@/lib/trials/comparison';
 import { type Cell, makeName, type TableRow, type TableSection } from '@/lib/trials/table';
 import { corners, sizes, spacing } from '@/theme';
@@ -81,7 +81,6 @@ function Value({
   width: number;
 }) {
   const styles = useStyles();
-  const { t } = useTranslation();
   const spoken = [
     `${row.label}, ${make}: ${cell.text}`,
     cell.note,
@@ -125,7 +124,6 @@ interface Props {
 
 export function TableBody({ comparison, sections, frame, choice }: Props) {
   const styles = useStyles();
-  const { t } = useTranslation();
   const { scrollX, body, column } = frame;
   const names = comparison.makes.map(({ make }) => makeName(make));
   const onScroll = useMemo(

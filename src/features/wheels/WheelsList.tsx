@@ -1,9 +1,10 @@
 // Every wheel, starting on those not yet consumed or discarded.
 import { router } from 'expo-router';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countMakes } from '@/db/makes';
-import { countWheels, listWheels, type WheelFilter } from '@/db/wheels';
+import { countWheels, listWheels, type WheelFilter, type WheelRow } from '@/db/wheels';
 import { dotted, gramsChange, percentChange } from '@/lib/figures';
 import { STATUSES } from '@/lib/model';
 import { useRemembered } from '@/state/memory';
@@ -29,6 +30,22 @@ export function WheelsList({ openId }: ListProps) {
   const { data: count } = useRead(countWheels, { search: '', status: 'all' });
   const { data: makes } = useRead(countMakes, { search: '' });
 
+  const renderRow = useCallback(
+    (wheel: WheelRow) => (
+      <ListRow
+        title={wheel.label}
+        lines={[
+          dotted(wheel.recipeName, wheelAge(wheel, today)),
+          dotted(t(`statuses.${wheel.status}`), wheel.caveName),
+        ]}
+        figure={wheel.change ? percentChange(wheel.change.pct) : '—'}
+        unit={wheel.change ? gramsChange(wheel.change.grams) : t('yield.notWeighed')}
+        isOpen={wheel.id === openId}
+        onPress={() => openFromList('/wheels', wheel.id)}
+      />
+    ),
+    [openId, t, today]
+  );
   const controls = (
     <>
       <SearchBox initial={search} onSearch={setSearch} />
@@ -63,19 +80,7 @@ export function WheelsList({ openId }: ListProps) {
       controls={count !== 0 && controls}
       empty={count === 0 ? noWheels : count ? <NoMatches /> : null}
       action={makes ? { label: t('wheels.new'), onPress: () => openEditor('wheel') } : undefined}
-      renderRow={(wheel) => (
-        <ListRow
-          title={wheel.label}
-          lines={[
-            dotted(wheel.recipeName, wheelAge(wheel, today)),
-            dotted(t(`statuses.${wheel.status}`), wheel.caveName),
-          ]}
-          figure={wheel.change ? percentChange(wheel.change.pct) : '—'}
-          unit={wheel.change ? gramsChange(wheel.change.grams) : t('yield.notWeighed')}
-          isOpen={wheel.id === openId}
-          onPress={() => openFromList('/wheels', wheel.id)}
-        />
-      )}
+      renderRow={renderRow}
     />
   );
 }
