@@ -1,7 +1,7 @@
 // Opens every route, empty and full, at every size, in light and dark.
 import { readdirSync } from 'node:fs';
 
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { IDS, sample, sampleText } from '../test/sample';
 import { backupText, synthetic } from '../test/synthetic';

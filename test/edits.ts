@@ -1,5 +1,5 @@
 // Changes made the way the editors make them: a draft, what was typed, and a save.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { draftCareEvent } from '@/db/careEvents';
 import { draftCave } from '@/db/caves';

@@ -1,5 +1,5 @@
 // Every test starts in English and UTC, and property tests always draw the same cases.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { setRegion } from '@/i18n/region';
 

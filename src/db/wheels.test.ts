@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { changeFigure, yieldFigure } from '@/lib/figures';
 import { ALL, testDatabase } from '@test/database';

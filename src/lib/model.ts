@@ -29,11 +29,18 @@ const positive = z.number().positive();
 
 // Instants are stored in one spelling, so that they sort as text.
 const STORED_LENGTH = '2027-01-06T08:00:00.000Z'.length;
-export const instant = z.iso
-  .datetime({ offset: true, abort: true })
+const isStored = (value: string) => value.length === STORED_LENGTH && value.endsWith('Z');
+
+export const instant = z
+  .string()
+  // Scripts and databases also write a space for the "T", and offsets without a colon.
   .overwrite((value) =>
-    value.length === STORED_LENGTH && value.endsWith('Z') ? value : new Date(value).toISOString()
+    isStored(value) && value[10] === 'T'
+      ? value
+      : value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
   )
+  .check(z.iso.datetime({ offset: true, abort: true }))
+  .overwrite((value) => (isStored(value) ? value : new Date(value).toISOString()))
   .length(STORED_LENGTH, { error: () => t('problems.instant') });
 
 const record = <Shape extends z.ZodRawShape>(fields: Shape) =>

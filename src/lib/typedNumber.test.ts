@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatNumber, plainNumber } from '@/i18n/numbers';
 import { setRegion } from '@/i18n/region';

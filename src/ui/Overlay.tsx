@@ -1,6 +1,6 @@
 // A layer over the whole window. In a browser it is a modal <dialog>, which makes the rest of the
 // page inert and gives the focus back afterwards.
-import { type KeyboardEvent, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 
 export interface OverlayProps {
   label: string;
@@ -25,18 +25,14 @@ const fullWindow = {
   background: 'none',
 } as const;
 
+/** As the first child's ref, this opens the dialog before any field in it asks for the focus. */
+function openAround(marker: HTMLElement | null) {
+  const dialog = marker?.closest('dialog');
+  dialog?.showModal();
+  return () => dialog?.close();
+}
+
 export function Overlay({ label, onDismiss, children }: OverlayProps) {
-  const dialog = useRef<HTMLDialogElement>(null);
-  // The content waits for the dialog to open, or its first field could not take the focus.
-  const [isOpen, setIsOpen] = useState(false);
-
-  useLayoutEffect(() => {
-    const element = dialog.current;
-    element?.showModal();
-    setIsOpen(true);
-    return () => element?.close();
-  }, []);
-
   const onKey = (event: KeyboardEvent<HTMLDialogElement>) => {
     const target = event.target as HTMLElement;
     if (target.closest('dialog') !== event.currentTarget) return;
@@ -56,7 +52,6 @@ export function Overlay({ label, onDismiss, children }: OverlayProps) {
 
   return (
     <dialog
-      ref={dialog}
       aria-label={label}
       style={fullWindow}
       onKeyDownCapture={onKey}
@@ -66,7 +61,8 @@ export function Overlay({ label, onDismiss, children }: OverlayProps) {
         onDismiss();
       }}
     >
-      {isOpen && children}
+      <span ref={openAround} />
+      {children}
     </dialog>
   );
 }

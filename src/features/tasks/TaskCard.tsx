@@ -1,5 +1,5 @@
 // One open task. Every action has a button; a swipe is only a shortcut to the same ones.
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -25,46 +25,56 @@ interface Props {
   onDelete(): void;
 }
 
-export function TaskCard({ task, isOverdue, onDone, onSkip, onDelete }: Props) {
+interface ShortcutsProps {
+  row: SwipeableMethods;
+  actions: Partial<Record<IconName, () => void>>;
+}
+
+/** What a swipe reveals. Hidden from screen readers and the keyboard, which have the buttons. */
+function Shortcuts({ row, actions }: ShortcutsProps) {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const isSwiping = useRef(false);
-  const name = taskName(task);
-
-  // A drag with a mouse ends in a click on whatever it began on.
-  const unlessSwiping = (act: () => void) => () => isSwiping.current || act();
-  const swiping = (value: boolean) => () => void (isSwiping.current = value);
-
-  // Hidden from screen readers and the keyboard, which have the buttons.
-  const revealed = (...actions: [IconName, () => void][]) => (
+  return (
     <View aria-hidden style={styles.revealed}>
-      {actions.map(([icon, act]) => (
+      {Object.entries(actions).map(([icon, act]) => (
         <Touch
           key={icon}
           tabIndex={-1}
           testID={`swipe-${icon}`}
           style={styles.shortcut}
           onPress={() => {
-            swipeable.current?.close();
+            row.close();
             act();
           }}
         >
-          <Icon name={icon} tone="onFill" size={26} />
+          <Icon name={icon as IconName} tone="onFill" size={26} />
         </Touch>
       ))}
     </View>
   );
+}
+
+export function TaskCard({ task, isOverdue, onDone, onSkip, onDelete }: Props) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [isSwiping, setIsSwiping] = useState(false);
+  const name = taskName(task);
+
+  // A drag with a mouse ends in a click on whatever it began on.
+  const unlessSwiping = (act: () => void) => () => isSwiping || act();
+  const swiping = (value: boolean) => () => setIsSwiping(value);
 
   return (
     <Swipeable
-      ref={swipeable}
       onSwipeableOpenStartDrag={swiping(true)}
       onSwipeableCloseStartDrag={swiping(true)}
       onSwipeableOpen={swiping(false)}
       onSwipeableClose={swiping(false)}
-      renderLeftActions={() => revealed(['check', onDone])}
-      renderRightActions={() => revealed(['skip-forward', onSkip], ['trash-2', onDelete])}
+      renderLeftActions={(_progress, _drag, row) => (
+        <Shortcuts row={row} actions={{ check: onDone }} />
+      )}
+      renderRightActions={(_progress, _drag, row) => (
+        <Shortcuts row={row} actions={{ 'skip-forward': onSkip, 'trash-2': onDelete }} />
+      )}
     >
       <Card>
         <View style={styles.top}>

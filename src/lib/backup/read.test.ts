@@ -66,6 +66,12 @@ test.each([
     rewritten((_, value) => (isInstant(value) ? value.replace('.000', '') : value)),
   ],
   [
+    'a space for the T, and offsets without a colon',
+    rewritten((_, value) =>
+      isInstant(value) ? value.replace('T', ' ').replace('Z', '+0000') : value
+    ),
+  ],
+  [
     'offsets',
     rewritten((_, value) =>
       isInstant(value)

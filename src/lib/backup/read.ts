@@ -69,8 +69,8 @@ function parse(text: string): unknown {
   if (isFloodedWith('{', text)) throw new Refusal(t('backup.refusals.flooded'));
   try {
     return JSON.parse(text);
-  } catch {
-    throw new Refusal(t('backup.refusals.notJson'));
+  } catch (error) {
+    throw new Refusal(t('backup.refusals.notJson'), [(error as SyntaxError).message]);
   }
 }
 
