@@ -25,6 +25,15 @@ async function pickFolder(): Promise<Directory | null> {
   }
 }
 
+/** iOS refuses to create a file whose name is taken, and nothing there may be overwritten. */
+function unusedName(name: string, taken: Set<string>): string {
+  let candidate = name;
+  for (let copy = 2; taken.has(candidate); copy += 1) {
+    candidate = name.replace(/\.\w+$/, ` (${copy})$&`);
+  }
+  return candidate;
+}
+
 export const files: Files = {
   write(name, kind, text) {
     const folder = new Directory(outbox(), newId());
@@ -45,8 +54,11 @@ export const files: Files = {
   async saveToFolder(outgoing) {
     const folder = await pickFolder();
     if (!folder) return false;
+    const taken = new Set(folder.list().map((entry) => entry.name));
     for (const { name, kind, uri } of outgoing) {
-      folder.createFile(name, MEDIA_TYPES[kind].mimeType).write(await new File(uri).bytes());
+      folder
+        .createFile(unusedName(name, taken), MEDIA_TYPES[kind].mimeType)
+        .write(await new File(uri).bytes());
     }
     return true;
   },

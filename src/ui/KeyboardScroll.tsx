@@ -1,8 +1,8 @@
 // A scroll view that brings the focused field back into sight when the keyboard shrinks it.
 import { useRef } from 'react';
 import {
-  Keyboard,
   type LayoutChangeEvent,
+  Platform,
   ScrollView,
   type ScrollViewProps,
   TextInput,
@@ -16,7 +16,8 @@ export function KeyboardScroll(props: ScrollViewProps) {
 
   const revealFocusedField = ({ nativeEvent }: LayoutChangeEvent) => {
     const viewport = scroll.current?.getNativeScrollRef();
-    if (!Keyboard.isVisible() || !viewport) return;
+    // A browser does this by itself.
+    if (Platform.OS === 'web' || !viewport) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(viewport, (_x, top, _width, height) => {
       const y = top + height + spacing.xxl - nativeEvent.layout.height;
       if (y > offset.current) scroll.current?.scrollTo({ y, animated: false });

@@ -14,7 +14,11 @@ export function Overlay({ onDismiss, children }: OverlayProps) {
     return () => subscription.remove();
   }, [onDismiss]);
   return (
-    <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onDismiss}
+      style={StyleSheet.absoluteFill}
+    >
       {children}
     </View>
   );

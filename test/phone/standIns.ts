@@ -78,6 +78,11 @@ class Directory extends Entry {
     return new Directory(phone.folderToPick);
   }
 
+  list() {
+    const inside = [...phone.disk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+    return inside.map((uri) => ({ name: uri.split('/').pop() }));
+  }
+
   createFile(name) {
     const file = new File(this, name);
     file.create();

@@ -102,12 +102,14 @@ test('a full disk is explained, and nothing changes', async () => {
   expect(await dump()).toEqual(sample());
 });
 
-test('Save to folder writes every part, and a cancel is no failure', async () => {
+test('Save to folder writes every part, overwrites nothing, and a cancel is no failure', async () => {
   await launch('/more/backup', { data: synthetic({ lots: 2001 }) });
   await press('Save to folder');
   expect(sees('Not exported')).toBe(false);
   phone.folderToPick = 'content://documents';
   await press('Save to folder');
+  await press('Save to folder');
   const saved = [...phone.disk].filter(([uri]) => uri.startsWith('content:'));
-  expect(saved.map(([, bytes]) => JSON.parse(bytes.toString()).part.index)).toEqual([1, 2]);
+  expect(saved.map(([, bytes]) => JSON.parse(bytes.toString()).part.index)).toEqual([1, 2, 1, 2]);
+  expect(saved[3][0]).toMatch(/part-2-of-2 \(2\)\.json$/);
 });

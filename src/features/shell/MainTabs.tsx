@@ -1,6 +1,7 @@
 // The five tabs. They keep every screen clear of the status bar and of a notch at either side.
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReminderTaps } from '@/state/reminders';
@@ -46,6 +47,12 @@ export function MainTabs() {
   return (
     <Tabs
       backBehavior="fullHistory"
+      // Edge to edge, neither platform makes room for the keyboard by itself.
+      screenLayout={({ children }) => (
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          {children}
+        </KeyboardAvoidingView>
+      )}
       tabBar={(props) => <Bar {...props} />}
       screenOptions={{
         headerShown: false,

@@ -69,11 +69,12 @@ export function TaskCard({ task, isOverdue, onDone, onSkip, onDelete }: Props) {
       onSwipeableCloseStartDrag={swiping(true)}
       onSwipeableOpen={swiping(false)}
       onSwipeableClose={swiping(false)}
-      renderLeftActions={(_progress, _drag, row) => (
-        <Shortcuts row={row} actions={{ check: onDone }} />
-      )}
+      // All on one side: on Android, the hidden side would take the taps meant for the other.
       renderRightActions={(_progress, _drag, row) => (
-        <Shortcuts row={row} actions={{ 'skip-forward': onSkip, 'trash-2': onDelete }} />
+        <Shortcuts
+          row={row}
+          actions={{ 'trash-2': onDelete, 'skip-forward': onSkip, check: onDone }}
+        />
       )}
     >
       <Card>
@@ -120,7 +121,7 @@ const useStyles = themed((colour) => ({
   icon: { alignItems: 'center', marginRight: -spacing.sm },
   revealed: { flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
   shortcut: {
-    width: 72,
+    width: 60,
     alignItems: 'center',
     borderRadius: corners.field,
     backgroundColor: colour.rind,
