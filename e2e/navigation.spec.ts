@@ -2,7 +2,19 @@ import { formatDay } from '@/lib/days';
 
 import { IDS, sampleText } from '../test/sample';
 import { backupText, synthetic } from '../test/synthetic';
-import { button, download, field, openTab, press, restore, shown } from './steps';
+import {
+  agree,
+  button,
+  confirmReplace,
+  download,
+  field,
+  openTab,
+  pickFile,
+  press,
+  restore,
+  restored,
+  shown,
+} from './steps';
 import { expect, test } from './test';
 
 const PHONE = { width: 390, height: 844 };
@@ -163,4 +175,63 @@ test('lists that are covered, or behind another tab, mount no more rows', async 
   await download(page, 'Export report');
   await page.waitForTimeout(1000);
   expect(await page.locator('button').count()).toBeLessThan(100);
+});
+
+test('More leads to its menu after a comparison was the first thing in it', async ({ page }) => {
+  await restore(page, sampleText);
+  await page.goto(`/makes/${IDS.tomme}`);
+  await press(page, 'Compare');
+  await button(page, 'Export report').waitFor();
+  await press(page, 'Back');
+  await openTab(page, 'More');
+  await expect(button(page, /^Backup/)).toBeVisible();
+});
+
+test('the browser’s Back closes a dialog, then leads from a new make to the list', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await press(page, 'New make');
+  await field(page, 'Recipe name').fill('Brie');
+  await field(page, 'Litres used').fill('8');
+  await press(page, 'Save');
+  await press(page, 'Delete');
+  await page.getByRole('dialog').waitFor();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('heading', { name: 'Brie' })).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL('/makes');
+});
+
+test('Back after a reload reopens the earlier screen', async ({ page }) => {
+  await restore(page, sampleText);
+  await page.goto(`/wheels/${IDS.wheel}`);
+  await press(page, 'Add weighing');
+  await field(page, 'Mass').waitFor();
+  await page.reload();
+  await field(page, 'Mass').waitFor();
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'T1-1' })).toBeVisible();
+});
+
+test('a delete or a restore leaves no dead pane', async ({ page }) => {
+  await page.setViewportSize(TABLET);
+  await restore(page, sampleText);
+  await openTab(page, 'Wheels');
+  await press(page, /^T3-1/);
+  await press(page, /^Make Tomme/);
+  await page.getByRole('heading', { name: 'Yield' }).waitFor();
+  await press(page, 'Delete');
+  await agree(page, 'Delete');
+  await expect(shown(page, 'Choose a wheel')).toBeVisible();
+
+  await press(page, /^T2-1/);
+  await openTab(page, 'More');
+  await press(page, 'Finish');
+  await pickFile(page, backupText(synthetic({})));
+  await confirmReplace(page);
+  await restored(page);
+  await openTab(page, 'Wheels');
+  await expect(page).toHaveURL('/wheels');
 });

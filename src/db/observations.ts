@@ -1,8 +1,18 @@
 // Observations of a make or a wheel. A make's list takes in those of its wheels.
+import { t } from '@/i18n';
 import type { Observation } from '@/lib/model';
+import { RuleError } from '@/lib/problems';
 
 import type { Session } from './database';
-import { columnsOf, draftOf, type DraftRequest, type Owner, type Page, paged } from './records';
+import {
+  columnsOf,
+  draftOf,
+  type DraftRequest,
+  type Owner,
+  type Page,
+  paged,
+  putRecord,
+} from './records';
 
 export type ObservationRow = Observation & { label: string | null };
 
@@ -26,3 +36,9 @@ export const draftObservation = (session: Session, request: DraftRequest) =>
     ph: null,
     tempC: null,
   }));
+
+export async function saveObservation(session: Session, observation: Observation): Promise<void> {
+  const { text, ph, tempC } = observation;
+  if (text === '' && ph === null && tempC === null) throw new RuleError(t('notes.blank'), 'text');
+  await putRecord(session, 'observations', observation);
+}

@@ -1,6 +1,7 @@
 // Reading and writing records of any entity. Every write in the app, a restore included, ends in
 // writeRecords.
 import { t } from '@/i18n';
+import { doubtTime } from '@/lib/doubts';
 import {
   type AnyRecord,
   type Entity,
@@ -102,6 +103,9 @@ export async function putRecord<E extends Entity>(
   if (stored && sameValues(entity, stored, checked.value)) return;
   await writeRecords(session, entity, [checked.value]);
 }
+
+export const questionTime = async (session: Session, { at }: { at: string }) =>
+  doubtTime(at, session.today);
 
 /** What every new record starts with. Its id is fixed now, so saving it twice saves it once. */
 export const fresh = (session: Session) => ({

@@ -1,6 +1,11 @@
 // New wheels' defaults, and what else must follow when a wheel is saved.
+import min from 'lodash/min';
+
+import { t } from '@/i18n';
+import { dayOf, formatDay } from '@/lib/days';
 import { doubtWheel } from '@/lib/doubts';
 import { isActive, type Make, type Wheel } from '@/lib/model';
+import { RuleError } from '@/lib/problems';
 import { firstLabel, labelAfter, recipeInitial } from '@/lib/wheelLabels';
 import { yieldOf } from '@/lib/yield';
 
@@ -56,11 +61,21 @@ export async function questionWheel(session: Session, wheel: Wheel): Promise<str
   return doubtWheel(wheel.originalMassG, yieldOf(milk, stored), yieldOf(milk, after));
 }
 
+async function refuseIfRecordedEarlier(session: Session, { id, formedOn }: Wheel): Promise<void> {
+  const earliest = 'WHERE wheelId = ? ORDER BY at LIMIT 1';
+  const weighings = await selectRecords(session, 'weightRecords', earliest, id);
+  const tastings = await selectRecords(session, 'tastingNotes', earliest, id);
+  const day = min([...weighings.map(({ at }) => at), ...tastings.map(({ at }) => dayOf(at))]);
+  if (day && day < formedOn)
+    throw new RuleError(t('wheels.afterRecords', { day: formatDay(day) }), 'formedOn');
+}
+
 export async function saveWheel(session: Session, wheel: Wheel): Promise<void> {
   const stored = await findRecord(session, 'wheels', wheel.id);
   await putRecord(session, 'wheels', wheel);
   if (!stored) return;
 
+  if (wheel.formedOn > stored.formedOn) await refuseIfRecordedEarlier(session, wheel);
   if (stored.formedOn !== wheel.formedOn) await refreshTastingAges(session, wheel);
   if (stored.status !== wheel.status && !isActive(wheel.status)) {
     await session.run(

@@ -121,3 +121,11 @@ test('the list filters by status and searches labels and recipes', async () => {
   expect(await labels('chevre', 'all')).toEqual(['C1-1', 'C1-2']);
   expect(await labels('t2-', 'active')).toEqual(['T2-1', 'T2-2']);
 });
+
+test('a wheel cannot be re-dated past its first weighing', async () => {
+  const { write } = await testDatabase(sample());
+  await write(editWheel, { id: IDS.wheel }, { formedOn: '2026-09-19' });
+  await expect(write(editWheel, { id: IDS.wheel }, { formedOn: '2026-09-20' })).rejects.toThrow(
+    'weighed or tasted on 19 Sep 2026'
+  );
+});

@@ -4,6 +4,7 @@ import { Big } from 'big.js';
 
 import { t } from '@/i18n';
 
+import { dayOf, formatInstant } from './days';
 import { grams, yieldFigure } from './figures';
 import type { Weighed } from './weightChange';
 import type { Yield } from './yield';
@@ -31,3 +32,7 @@ export function doubtWeighing({ originalMassG, massG }: Weighed): string | null 
     ? null
     : t('wheels.doubts.weighing', { mass: grams(massG), original: grams(originalMassG) });
 }
+
+/** A slipped year would stand as the cave's latest reading, or a make's last care, for good. */
+export const doubtTime = (at: string, today: string): string | null =>
+  dayOf(at) > today ? t('editor.futureTime', { time: formatInstant(at) }) : null;

@@ -1,5 +1,6 @@
 // Opens the database and hands it to the app, with the cache through which screens read it.
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import memoize from 'lodash/memoize';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -15,18 +16,25 @@ export type Opening =
   | { status: 'failed'; error: unknown }
   | { status: 'open'; database: Database };
 
+/** Once for each launch: a browser's Back can remount even the root, which must not open it again. */
+export const openOnce = memoize(
+  async (onWaiting: () => void) => {
+    adoptRegion();
+    await becomeSoleInstance(onWaiting);
+    return openDatabase(await connect(), { now, newId });
+  },
+  () => 'database'
+);
+
 export function useOpening(): Opening {
   const [opening, setOpening] = useState<Opening>({ status: 'opening' });
   useEffect(() => {
-    const open = async () => {
-      adoptRegion();
-      await becomeSoleInstance(() => setOpening({ status: 'elsewhere' }));
-      setOpening({ status: 'open', database: await openDatabase(await connect(), { now, newId }) });
-    };
-    open().catch((error: unknown) =>
-      setOpening(
-        error instanceof NewerDatabaseError ? { status: 'newer' } : { status: 'failed', error }
-      )
+    openOnce(() => setOpening({ status: 'elsewhere' })).then(
+      (database) => setOpening({ status: 'open', database }),
+      (error: unknown) =>
+        setOpening(
+          error instanceof NewerDatabaseError ? { status: 'newer' } : { status: 'failed', error }
+        )
     );
   }, []);
   return opening;

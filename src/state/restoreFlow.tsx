@@ -1,5 +1,5 @@
-// The steps from choosing a backup to having restored it. They live above the navigator, so that a
-// restore finishes and reports wherever the person has gone meanwhile.
+// The steps from choosing a backup to having restored it. They live above the navigator, because
+// they start on one screen and are shown on another.
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useState, useSyncExternalStore } from 'react';
 

@@ -1,13 +1,22 @@
 // Questions that need an answer before anything else happens. Each sheet has a host of its own,
 // so that its dialogs are drawn above it.
-import { createContext, type ReactNode, use, useCallback, useRef, useState } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 
+import { holdPage } from '@/device/browserHistory';
 import { corners, sizes, spacing } from '@/theme';
 
 import { ButtonRow } from './Button';
-import { Overlay } from './Overlay';
+import { Overlay, type OverlayProps } from './Overlay';
 import { themed } from './styles';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -27,32 +36,40 @@ const AskContext = createContext<(question: Question) => Promise<boolean>>(async
 
 export const useConfirm = () => use(AskContext);
 
-function Dialog({ title, message, proceed, decline, isDestructive, answer }: Asked) {
+/** A card over a dimmed screen. Every kind of Back dismisses it, and leaves the screen alone. */
+export function DialogFrame({ label, onDismiss, children }: OverlayProps) {
   const styles = useStyles();
+  useEffect(() => holdPage(onDismiss), [onDismiss]);
+  return (
+    <Overlay label={label} onDismiss={onDismiss}>
+      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
+        <View style={styles.dialog}>{children}</View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+function Dialog({ title, message, proceed, decline, isDestructive, answer }: Asked) {
   const { t } = useTranslation();
   const dismiss = () => answer(false);
   useAnnouncement(`${title} ${message}`);
   return (
-    <Overlay label={title} onDismiss={dismiss}>
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
-        <View style={styles.dialog}>
-          <Text variant="heading" heading={2}>
-            {title}
-          </Text>
-          <Text>{message}</Text>
-          <ButtonRow
-            buttons={[
-              { label: decline ?? t(proceed ? 'common.cancel' : 'common.ok'), onPress: dismiss },
-              proceed !== undefined && {
-                label: proceed,
-                look: isDestructive ? 'danger' : 'main',
-                onPress: () => answer(true),
-              },
-            ]}
-          />
-        </View>
-      </ScrollView>
-    </Overlay>
+    <DialogFrame label={title} onDismiss={dismiss}>
+      <Text variant="heading" heading={2}>
+        {title}
+      </Text>
+      <Text>{message}</Text>
+      <ButtonRow
+        buttons={[
+          { label: decline ?? t(proceed ? 'common.cancel' : 'common.ok'), onPress: dismiss },
+          proceed !== undefined && {
+            label: proceed,
+            look: isDestructive ? 'danger' : 'main',
+            onPress: () => answer(true),
+          },
+        ]}
+      />
+    </DialogFrame>
   );
 }
 

@@ -5,6 +5,7 @@ import { AppState, Dimensions } from 'react-native';
 
 import { openDatabase } from '@/db/open';
 import { readWorkspace, replaceWorkspace } from '@/db/workspace';
+import { openOnce } from '@/state/WorkspaceProvider';
 
 import { phone } from './standIns';
 
@@ -31,6 +32,7 @@ export async function launch(
 ) {
   jest.useFakeTimers({ now: new Date(now) });
   jest.mocked(AppState.addEventListener).mockClear();
+  openOnce.cache.clear();
   resize(window);
   if (data) await (await stored()).write((session) => replaceWorkspace(session, data));
   const app = renderRouter('./app', { initialUrl: url });

@@ -95,3 +95,19 @@ test('a tasting added on a make asks which wheel, and is listed with its age', a
   await press('Save');
   expect(sees('T3-2 · 6 Jan 2027 · 60 days old')).toBe(true);
 });
+
+test('a blank observation is refused, and a reading dated in the future asks first', async () => {
+  const data = sample();
+  data.climateReadings[0].at = '2072-01-06T08:00:00.000Z';
+  await launch(`/makes/${IDS.gouda}`, { data });
+  await press('Add observation');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Write what you saw/);
+  await press('Close');
+
+  await press('Caves', 'tab');
+  await press(/Cellar/);
+  await press(/6 Jan 2072/);
+  await press('Save');
+  expect(sees('6 Jan 2072, 08:00, is in the future')).toBe(true);
+});

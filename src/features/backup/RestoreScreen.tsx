@@ -123,6 +123,9 @@ function Step({ state }: { state: RestoreStep }) {
           <Preview preview={state.preview} />
         </>
       );
+    case 'restoring':
+      // RestoreInProgress covers the app.
+      return null;
     case 'restored':
       return <Restored difference={state.difference} />;
     default:

@@ -100,7 +100,7 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
     if (!saved) isSaving.current = false;
     else if (instead) instead(saved);
     else {
-      leave(() => afterSave?.(saved));
+      leave(afterSave && (() => afterSave(saved)));
       toast(t('common.saved'));
     }
   }

@@ -5,7 +5,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { holdPage } from '@/device/browserHistory';
+import { afterGoingBack, holdPage } from '@/device/browserHistory';
 import { useConfirm } from '@/ui/Dialogs';
 
 import { goBack } from '../shell/navigation';
@@ -29,6 +29,12 @@ export function useLeaveGuard(hasChanges: boolean): (next?: () => void) => void 
   });
 
   useEffect(() => (hasChanges ? holdPage(goBack) : undefined), [hasChanges]);
-  useEffect(() => () => leaving.current?.next?.(), []);
+  useEffect(
+    () => () => {
+      const next = leaving.current?.next;
+      if (next) afterGoingBack(next);
+    },
+    []
+  );
   return leave;
 }

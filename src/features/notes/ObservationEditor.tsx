@@ -1,4 +1,5 @@
-import { draftObservation } from '@/db/observations';
+import { draftObservation, saveObservation } from '@/db/observations';
+import { questionTime } from '@/db/records';
 import { FieldRow } from '@/ui/form/Labelled';
 
 import { DateField, NumberField, TextField } from '../editing/fields';
@@ -6,7 +7,12 @@ import { RecordEditor } from '../editing/RecordEditor';
 
 export function ObservationEditor() {
   return (
-    <RecordEditor entity="observations" load={draftObservation}>
+    <RecordEditor
+      entity="observations"
+      load={draftObservation}
+      question={questionTime}
+      save={saveObservation}
+    >
       <TextField name="text" multiline autoFocus />
       <FieldRow>
         <NumberField name="ph" />

@@ -10,7 +10,6 @@ import { Button } from '@/ui/Button';
 import { useConfirm } from '@/ui/Dialogs';
 import { toast } from '@/ui/Toasts';
 
-import { goBack } from '../shell/navigation';
 import { useGuarded } from '../shell/useGuarded';
 
 export interface Deletion {
@@ -44,7 +43,7 @@ export function useDelete() {
     }, t('records.notDeleted'));
 }
 
-export function DeleteButton({ onDeleted = goBack, ...record }: Deletion) {
+export function DeleteButton(deletion: Deletion) {
   const { t } = useTranslation();
   const remove = useDelete();
   return (
@@ -52,7 +51,7 @@ export function DeleteButton({ onDeleted = goBack, ...record }: Deletion) {
       label={t('common.delete')}
       look="caution"
       icon="trash-2"
-      onPress={() => remove({ ...record, onDeleted })}
+      onPress={() => remove(deletion)}
       style={{ alignSelf: 'flex-start' }}
     />
   );

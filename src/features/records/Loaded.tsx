@@ -1,6 +1,7 @@
 // A screen's three other states: still loading, failed, and a record that is not there.
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +12,7 @@ import { Notice } from '@/ui/Notice';
 import { Page } from '@/ui/Page';
 import { useColours } from '@/ui/styles';
 
-import { useBack } from '../shell/navigation';
+import { goBack, useBack } from '../shell/navigation';
 
 export function ReadFailure({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const { t } = useTranslation();
@@ -20,6 +21,18 @@ export function ReadFailure({ error, onRetry }: { error: unknown; onRetry(): voi
       <ButtonRow buttons={[{ label: t('common.retry'), onPress: onRetry }]} />
     </Notice>
   );
+}
+
+/** A record that is deleted, or that a restore takes, closes its screen when that is next shown. */
+function useLeaveOnceGone(data: unknown): boolean {
+  const isFocused = useIsFocused();
+  const [wasFound, setWasFound] = useState(false);
+  if (data && !wasFound) setWasFound(true);
+  const isGone = wasFound && data === null;
+  useEffect(() => {
+    if (isGone && isFocused) goBack();
+  }, [isGone, isFocused]);
+  return isGone;
 }
 
 interface Props<Data> {
@@ -33,8 +46,10 @@ export function Loaded<Data>({ query, what, children }: Props<Data>) {
   const onBack = useBack();
   const backgroundColor = useColours().page;
 
+  const isLeaving = useLeaveOnceGone(query.data);
+
   if (query.data && !query.error) return children(query.data);
-  if (query.isPending) return <View style={{ flex: 1, backgroundColor }} />;
+  if (query.isPending || isLeaving) return <View style={{ flex: 1, backgroundColor }} />;
   return (
     <Page title={t(`kinds.${what}`)} onBack={onBack}>
       {query.error ? (

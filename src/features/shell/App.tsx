@@ -19,6 +19,7 @@ import { ColoursProvider, useColours } from '@/ui/styles';
 import { Toasts } from '@/ui/Toasts';
 import { useAppFonts } from '@/ui/useAppFonts';
 
+import { RestoreInProgress } from '../backup/RestoreInProgress';
 import { CannotOpen } from './CannotOpen';
 
 void preventAutoHideAsync();
@@ -42,6 +43,7 @@ function Screens() {
           })}
         />
       </DialogHost>
+      <RestoreInProgress />
       <Toasts />
       <ReminderKeeper />
     </ThemeProvider>

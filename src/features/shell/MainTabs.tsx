@@ -29,7 +29,8 @@ function Bar({ state, navigation }: BottomTabBarProps) {
     isActive: index === state.index,
     onPress() {
       // A comparison opened from a make stands alone in More; the tab itself leads to the menu.
-      if (route.state?.routes[0]?.name === 'trials') {
+      const stack = route.state ?? (route.params as Pick<typeof route, 'state'> | undefined)?.state;
+      if (stack?.routes[0]?.name === 'trials') {
         return navigation.navigate(route.name, { state: { routes: [{ name: 'index' }] } });
       }
       // The tab's stack hears this, and returns to its list if it was already showing.

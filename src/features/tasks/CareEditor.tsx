@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { draftCareEvent } from '@/db/careEvents';
+import { questionTime } from '@/db/records';
 import { CARE_TYPES } from '@/lib/model';
 
 import { ChoiceField, DateField, TextField } from '../editing/fields';
@@ -16,7 +17,7 @@ export function CareTypeField() {
 
 export function CareEditor() {
   return (
-    <RecordEditor entity="careEvents" load={draftCareEvent}>
+    <RecordEditor entity="careEvents" load={draftCareEvent} question={questionTime}>
       <CareTypeField />
       <DateField name="at" hasTime />
       <TextField name="note" multiline />

@@ -72,6 +72,7 @@ export const cheese = {
     savedOne: 'Saved {{label}}, {{mass}}.',
     inFuture: 'This date is in the future. Choose today or earlier.',
     beforeFormed: 'The wheel was formed on {{day}}. Choose that day or later.',
+    afterRecords: 'This wheel was weighed or tasted on {{day}}. Choose that day or earlier.',
     doubts: {
       tiny: 'That was read as {{mass}}, which is very small for a wheel. Mass is in grams.',
       highYield: 'That was read as {{mass}}, which lifts this make’s yield to {{figure}} kg/10 L.',
@@ -80,6 +81,7 @@ export const cheese = {
   },
   notes: {
     observation: 'Observation',
+    blank: 'Write what you saw, or enter a pH or a temperature.',
     tasting: 'Tasting',
     addObservation: 'Add observation',
     addTasting: 'Add tasting',

@@ -57,6 +57,7 @@ export const common = {
       proceed: 'Discard',
       decline: 'Keep editing',
     },
+    futureTime: 'That time, {{time}}, is in the future.',
     unlikely: { title: 'Is that right?', proceed: 'Save anyway', decline: 'Change it' },
   },
   records: {
