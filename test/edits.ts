@@ -31,7 +31,7 @@ export const editWheel = editor(draftWheel, saveWheel);
 export const editWeighing = editor(draftWeighing, saveWeighing);
 export const editTasting = editor(draftTasting, saveTasting);
 export const editTask = editor(draftTask, saveTask);
-export const editCave = editor(draftCave, put('caves'));
+const editCave = editor(draftCave, put('caves'));
 
 /** `milk` is a list of [lot id, litres]. */
 export async function editMake(session, request, milk, recipeName = 'Tomme') {

@@ -19,7 +19,7 @@ const byDate = (direction: 'ASC' | 'DESC') =>
   `ORDER BY date ${direction}, createdAt ${direction}, id ${direction}`;
 
 /** What each of these makes' yield is worked out from. */
-export async function yieldSources(session: Session, ids: string[]) {
+async function yieldSources(session: Session, ids: string[]) {
   const list = JSON.stringify(ids);
   const milk = await session.all<Pick<MakeMilk, 'makeId' | 'litresUsed'>>(
     `SELECT makeId, litresUsed FROM makeMilks WHERE makeId ${IN_LIST}`,
