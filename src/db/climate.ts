@@ -2,6 +2,8 @@
 // and highest value of each short stretch of time, so that no spike is lost.
 import range from 'lodash/range';
 
+import { DAY_MS } from '@/lib/days';
+
 import type { Session } from './database';
 import { draftOf, type DraftRequest, type Owner, type Page, paged, selectRecords } from './records';
 
@@ -17,7 +19,6 @@ export interface ClimateSeries {
 }
 
 const MOST_POINTS = 400;
-const DAY_MS = 86_400_000;
 
 export const listReadings = (session: Session, cave: Owner, page: Page) =>
   selectRecords(

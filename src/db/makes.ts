@@ -8,7 +8,7 @@ import type { Session, SqlValue } from './database';
 import { columnsOf, findRecord, IN_LIST, type Owner, type Page, paged } from './records';
 
 export type MakeRow = Pick<Make, 'id' | 'date' | 'recipeName'> & { yield: Yield };
-export type MilkUsed = MilkLot & Pick<MakeMilk, 'makeId' | 'litresUsed'> & { useId: string };
+export type MilkUsed = MilkLot & Pick<MakeMilk, 'makeId' | 'litresUsed'>;
 
 export interface MakeFilter {
   search: string;
@@ -18,29 +18,24 @@ export interface MakeFilter {
 const byDate = (direction: 'ASC' | 'DESC') =>
   `ORDER BY date ${direction}, createdAt ${direction}, id ${direction}`;
 
-/** What each of these makes' yield is worked out from. */
-async function yieldSources(session: Session, ids: string[]) {
-  const list = JSON.stringify(ids);
-  const milk = await session.all<Pick<MakeMilk, 'makeId' | 'litresUsed'>>(
-    `SELECT makeId, litresUsed FROM makeMilks WHERE makeId ${IN_LIST}`,
-    list
-  );
-  const wheels = await session.all<Pick<Wheel, 'makeId' | 'originalMassG'>>(
+const originalMasses = (session: Session, makeIds: string[]) =>
+  session.all<Pick<Wheel, 'makeId' | 'originalMassG'>>(
     `SELECT makeId, originalMassG FROM wheels WHERE makeId ${IN_LIST}`,
-    list
+    JSON.stringify(makeIds)
   );
-  return { milkOf: groupedBy(milk, 'makeId'), wheelsOf: groupedBy(wheels, 'makeId') };
-}
 
 async function selectRows(session: Session, clauses: string, ...params: SqlValue[]) {
   const makes = await session.all<Omit<MakeRow, 'yield'>>(
     `SELECT id, date, recipeName FROM makes ${clauses}`,
     ...params
   );
-  const { milkOf, wheelsOf } = await yieldSources(
-    session,
-    makes.map(({ id }) => id)
+  const ids = makes.map(({ id }) => id);
+  const milk = await session.all<Pick<MakeMilk, 'makeId' | 'litresUsed'>>(
+    `SELECT makeId, litresUsed FROM makeMilks WHERE makeId ${IN_LIST}`,
+    JSON.stringify(ids)
   );
+  const milkOf = groupedBy(milk, 'makeId');
+  const wheelsOf = groupedBy(await originalMasses(session, ids), 'makeId');
   return makes.map((make): MakeRow => ({
     ...make,
     yield: yieldOf(milkOf(make.id), wheelsOf(make.id)),
@@ -69,7 +64,7 @@ export const findMakeRows = (session: Session, ids: string[]) =>
 
 export const milkUsedBy = (session: Session, makeIds: string[]) =>
   session.all<MilkUsed>(
-    `SELECT ${columnsOf('milkLots')}, makeId, litresUsed, makeMilks.id AS useId
+    `SELECT ${columnsOf('milkLots')}, makeId, litresUsed
      FROM makeMilks JOIN milkLots ON milkLots.id = milkLotId
      WHERE makeId ${IN_LIST} ORDER BY makeMilks.rowid`,
     JSON.stringify(makeIds)
@@ -78,13 +73,9 @@ export const milkUsedBy = (session: Session, makeIds: string[]) =>
 export async function findMake(session: Session, id: string) {
   const make = await findRecord(session, 'makes', id);
   if (!make) return null;
-  const { milkOf, wheelsOf } = await yieldSources(session, [id]);
-  return {
-    ...make,
-    milk: await milkUsedBy(session, [id]),
-    yield: yieldOf(milkOf(id), wheelsOf(id)),
-    wheelCount: wheelsOf(id).length,
-  };
+  const milk = await milkUsedBy(session, [id]);
+  const wheels = await originalMasses(session, [id]);
+  return { ...make, milk, yield: yieldOf(milk, wheels), wheelCount: wheels.length };
 }
 
 export type MakeDetails = NonNullable<Awaited<ReturnType<typeof findMake>>>;

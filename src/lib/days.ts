@@ -8,6 +8,8 @@ import memoize from 'lodash/memoize';
 
 import { region } from '@/i18n/region';
 
+export const DAY_MS = 86_400_000;
+
 const clockIn = memoize(
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {

@@ -20,7 +20,7 @@ import { useStartRestore } from './useStartRestore';
 export function CopyCard() {
   const { t } = useTranslation();
   const { data: copy, error, refetch } = useRead(describeCopy, null);
-  const { openCopy } = useStartRestore();
+  const { restoreCopyButton } = useStartRestore();
   const write = useWrite();
   const confirm = useConfirm();
   const guarded = useGuarded();
@@ -53,7 +53,7 @@ export function CopyCard() {
                 icon: 'eye',
                 onPress: () => router.navigate('/more/backup/copy'),
               },
-              { label: t('backup.copy.restore'), icon: 'rotate-ccw', onPress: openCopy },
+              restoreCopyButton,
             ]}
           />
           <ExportCopy key={copy.takenAt} />

@@ -50,7 +50,7 @@ function CopiedMakeCard({ copied }: { copied: CopiedMake }) {
 export function CopyScreen() {
   const { t } = useTranslation();
   const query = useRead(browseCopy, null);
-  const { openCopy } = useStartRestore();
+  const { restoreCopyButton } = useStartRestore();
   const [search, setSearch] = useState('');
   const folded = fold(search);
 
@@ -76,11 +76,7 @@ export function CopyScreen() {
             <>
               <Text>{t('backup.copy.differs')}</Text>
               <DifferenceTable difference={copy.difference} isCopy />
-              <ButtonRow
-                buttons={[
-                  { label: t('backup.copy.restore'), icon: 'rotate-ccw', onPress: openCopy },
-                ]}
-              />
+              <ButtonRow buttons={[restoreCopyButton]} />
               <Text variant="heading" heading={2}>
                 {t('backup.copy.makes')}
               </Text>

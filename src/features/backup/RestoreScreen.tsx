@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Difference } from '@/lib/backup/difference';
 import type { Refusal } from '@/lib/backup/format';
-import { missingParts } from '@/lib/backup/parts';
+import { describeMissing, missingParts } from '@/lib/backup/parts';
 import type { BackupFile } from '@/lib/backup/read';
-import { countedRecords, listed } from '@/lib/figures';
+import { countedRecords } from '@/lib/figures';
 import { type RestoreStep, useRestoreFlow, useRestoreStep } from '@/state/restoreFlow';
 import { ButtonRow } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -38,15 +38,9 @@ function RefusalNotice({ refusal }: { refusal: Refusal }) {
 
 function Parts({ chosen }: { chosen: BackupFile[] }) {
   const { t } = useTranslation();
-  const missing = missingParts(chosen);
   return (
     <>
-      <Notice
-        message={t('backup.missingParts', {
-          count: missing.length,
-          parts: listed(missing.map(String)),
-        })}
-      />
+      <Notice message={describeMissing(missingParts(chosen))} />
       <Card title={t('backup.chosenParts')}>
         <Facts
           facts={chosen.map(({ name, part }) => ({
@@ -61,7 +55,7 @@ function Parts({ chosen }: { chosen: BackupFile[] }) {
 
 function Restored({ difference }: { difference: Difference }) {
   const { t } = useTranslation();
-  const { openCopy } = useStartRestore();
+  const { restoreCopyButton } = useStartRestore();
   const holding = (side: 'before' | 'after') => ({
     records: countedRecords(difference[side]) || t('backup.noRecords'),
   });
@@ -76,9 +70,7 @@ function Restored({ difference }: { difference: Difference }) {
       </Card>
       <Card title={t('backup.copy.title')}>
         <Text>{t('backup.wayBack', holding('before'))}</Text>
-        <ButtonRow
-          buttons={[{ label: t('backup.copy.restore'), icon: 'rotate-ccw', onPress: openCopy }]}
-        />
+        <ButtonRow buttons={[restoreCopyButton]} />
       </Card>
       <ButtonRow buttons={[{ label: t('backup.finish'), look: 'main', onPress: goBack }]} />
     </>

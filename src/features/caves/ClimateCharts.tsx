@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ClimatePoint, climateSeries } from '@/db/climate';
-import { dayOf, formatDay, formatDayOfYear, wallTime } from '@/lib/days';
+import { DAY_MS, dayOf, formatDay, formatDayOfYear, wallTime } from '@/lib/days';
 import { measure } from '@/lib/figures';
 import { UNITS } from '@/lib/form';
 import type { Cave } from '@/lib/model';
@@ -17,7 +17,6 @@ import { Text } from '@/ui/Text';
 import { ReadFailure } from '../records/Loaded';
 
 const RANGES = [7, 30, null] as const;
-const DAY_MS = 86_400_000;
 
 /** Times for a span of hours, days for one of months, and years too beyond that. */
 function timeLabel(time: number, span: number): string {

@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy';
 
 import { t } from '@/i18n';
 
+import { listed } from '../figures';
 import { Refusal } from './format';
 import type { BackupFile } from './read';
 
@@ -22,3 +23,6 @@ export const missingParts = (chosen: BackupFile[]): number[] =>
   range(1, (chosen[0]?.part.of ?? 1) + 1).filter(
     (index) => !chosen.some(({ part }) => part.index === index)
   );
+
+export const describeMissing = (missing: number[]): string =>
+  t('backup.missingParts', { count: missing.length, parts: listed(missing.map(String)) });

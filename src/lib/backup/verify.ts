@@ -14,13 +14,13 @@ import {
   type Workspace,
   workspaceOf,
 } from '../entities';
-import { listed, litres } from '../figures';
+import { litres } from '../figures';
 import { groupedBy } from '../grouped';
 import { litresLeft } from '../milkUse';
 import { eachBatch, type OnProgress } from '../pace';
 import { check } from '../problems';
 import { ProblemList, Refusal } from './format';
-import { missingParts } from './parts';
+import { describeMissing, missingParts } from './parts';
 import { type BackupFile, isObject } from './read';
 
 export interface Backup {
@@ -61,10 +61,7 @@ function checkMilkUse({ milkLots, makeMilks }: Workspace, problems: ProblemList)
 export async function verifyBackup(files: BackupFile[], onProgress?: OnProgress): Promise<Backup> {
   const [first] = files;
   const missing = missingParts(files);
-  if (!first || missing.length > 0) {
-    const parts = listed(missing.map(String));
-    throw new Refusal(t('backup.missingParts', { count: missing.length, parts }));
-  }
+  if (!first || missing.length > 0) throw new Refusal(describeMissing(missing));
 
   const problems = new ProblemList();
   const unknown = new Set(files.flatMap((file) => file.unknown));

@@ -6,7 +6,7 @@ import type { en } from '@/i18n/en';
 import { type Amount, formatNumber, rounded } from '@/i18n/numbers';
 
 import { formatDay } from '../days';
-import { litres, measure, percentChange, PLACES, yieldFigure } from '../figures';
+import { litres, measure, percent, percentChange, PLACES, yieldFigure } from '../figures';
 import { UNITS } from '../form';
 import { CARE_TYPES, STATUSES } from '../model';
 import type { AgedChange, ComparedMake, Comparison, Composition, Span } from './comparison';
@@ -65,7 +65,7 @@ function share(part: Composition | null, make: ComparedMake): Reading {
   const note = t('trials.partOfMilk', { part: litres(part.litres), whole: litres(whole) });
   return {
     ...figure(part.pct, t('trials.points'), PLACES.percent),
-    text: measure(part.pct, '%', PLACES.percent),
+    text: percent(part.pct),
     note: part.litres.eq(whole) ? undefined : note,
   };
 }
