@@ -44,7 +44,11 @@ test('the baseline and the age live in the address, and an edit shows at once', 
   await choose(page, 'Baseline: Tomme, 3 Oct 2026');
   await expect(page).toHaveURL(/baseline=/);
   await page.reload();
-  await expect(cells(page, 'Near day 30')).toHaveText([/^−5.9 %.*−1.1 pts/, /^−4.8 %/, /^−7.4 %/]);
+  await expect(cells(page, 'Near day 30')).toHaveText([
+    /^−5.9 %.*\s−1.1 pts/,
+    /^−4.8 %/,
+    /^−7.4 %/,
+  ]);
 
   await choose(page, 'Differences');
   await expect(cells(page, 'Set temperature')).toHaveCount(0);

@@ -1,10 +1,10 @@
 import { makeHistories } from '@/db/trials';
-import { compareMakes } from '@/lib/trials/comparison';
+import { compareMakes, withBaseline } from '@/lib/trials/comparison';
 
 import { testDatabase } from './database';
 import { sample } from './sample';
 
-export async function compareSample(ids, choice = {}, data = sample()) {
+export async function compareSample(ids, { day, baselineId } = {}, data = sample()) {
   const { read } = await testDatabase(data);
-  return compareMakes(await read(makeHistories, ids), choice);
+  return withBaseline(compareMakes(await read(makeHistories, ids), day), baselineId);
 }

@@ -49,8 +49,7 @@ export const listMakes = (session: Session, { search, oldestFirst }: MakeFilter,
     fold(search)
   );
 
-export const countMakes = (session: Session, { search }: MakeFilter) =>
-  session.count('SELECT count(*) FROM makes WHERE instr(search, ?)', fold(search));
+export const countMakes = (session: Session) => session.count('SELECT count(*) FROM makes');
 
 export const listMakesOfLot = (session: Session, lot: Owner, page: Page) =>
   selectRows(

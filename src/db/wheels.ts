@@ -65,10 +65,10 @@ export function listWheels(session: Session, filter: WheelFilter, page: Page) {
   return selectWheels(session, `${where} ${NEWEST_FIRST} ${paged(page)}`, ...params);
 }
 
-export function countWheels(session: Session, filter: WheelFilter) {
-  const [where, ...params] = matching(filter);
-  return session.count(`SELECT count(*) FROM wheels ${where}`, ...params);
-}
+export const countWheels = (session: Session) => session.count('SELECT count(*) FROM wheels');
+
+export const countActiveWheels = (session: Session) =>
+  session.count(`SELECT count(*) FROM wheels WHERE ${IS_ACTIVE}`);
 
 export function listWheelsOf(session: Session, owner: Owner, page: Page) {
   const clauses =

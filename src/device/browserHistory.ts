@@ -4,13 +4,19 @@ import pull from 'lodash/pull';
 
 const holds: { onBack(): void }[] = [];
 let isReturning = false;
+let stepsTaken = -1;
+
+// Forward, or a jump from the history menu. A browser too old to say is taken to have gone Back.
+window.navigation?.addEventListener('currententrychange', ({ from }) => {
+  stepsTaken = (window.navigation.currentEntry?.index ?? 0) - from.index;
+});
 
 window.addEventListener('popstate', (event) => {
   if (holds.length === 0 && !isReturning) return;
-  // The address has already changed, so it is stepped forward again, unseen by the router.
+  // The address has already changed, so the step is undone, unseen by the router.
   event.stopImmediatePropagation();
   isReturning = !isReturning;
-  if (isReturning) window.history.forward();
+  if (isReturning) window.history.go(-stepsTaken);
   else holds.at(-1)?.onBack();
 });
 

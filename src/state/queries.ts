@@ -7,56 +7,98 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
+import { useNavigation } from 'expo-router/react-navigation';
+import clamp from 'lodash/clamp';
 import memoize from 'lodash/memoize';
 import uniqueId from 'lodash/uniqueId';
-import { useMemo } from 'react';
+import { createContext, use, useEffect, useMemo } from 'react';
 
-import type { Job, Session } from '@/db/database';
+import type { Database, Job, Session } from '@/db/database';
 import type { PagedQuery } from '@/db/records';
 
 import { useDatabase } from './WorkspaceProvider';
 
-const PAGE_SIZE = 30;
+const FIRST_PAGE = 30;
+const LARGEST_PAGE = 480;
 
 // A function's name would not do as its key: names collide once the bundle is minified.
 const keyOf = memoize((_query: unknown) => uniqueId());
 
-/** A covered screen keeps what it has, and catches up when it is shown again. */
+/** True around a part of a screen that is out of sight. */
+export const HiddenContext = createContext(false);
+
+/** A covered screen keeps what it has. Focus is asked for, since watching it would redraw the screen. */
 function useWhileShown() {
-  const isFocused = useIsFocused();
-  return (query: { state: { data: unknown } }) => isFocused || query.state.data === undefined;
+  const navigation = useNavigation();
+  const isHidden = use(HiddenContext);
+  return (query: { state: { data: unknown } }) =>
+    query.state.data === undefined || (!isHidden && navigation.isFocused());
+}
+
+/** Call it once, at the root: a screen that is shown again reads what it has missed. */
+export function useCatchUp(): void {
+  const cache = useQueryClient();
+  const navigator = useNavigationContainerRef();
+  useEffect(
+    () =>
+      navigator.addListener('state', () => {
+        void cache.refetchQueries(
+          { type: 'active', predicate: (query) => query.state.isInvalidated },
+          { cancelRefetch: false }
+        );
+      }),
+    [cache, navigator]
+  );
 }
 
 interface ReadOptions {
   /** While new arguments are being read, go on showing the last answer. */
   keepPrevious?: boolean;
+  /** For an editor, whose own save closes it: the answer is never refreshed, and goes with it. */
+  once?: boolean;
 }
 
-/** `query` must be defined at module level, since it is part of the cache key. */
+/** It must be defined at module level, since it is part of the cache key. */
+type Query<Args, Result> = (session: Session, args: Args) => Promise<Result>;
+
+const reading = <Args, Result>(database: Database, query: Query<Args, Result>, args: Args) => ({
+  queryKey: [keyOf(query), args],
+  queryFn: () => database.read((session) => query(session, args)),
+});
+
 export function useRead<Args, Result>(
-  query: (session: Session, args: Args) => Promise<Result>,
+  query: Query<Args, Result>,
   args: Args,
-  { keepPrevious }: ReadOptions = {}
+  { keepPrevious, once }: ReadOptions = {}
 ): UseQueryResult<Result> {
-  const database = useDatabase();
   return useQuery({
-    queryKey: [keyOf(query), args],
-    queryFn: () => database.read((session) => query(session, args)),
+    ...reading(useDatabase(), query, args),
     enabled: useWhileShown(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...(once && { staleTime: 'static', gcTime: 0 }),
   });
 }
 
+/** Starts a read for a screen that is about to open. */
+export function useReadAhead() {
+  const database = useDatabase();
+  const cache = useQueryClient();
+  return <Args, Result>(query: Query<Args, Result>, args: Args) =>
+    void cache.prefetchQuery(reading(database, query, args));
+}
+
 /** A long list, read a page at a time. `rows` is undefined until the first page has come. */
-export function usePages<Args, Row>(query: PagedQuery<Args, Row>, args: Args, size = PAGE_SIZE) {
+export function usePages<Args, Row>(query: PagedQuery<Args, Row>, args: Args, size = FIRST_PAGE) {
   const database = useDatabase();
   const pages = useInfiniteQuery({
     queryKey: [keyOf(query), args, size],
     queryFn: ({ pageParam: offset }) =>
       database.read(async (session) => {
-        const rows = await query(session, args, { offset, limit: size + 1 });
-        return { rows: rows.slice(0, size), next: rows.length > size ? offset + size : null };
+        // Pages double, so that a list scrolled a long way is soon read again after a save.
+        const count = clamp(offset, size, LARGEST_PAGE);
+        const rows = await query(session, args, { offset, limit: count + 1 });
+        return { rows: rows.slice(0, count), next: rows.length > count ? offset + count : null };
       }),
     initialPageParam: 0,
     getNextPageParam: (page) => page.next,
@@ -66,9 +108,8 @@ export function usePages<Args, Row>(query: PagedQuery<Args, Row>, args: Args, si
   const rows = useMemo(() => pages.data?.pages.flatMap((page) => page.rows), [pages.data]);
   return {
     rows,
-    error: pages.error,
+    query: pages,
     hasMore: pages.hasNextPage,
-    retry: () => void pages.refetch(),
     loadMore: () => void pages.fetchNextPage({ cancelRefetch: false }),
   };
 }

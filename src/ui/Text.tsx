@@ -1,9 +1,10 @@
 // The only text component. It follows the system's text size.
+import mapValues from 'lodash/mapValues';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { type Colours, textStyles } from '@/theme';
 
-import { useColours } from './styles';
+import { themed } from './styles';
 
 export type Tone = Exclude<keyof Colours, 'series'>;
 type Variant = keyof typeof textStyles;
@@ -23,13 +24,16 @@ const MOST_SCALE: Partial<Record<Variant, number>> = { title: 1.4, figureHuge: 1
 // Even one long word gives way and wraps, rather than push its neighbours off the screen.
 const { yielding } = StyleSheet.create({ yielding: { flexShrink: 1, minWidth: 0 } });
 
+// In a sheet, so that a browser does not parse a colour for every piece of text.
+const useTones = themed(({ series: _, ...tones }) => mapValues(tones, (color) => ({ color })));
+
 export function Text({ variant = 'body', tone = 'ink', heading, style, ...rest }: Props) {
-  const colour = useColours();
+  const tones = useTones();
   return (
     <NativeText
       maxFontSizeMultiplier={MOST_SCALE[variant]}
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[variants[variant], yielding, { color: colour[tone] }, style]}
+      style={[variants[variant], yielding, tones[tone], style]}
       {...rest}
     />
   );

@@ -12,14 +12,15 @@ import { useConfirm } from '@/ui/Dialogs';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/Toasts';
 
-import { ReadFailure } from '../records/Loaded';
+import { ReadFailure } from '../records/ReadFailure';
 import { useGuarded } from '../shell/useGuarded';
 import { ExportCopy } from './ExportCopy';
 import { useStartRestore } from './useStartRestore';
 
 export function CopyCard() {
   const { t } = useTranslation();
-  const { data: copy, error, refetch } = useRead(describeCopy, null);
+  const query = useRead(describeCopy, null);
+  const copy = query.data;
   const { restoreCopyButton } = useStartRestore();
   const write = useWrite();
   const confirm = useConfirm();
@@ -40,7 +41,7 @@ export function CopyCard() {
 
   return (
     <Card title={t('backup.copy.title')}>
-      {error && <ReadFailure error={error} onRetry={() => void refetch()} />}
+      <ReadFailure query={query} />
       {copy === null && <Text tone="muted">{t('backup.copy.explanation')}</Text>}
       {copy && (
         <>

@@ -10,7 +10,7 @@ import { Text } from '@/ui/Text';
 
 import { DetailPage } from '../records/DetailPage';
 import { Loaded } from '../records/Loaded';
-import { LogCard } from '../records/Log';
+import { LogCard } from '../records/LogCard';
 import { openEditor } from '../shell/navigation';
 import { CareCards } from '../tasks/CareCards';
 import { wheelLog } from '../wheels/logs';

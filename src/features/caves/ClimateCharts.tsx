@@ -14,7 +14,7 @@ import { extentOf } from '@/ui/chart/scale';
 import { Choices } from '@/ui/Chip';
 import { Text } from '@/ui/Text';
 
-import { ReadFailure } from '../records/Loaded';
+import { ReadFailure } from '../records/ReadFailure';
 
 const RANGES = [7, 30, null] as const;
 
@@ -73,11 +73,7 @@ function ClimateChart({ of, points, target }: ChartProps) {
 export function ClimateCharts({ cave }: { cave: Cave }) {
   const { t } = useTranslation();
   const [days, setDays] = useState<(typeof RANGES)[number]>(null);
-  const { data, error, refetch } = useRead(
-    climateSeries,
-    { caveId: cave.id, days },
-    { keepPrevious: true }
-  );
+  const series = useRead(climateSeries, { caveId: cave.id, days }, { keepPrevious: true });
   return (
     <>
       <Choices
@@ -87,11 +83,11 @@ export function ClimateCharts({ cave }: { cave: Cave }) {
         value={days}
         onChange={setDays}
       />
-      {error && <ReadFailure error={error} onRetry={() => void refetch()} />}
-      <ClimateChart of="tempC" points={data?.tempC} target={[cave.targetTempC]} />
+      <ReadFailure query={series} />
+      <ClimateChart of="tempC" points={series.data?.tempC} target={[cave.targetTempC]} />
       <ClimateChart
         of="humidityPct"
-        points={data?.humidityPct}
+        points={series.data?.humidityPct}
         target={[cave.targetHumidityMin, cave.targetHumidityMax]}
       />
     </>

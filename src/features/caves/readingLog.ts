@@ -1,7 +1,7 @@
 import { listReadings } from '@/db/climate';
 import { formatInstant } from '@/lib/days';
 
-import { entriesOf, type Log } from '../records/Log';
+import { entriesOf, type Log } from '../records/log';
 import { describeReading } from './describeClimate';
 
 export const readingLog: Log = {

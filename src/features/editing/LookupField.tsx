@@ -34,7 +34,11 @@ interface OptionsProps extends Pick<Props, 'lookup' | 'makeId' | 'none'> {
 function Options({ lookup, makeId, none, label, value, onChoose }: OptionsProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const { data: found } = useRead(lookup.options, { search, makeId }, { keepPrevious: true });
+  const { data: found } = useRead(
+    lookup.options,
+    { search, makeId },
+    { keepPrevious: true, once: true }
+  );
   const hasMore = (found?.length ?? 0) > MOST_OPTIONS;
   const options = [
     ...(none ? [{ id: null, name: none }] : []),
@@ -78,7 +82,7 @@ export function LookupField({ lookup, makeId, none, startsOpen = false, ...props
   const wellStyles = useWellStyles();
   const { value, label, error, setValue } = useFormField<string | null>(props);
   const [isOpen, setIsOpen] = useState(startsOpen || (value === null && !none));
-  const { data: name } = useRead(lookup.nameOf, { id: value, makeId });
+  const { data: name } = useRead(lookup.nameOf, { id: value, makeId }, { once: true });
   const shown = value === null ? (none ?? t('editor.choose')) : (name ?? '');
 
   const choose = (id: string | null) => {

@@ -1,7 +1,6 @@
 // Every way out of an editor ends in the navigator: Close, a tap outside, Escape and each Back.
 // So this is the one place that asks before typed text is thrown away.
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { useNavigation, usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -17,7 +17,7 @@ import { describeMilk } from '../milk/describeMilk';
 import { NotesCards } from '../notes/NotesCards';
 import { DetailPage } from '../records/DetailPage';
 import { Loaded } from '../records/Loaded';
-import { LogCard } from '../records/Log';
+import { LogCard } from '../records/LogCard';
 import { useOpenLinked, useOpenTrials } from '../shell/navigation';
 import { useGuarded } from '../shell/useGuarded';
 import { wheelLog } from '../wheels/logs';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { draftMake, type MakeDraft, saveMake } from '@/db/makeEditing';
-import { suggestRecipes } from '@/db/makes';
-import { useRead } from '@/state/queries';
+import { findMake, suggestRecipes } from '@/db/makes';
+import { useRead, useReadAhead } from '@/state/queries';
 import { useDraftRequest } from '@/state/useDraft';
 import { Chip, ChipStrip } from '@/ui/Chip';
 import { FieldRow } from '@/ui/form/Labelled';
@@ -17,7 +17,7 @@ import { MilkRows } from './MilkRows';
 
 function RecipeSuggestions() {
   const { value, setValue } = useFormField({ name: 'recipeName' });
-  const { data: names = [] } = useRead(suggestRecipes, value, { keepPrevious: true });
+  const { data: names = [] } = useRead(suggestRecipes, value, { keepPrevious: true, once: true });
   const others = names.filter((name) => name !== value);
   return (
     others.length > 0 && (
@@ -31,12 +31,14 @@ function RecipeSuggestions() {
 }
 
 function MakeForm({ draft, isNew }: { draft: MakeDraft; isNew: boolean }) {
+  const readAhead = useReadAhead();
   const [initialValues] = useState(() => toMakeValues(draft, isNew));
   return (
     <EditorForm
       initialValues={initialValues}
       read={(values) => readMakeValues(values, draft)}
       save={saveMake}
+      onSaved={({ make }) => readAhead(findMake, make.id)}
       afterSave={isNew ? ({ make }) => openFromList('/makes', make.id) : undefined}
     >
       <FieldRow least={240}>

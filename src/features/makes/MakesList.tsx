@@ -19,7 +19,7 @@ export function MakesList({ openId }: ListProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useRemembered('makes search', '');
   const [oldestFirst, setOldestFirst] = useRemembered('makes order', false);
-  const { data: count } = useRead(countMakes, { search: '' });
+  const { data: count } = useRead(countMakes, null);
 
   const renderRow = useCallback(
     (make: MakeRow) => (

@@ -3,7 +3,7 @@ import { listMakesOfLot } from '@/db/makes';
 import { formatDay } from '@/lib/days';
 import { dotted, litres, yieldWithUnit } from '@/lib/figures';
 
-import { entriesOf, type Log } from '../records/Log';
+import { entriesOf, type Log } from '../records/log';
 
 export const makeLog: Log = {
   name: 'makes',

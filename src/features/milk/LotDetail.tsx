@@ -13,7 +13,7 @@ import { FigureCard } from '@/ui/FigureCard';
 import { makeLog } from '../makes/makeLog';
 import { DetailPage } from '../records/DetailPage';
 import { Loaded } from '../records/Loaded';
-import { LogCard } from '../records/Log';
+import { LogCard } from '../records/LogCard';
 
 export function LotDetail({ id }: { id: string }) {
   const { t } = useTranslation();

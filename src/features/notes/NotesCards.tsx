@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Owner } from '@/db/records';
 
-import { LogCard } from '../records/Log';
+import { LogCard } from '../records/LogCard';
 import { saltLog } from '../salt/saltLog';
 import { observationLog, tastingLog } from './logs';
 

@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import { dayOf, formatDay, formatInstant } from '@/lib/days';
 import { celsius, dotted } from '@/lib/figures';
 
-import { entriesOf, type Log } from '../records/Log';
+import { entriesOf, type Log } from '../records/log';
 
 export const observationLog: Log = {
   name: 'observations',

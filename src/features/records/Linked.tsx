@@ -13,7 +13,7 @@ import { NotFound } from '../shell/NotFound';
 import { careLog, taskLog } from '../tasks/logs';
 import { weighingLog, wheelLog } from '../wheels/logs';
 import { WheelDetail } from '../wheels/WheelDetail';
-import { LogScreen } from './Log';
+import { LogScreen } from './LogScreen';
 
 const DETAILS = new Map<string, ComponentType<{ id: string }>>([
   ['make', MakeDetail],

@@ -1,6 +1,7 @@
 // A screen that is one long list. Only the rows in view are mounted.
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
+import isEqual from 'lodash/isEqual';
+import { type ReactElement, type ReactNode, memo, useCallback, useRef } from 'react';
 import { View } from 'react-native';
 
 import { useMemorySlot } from '@/state/memory';
@@ -10,7 +11,7 @@ import { FloatingButton, useFloatingClearance } from '@/ui/FloatingButton';
 import { Header, type HeaderProps } from '@/ui/Header';
 import { themed } from '@/ui/styles';
 
-import { useHasRoom } from './useHasRoom';
+import { Room } from './Room';
 
 export interface ListScreenProps<Row> {
   /** Under which its scroll position is remembered. */
@@ -29,20 +30,30 @@ export interface ListScreenProps<Row> {
 // FlashList would otherwise hold the scroll position steady, and so hide a new first row.
 const UNANCHORED = { disabled: true };
 
+/** How far past the screen rows are kept ready. A browser's default is twice a phone's. */
+const DRAW_DISTANCE = 250;
+
+type SlotProps<Row> = Pick<ListScreenProps<Row>, 'renderRow'> & { row: Row; previous?: Row };
+
+function RowSlot<Row>({ row, previous, renderRow }: SlotProps<Row>) {
+  return <View style={useStyles().row}>{renderRow(row, previous)}</View>;
+}
+
+/** While `renderRow` keeps its identity, a save redraws only the rows that it changed. */
+const Slot = memo(RowSlot, isEqual) as typeof RowSlot;
+
 export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Row>) {
   const { name, rows, header, controls, empty, action, onEndReached, renderRow } = props;
   const styles = useStyles();
   const place = useMemorySlot(`${name} offset`, 0);
   const list = useRef<FlashListRef<Row>>(null);
-  const { frame, hasRoom } = useHasRoom();
   const paddingBottom = useFloatingClearance();
 
-  // While this keeps its identity, FlashList leaves unchanged rows alone.
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<Row>) => (
-      <View style={styles.row}>{renderRow(item, rows?.[index - 1])}</View>
+      <Slot row={item} previous={rows?.[index - 1]} renderRow={renderRow} />
     ),
-    [renderRow, rows, styles]
+    [renderRow, rows]
   );
   const returnToPlace = () => {
     const offset = place.recall();
@@ -51,8 +62,8 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
 
   return (
     <View style={styles.page}>
-      <View ref={frame} style={styles.column}>
-        {hasRoom && (
+      <View style={styles.column}>
+        <Room>
           <FlashList
             ref={list}
             tabIndex={0}
@@ -73,8 +84,9 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
             onEndReachedThreshold={1}
             onLoad={returnToPlace}
             onScroll={({ nativeEvent }) => place.remember(nativeEvent.contentOffset.y)}
+            drawDistance={DRAW_DISTANCE}
           />
-        )}
+        </Room>
         {action && <FloatingButton {...action} />}
       </View>
     </View>

@@ -5,34 +5,24 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { explainFailure } from '@/lib/problems';
-import { ButtonRow } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { Notice } from '@/ui/Notice';
 import { Page } from '@/ui/Page';
 import { useColours } from '@/ui/styles';
 
 import { goBack, useBack } from '../shell/navigation';
+import { ReadFailure } from './ReadFailure';
 
-export function ReadFailure({ error, onRetry }: { error: unknown; onRetry(): void }) {
-  const { t } = useTranslation();
-  return (
-    <Notice kind="problem" message={explainFailure(error)}>
-      <ButtonRow buttons={[{ label: t('common.retry'), onPress: onRetry }]} />
-    </Notice>
-  );
+function Blank() {
+  return <View style={{ flex: 1, backgroundColor: useColours().page }} />;
 }
 
 /** A record that is deleted, or that a restore takes, closes its screen when that is next shown. */
-function useLeaveOnceGone(data: unknown): boolean {
+function Gone() {
   const isFocused = useIsFocused();
-  const [wasFound, setWasFound] = useState(false);
-  if (data && !wasFound) setWasFound(true);
-  const isGone = wasFound && data === null;
   useEffect(() => {
-    if (isGone && isFocused) goBack();
-  }, [isGone, isFocused]);
-  return isGone;
+    if (isFocused) goBack();
+  }, [isFocused]);
+  return <Blank />;
 }
 
 interface Props<Data> {
@@ -44,16 +34,16 @@ interface Props<Data> {
 export function Loaded<Data>({ query, what, children }: Props<Data>) {
   const { t } = useTranslation();
   const onBack = useBack();
-  const backgroundColor = useColours().page;
-
-  const isLeaving = useLeaveOnceGone(query.data);
+  const [wasFound, setWasFound] = useState(false);
+  if (query.data && !wasFound) setWasFound(true);
 
   if (query.data && !query.error) return children(query.data);
-  if (query.isPending || isLeaving) return <View style={{ flex: 1, backgroundColor }} />;
+  if (query.isPending) return <Blank />;
+  if (wasFound && query.data === null) return <Gone />;
   return (
     <Page title={t(`kinds.${what}`)} onBack={onBack}>
       {query.error ? (
-        <ReadFailure error={query.error} onRetry={() => void query.refetch()} />
+        <ReadFailure query={query} />
       ) : (
         <EmptyState
           title={t('records.missing', { kind: t(`kinds.${what}`).toLowerCase() })}

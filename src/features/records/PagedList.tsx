@@ -6,7 +6,7 @@ import { usePages } from '@/state/queries';
 import { EmptyState } from '@/ui/EmptyState';
 
 import { ListScreen, type ListScreenProps } from './ListScreen';
-import { ReadFailure } from './Loaded';
+import { ReadFailure } from './ReadFailure';
 
 interface Props<Args, Row> extends Omit<ListScreenProps<Row>, 'rows' | 'onEndReached'> {
   query: PagedQuery<Args, Row>;
@@ -19,16 +19,16 @@ export function PagedList<Args, Row extends { id: string }>({
   controls,
   ...list
 }: Props<Args, Row>) {
-  const { rows, error, hasMore, retry, loadMore } = usePages(query, args);
+  const pages = usePages(query, args);
   return (
     <ListScreen
       {...list}
-      rows={rows}
-      onEndReached={hasMore ? loadMore : undefined}
+      rows={pages.rows}
+      onEndReached={pages.hasMore ? pages.loadMore : undefined}
       controls={
         <>
           {controls}
-          {error && <ReadFailure error={error} onRetry={retry} />}
+          <ReadFailure query={pages.query} />
         </>
       }
     />

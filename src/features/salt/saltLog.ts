@@ -2,7 +2,7 @@ import { listSaltCalcs } from '@/db/saltCalcs';
 import { t } from '@/i18n';
 import { grams, measure, saltGrams } from '@/lib/figures';
 
-import { entriesOf, type Log } from '../records/Log';
+import { entriesOf, type Log } from '../records/log';
 
 export const saltLog: Log = {
   name: 'salt',

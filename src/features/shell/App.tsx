@@ -10,6 +10,7 @@ import { View } from 'react-native';
 
 import { i18n } from '@/i18n';
 import { MemoryProvider } from '@/state/memory';
+import { useCatchUp } from '@/state/queries';
 import { ReminderKeeper } from '@/state/reminders';
 import { RestoreProvider } from '@/state/restoreFlow';
 import { TodayProvider } from '@/state/today';
@@ -33,6 +34,7 @@ const seeThrough = {
 const sheetOptions = { presentation: 'transparentModal', animation: 'none' } as const;
 
 function Screens() {
+  useCatchUp();
   return (
     <ThemeProvider value={seeThrough}>
       <DialogHost>

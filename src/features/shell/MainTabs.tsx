@@ -1,5 +1,6 @@
 // The five tabs. They keep every screen clear of the status bar and of a notch at either side.
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,25 +22,36 @@ type TabName = keyof typeof ICONS;
 
 const TABS = Object.keys(ICONS) as TabName[];
 
-function Bar({ state, navigation }: BottomTabBarProps) {
+type BarProps = Pick<BottomTabBarProps, 'navigation'> & { active: number };
+
+/** Given only the active tab, so that a step within a tab does not redraw it. */
+const Bar = memo(function Bar({ navigation, active }: BarProps) {
   const { t } = useTranslation();
-  const tabs = state.routes.map((route, index) => ({
-    label: t(`tabs.${route.name as TabName}`),
-    icon: ICONS[route.name as TabName],
-    isActive: index === state.index,
-    onPress() {
-      // A comparison opened from a make stands alone in More; the tab itself leads to the menu.
-      const stack = route.state ?? (route.params as Pick<typeof route, 'state'> | undefined)?.state;
-      if (stack?.routes[0]?.name === 'trials') {
-        return navigation.navigate(route.name, { state: { routes: [{ name: 'index' }] } });
-      }
-      // The tab's stack hears this, and returns to its list if it was already showing.
-      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-      if (index !== state.index) navigation.navigate(route.name);
-    },
-  }));
-  return <TabBar tabs={tabs} />;
-}
+
+  const open = (index: number) => {
+    const route = navigation.getState().routes[index];
+    if (!route) return;
+    // A comparison opened from a make stands alone in More; the tab itself leads to the menu.
+    const stack = route.state ?? (route.params as Pick<typeof route, 'state'> | undefined)?.state;
+    if (stack?.routes[0]?.name === 'trials') {
+      return navigation.navigate(route.name, { state: { routes: [{ name: 'index' }] } });
+    }
+    // The tab's stack hears this, and returns to its list if it was already showing.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (index !== active) navigation.navigate(route.name);
+  };
+
+  return (
+    <TabBar
+      tabs={TABS.map((name, index) => ({
+        label: t(`tabs.${name}`),
+        icon: ICONS[name],
+        isActive: index === active,
+        onPress: () => open(index),
+      }))}
+    />
+  );
+});
 
 export function MainTabs() {
   const { top, left, right } = useSafeAreaInsets();
@@ -54,7 +66,7 @@ export function MainTabs() {
           {children}
         </KeyboardAvoidingView>
       )}
-      tabBar={(props) => <Bar {...props} />}
+      tabBar={({ navigation, state }) => <Bar navigation={navigation} active={state.index} />}
       screenOptions={{
         headerShown: false,
         sceneStyle: { backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Session } from '@/db/database';
 import { countMakes, listMakes } from '@/db/makes';
 import { countDueTasks } from '@/db/tasks';
-import { countWheels } from '@/db/wheels';
+import { countActiveWheels } from '@/db/wheels';
 import { formatNumber } from '@/i18n/numbers';
 import { formatDay } from '@/lib/days';
 import { useRead } from '@/state/queries';
@@ -19,8 +19,8 @@ async function glance(session: Session, today: string) {
   const [latest] = await listMakes(session, { search: '' }, { offset: 0, limit: 1 });
   return {
     lastMadeOn: latest?.date,
-    makes: await countMakes(session, { search: '' }),
-    wheels: await countWheels(session, { search: '', status: 'active' }),
+    makes: await countMakes(session),
+    wheels: await countActiveWheels(session),
     due: await countDueTasks(session, today),
   };
 }

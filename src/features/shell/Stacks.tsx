@@ -1,8 +1,9 @@
 // A tab's stack of screens, alone or beside a list.
 import { Stack } from 'expo-router';
 import isEmpty from 'lodash/isEmpty';
-import type { ComponentProps, ComponentType } from 'react';
+import { type ComponentProps, type ComponentType, memo } from 'react';
 
+import { HiddenContext } from '@/state/queries';
 import { Panes } from '@/ui/Panes';
 import { useLayout } from '@/ui/useLayout';
 import { useReducedMotion } from '@/ui/useReducedMotion';
@@ -37,7 +38,14 @@ export interface ListProps {
   openId?: string;
 }
 
-export function ListStack({ path, List }: { path: ListPath; List: ComponentType<ListProps> }) {
+type WithList = { List: ComponentType<ListProps> };
+
+/** The stack's layout runs on every step in the stack, and most leave the list as it is. */
+const SteadyList = memo(function SteadyList({ List, openId }: WithList & ListProps) {
+  return <List openId={openId} />;
+});
+
+export function ListStack({ path, List }: WithList & { path: ListPath }) {
   const { isWide } = useLayout();
   return (
     <TabStack
@@ -45,8 +53,13 @@ export function ListStack({ path, List }: { path: ListPath; List: ComponentType<
       layout={({ state, children }) => {
         const opened = isWide ? state.routes.find((route) => route.name === '[id]') : undefined;
         const front = state.routes[state.index]?.name === 'index' ? 'list' : 'detail';
+        const list = (
+          <HiddenContext value={!isWide && front !== 'list'}>
+            <SteadyList List={List} openId={(opened?.params as { id?: string })?.id} />
+          </HiddenContext>
+        );
         return (
-          <Panes front={front} list={<List openId={(opened?.params as { id?: string })?.id} />}>
+          <Panes front={front} list={list}>
             {children}
           </Panes>
         );

@@ -1,7 +1,7 @@
 // Where taps lead. A link between records stays on the current tab's stack, so that Back retraces
 // it step by step.
-import { router, useNavigation, useRoute } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
+import { router, useRoute } from 'expo-router';
+import { CommonActions, useNavigation } from 'expo-router/react-navigation';
 import { createContext, use } from 'react';
 
 import type { DraftRequest } from '@/db/records';

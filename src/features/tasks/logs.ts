@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import { formatDay, formatInstant } from '@/lib/days';
 import { dotted } from '@/lib/figures';
 
-import { entriesOf, type Log } from '../records/Log';
+import { entriesOf, type Log } from '../records/log';
 
 export const describeDue = ({ dueOn, repeatDays }: TaskRow): string =>
   dotted(

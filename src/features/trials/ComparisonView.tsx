@@ -1,6 +1,6 @@
 // The comparison's page. It scrolls as one piece, with the makes' headings stuck to its top; the
 // charts follow the table, or stand beside it where both fit.
-import { useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -27,6 +27,22 @@ import { YieldBars } from './YieldBars';
 
 const VIEWS = ['all', 'differences'] as const;
 const STUCK = [1];
+/** Enough to fill a phone's screen. */
+const FIRST_SECTIONS = 2;
+
+const Charts = memo(function Charts({ makes }: Pick<Comparison, 'makes'>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.charts}>
+      <View style={styles.bars}>
+        <YieldBars makes={makes} />
+      </View>
+      <View style={styles.lines}>
+        <ChangeChart makes={makes} />
+      </View>
+    </View>
+  );
+});
 
 interface Props {
   comparison: Comparison;
@@ -42,6 +58,9 @@ export function ComparisonView({ comparison, choice, notices, onChoose }: Props)
   const { isWide } = useLayout();
   const [view, setView] = useState<(typeof VIEWS)[number]>('all');
   const table = useMemo(() => tableOf(comparison), [comparison]);
+  const sections = view === 'all' ? table : withoutAgreement(table);
+  // Ten makes come to some 300 cells, so the top is drawn first and the rest just after.
+  const isWhole = useDeferredValue(true, false);
   const frame = useTableFrame(comparison.makes.length, { isBesidePicker: !onChoose });
   const report = <ButtonRow buttons={useReportButtons(comparison)} />;
   const reportIsAtTop = isWide && onChoose !== undefined;
@@ -78,16 +97,7 @@ export function ComparisonView({ comparison, choice, notices, onChoose }: Props)
       </Text>
     </View>
   );
-  const charts = (
-    <View style={styles.charts}>
-      <View style={styles.bars}>
-        <YieldBars makes={comparison.makes} />
-      </View>
-      <View style={styles.lines}>
-        <ChangeChart makes={comparison.makes} />
-      </View>
-    </View>
-  );
+  const charts = isWhole && <Charts makes={comparison.makes} />;
 
   return (
     <View style={styles.page} onLayout={frame.onLayout}>
@@ -103,7 +113,7 @@ export function ComparisonView({ comparison, choice, notices, onChoose }: Props)
           </View>
           <TableBody
             comparison={comparison}
-            sections={view === 'all' ? table : withoutAgreement(table)}
+            sections={isWhole ? sections : sections.slice(0, FIRST_SECTIONS)}
             frame={frame}
             choice={choice}
           />

@@ -1,11 +1,10 @@
-// The table's rows. They scroll sideways under their labels, and every cell tells a screen reader
-// its row and its make.
+// The table's rows. They scroll sideways under their labels.
 import { type ReactNode, useMemo } from 'react';
 import { Animated, Platform, View } from 'react-native';
 
 import { t } from '@/i18n';
 import type { Comparison } from '@/lib/trials/comparison';
-import { type Cell, makeName, type TableRow, type TableSection } from '@/lib/trials/table';
+import { makeName, type TableSection } from '@/lib/trials/table';
 import { corners, sizes, spacing } from '@/theme';
 import { Tick } from '@/ui/Checkbox';
 import { Pinned } from '@/ui/Pinned';
@@ -14,10 +13,9 @@ import { Text } from '@/ui/Text';
 import { Touch } from '@/ui/Touch';
 
 import { NearDayField } from './NearDayField';
+import { TableCell } from './TableCell';
 import type { TableFrame } from './useTableFrame';
 import type { TrialChoice } from './useTrialChoice';
-
-const DIFFERS = '≠ ';
 
 function Row({
   label,
@@ -65,52 +63,6 @@ function Band({
       >
         {children}
       </Pinned>
-    </View>
-  );
-}
-
-function Value({
-  cell,
-  row,
-  make,
-  width,
-}: {
-  cell: Cell;
-  row: TableRow;
-  make: string;
-  width: number;
-}) {
-  const styles = useStyles();
-  const spoken = [
-    `${row.label}, ${make}: ${cell.text}`,
-    cell.note,
-    cell.delta
-      ? t('trials.fromBaseline', { delta: cell.delta })
-      : cell.isMarked && t('trials.notBaseline'),
-  ];
-  return (
-    <View
-      accessible
-      role="cell"
-      aria-label={spoken.filter(Boolean).join(', ')}
-      style={[styles.cell, cell.isMarked && styles.marked, { width }]}
-    >
-      <Text
-        variant={cell.shown ? 'figure' : cell.isMissing ? 'small' : 'smallStrong'}
-        tone={cell.isMissing ? 'muted' : 'ink'}
-        numberOfLines={cell.shown ? undefined : 6}
-      >
-        {cell.isMarked && DIFFERS}
-        {cell.text}
-      </Text>
-      {[cell.note, cell.delta].map(
-        (line) =>
-          line && (
-            <Text key={line} variant="caption" tone="muted">
-              {line}
-            </Text>
-          )
-      )}
     </View>
   );
 }
@@ -165,7 +117,13 @@ export function TableBody({ comparison, sections, frame, choice }: Props) {
         {rows.map((row) => (
           <Row key={row.key} label={row.label} frame={frame}>
             {row.cells.map((cell, index) => (
-              <Value key={index} cell={cell} row={row} make={names[index] ?? ''} width={column} />
+              <TableCell
+                key={index}
+                {...cell}
+                label={row.label}
+                make={names[index] ?? ''}
+                width={column}
+              />
             ))}
           </Row>
         ))}
@@ -223,6 +181,5 @@ const useStyles = themed((colour) => ({
     backgroundColor: colour.card,
   },
   band: { paddingHorizontal: spacing.md },
-  marked: { backgroundColor: colour.marked },
   baseline: { paddingHorizontal: spacing.sm },
 }));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Session } from '@/db/database';
 import { makeHistories } from '@/db/trials';
-import { compareMakes, type MakeHistory, TRIAL_SIZE } from '@/lib/trials/comparison';
+import { compareMakes, type MakeHistory, TRIAL_SIZE, withBaseline } from '@/lib/trials/comparison';
 import { useRead } from '@/state/queries';
 import { EmptyState } from '@/ui/EmptyState';
 import { Page } from '@/ui/Page';
@@ -36,10 +36,8 @@ function Trial({
   const { isWide } = useLayout();
   const [wantsPicker, setWantsPicker] = useState(false);
   const { baselineId, day } = choice;
-  const comparison = useMemo(
-    () => compareMakes(histories, { baselineId, day }),
-    [histories, baselineId, day]
-  );
+  const figures = useMemo(() => compareMakes(histories, day), [histories, day]);
+  const comparison = useMemo(() => withBaseline(figures, baselineId), [figures, baselineId]);
 
   const isEnough = histories.length >= TRIAL_SIZE.least;
   const isChoosing = wantsPicker || !isEnough;

@@ -40,7 +40,8 @@ export function useTableFrame(makeCount: number, { isBesidePicker }: { isBesideP
     scrollX,
     body,
     onLayout: ({ nativeEvent }: LayoutChangeEvent) => {
-      if (nativeEvent.layout.width > 0) setMeasured(nativeEvent.layout.width);
+      const { width } = nativeEvent.layout;
+      if (width > 0 && width !== page) setMeasured(width);
     },
   };
 }

@@ -16,7 +16,7 @@ import { FigureCard } from '@/ui/FigureCard';
 import { NotesCards } from '../notes/NotesCards';
 import { DetailPage } from '../records/DetailPage';
 import { Loaded } from '../records/Loaded';
-import { LogCard } from '../records/Log';
+import { LogCard } from '../records/LogCard';
 import { openEditor, useOpenLinked } from '../shell/navigation';
 import { CareCards } from '../tasks/CareCards';
 import { weighingLog } from './logs';

@@ -27,8 +27,8 @@ export function WheelsList({ openId }: ListProps) {
   const today = useToday();
   const [search, setSearch] = useRemembered('wheels search', '');
   const [status, setStatus] = useRemembered<WheelFilter['status']>('wheels status', 'active');
-  const { data: count } = useRead(countWheels, { search: '', status: 'all' });
-  const { data: makes } = useRead(countMakes, { search: '' });
+  const { data: count } = useRead(countWheels, null);
+  const { data: makes } = useRead(countMakes, null);
 
   const renderRow = useCallback(
     (wheel: WheelRow) => (

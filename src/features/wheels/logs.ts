@@ -6,7 +6,7 @@ import { daysBetween, formatDay } from '@/lib/days';
 import { changeFigure, dotted, grams } from '@/lib/figures';
 import { changeOf } from '@/lib/weightChange';
 
-import { entriesOf, type Log } from '../records/Log';
+import { entriesOf, type Log } from '../records/log';
 
 export const wheelLog: Log = {
   name: 'wheels',

@@ -144,17 +144,19 @@ function figuresOf(history: MakeHistory, wheels: AgedWheel[], day: number | null
   };
 }
 
-export function compareMakes(
-  histories: MakeHistory[],
-  chosen: { baselineId?: string; day?: number } = {}
-): Comparison {
+/** With no age chosen, the best-covered one is taken. The baseline is the oldest make. */
+export function compareMakes(histories: MakeHistory[], chosenDay?: number): Comparison {
   const ordered = sortBy(histories, ['make.date', 'make.createdAt', 'make.id']).map((history) => ({
     history,
     wheels: agedWheels(history),
   }));
   const day =
-    chosen.day ?? bestCoveredAge(ordered.map(({ wheels }) => wheels.map((w) => w.weighings)));
+    chosenDay ?? bestCoveredAge(ordered.map(({ wheels }) => wheels.map((w) => w.weighings)));
   const makes = ordered.map(({ history, wheels }) => figuresOf(history, wheels, day));
-  const baseline = makes.findIndex(({ make }) => make.id === chosen.baselineId);
-  return { makes, baseline: Math.max(baseline, 0), day };
+  return { makes, baseline: 0, day };
+}
+
+export function withBaseline(comparison: Comparison, makeId?: string): Comparison {
+  const baseline = comparison.makes.findIndex(({ make }) => make.id === makeId);
+  return { ...comparison, baseline: Math.max(baseline, 0) };
 }

@@ -1,0 +1,35 @@
+// A log is a run of entries that belong to one record: a wheel's weighings, a cave's readings.
+import type { Owner, PagedQuery } from '@/db/records';
+import type { en } from '@/i18n/en';
+import type { FactProps } from '@/ui/Fact';
+
+import { type EditorName, openEditor, useOpenLinked } from '../shell/navigation';
+
+type Entry = Omit<FactProps, 'onPress'> & { id: string };
+
+export interface Log {
+  name: keyof typeof en.logs;
+  owners: Owner['kind'][];
+  /** An entry opens in its editor, or else as a record of its own. */
+  opens: { editor: EditorName } | { kind: Owner['kind'] };
+  entries: PagedQuery<Owner, Entry>;
+}
+
+export interface OwnedLog {
+  log: Log;
+  owner: Owner;
+}
+
+export function entriesOf<Row extends { id: string }>(
+  query: PagedQuery<Owner, Row>,
+  describe: (row: Row, owner: Owner) => Omit<Entry, 'id'>
+): Log['entries'] {
+  return async (session, owner, page) =>
+    (await query(session, owner, page)).map((row) => ({ id: row.id, ...describe(row, owner) }));
+}
+
+export function useOpenEntry({ opens }: Log) {
+  const openLinked = useOpenLinked();
+  return (id: string) =>
+    'editor' in opens ? openEditor(opens.editor, { id }) : openLinked({ ...opens, id });
+}
