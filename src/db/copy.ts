@@ -1,6 +1,8 @@
 // The copy of the previous workspace. It is stored as the very files that an export would have
 // given, so it outlives any migration, and needs no reader or writer of its own.
+import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
+import sumBy from 'lodash/sumBy';
 
 import { t } from '@/i18n';
 import { Refusal } from '@/lib/backup/format';
@@ -12,6 +14,9 @@ import type { OnProgress } from '@/lib/pace';
 
 import type { Session } from './database';
 
+/** Some thousands of records, or about a megabyte. */
+const PIECES_TO_A_ROW = 16;
+
 export interface CopySummary {
   takenAt: string;
   bytes: number;
@@ -21,7 +26,7 @@ export interface CopySummary {
 
 export async function describeCopy(session: Session): Promise<CopySummary | null> {
   const row = await session.first<Omit<CopySummary, 'counts'> & { counts: string }>(
-    `SELECT takenAt, sum(bytes) AS bytes, count(*) AS parts, counts FROM workspaceSnapshots
+    `SELECT takenAt, sum(bytes) AS bytes, count(DISTINCT part) AS parts, counts FROM workspaceSnapshots
      HAVING count(*) > 0`
   );
   return row && { ...row, counts: JSON.parse(row.counts) as Counts };
@@ -33,12 +38,12 @@ export async function eachCopyFile(
   visit: (text: string, index: number, bytes: number) => void
 ): Promise<void> {
   const parts = await session.all<{ part: number }>(
-    'SELECT part FROM workspaceSnapshots ORDER BY part'
+    'SELECT DISTINCT part FROM workspaceSnapshots ORDER BY part'
   );
   for (const { part } of parts) {
-    const sql = 'SELECT payload, bytes FROM workspaceSnapshots WHERE part = ?';
-    const file = await session.first<{ payload: string; bytes: number }>(sql, part);
-    if (file) visit(file.payload, part, file.bytes);
+    const sql = 'SELECT payload, bytes FROM workspaceSnapshots WHERE part = ? ORDER BY piece';
+    const rows = await session.all<{ payload: string; bytes: number }>(sql, part);
+    visit(rows.map(({ payload }) => payload).join(''), part, sumBy(rows, 'bytes'));
   }
 }
 
@@ -70,18 +75,20 @@ export async function replaceCopy(
 ): Promise<void> {
   const files = await writeBackup(workspace, { exportedAt: session.now, appVersion }, onProgress);
   await deleteCopy(session);
-  for (const [position, build] of files.entries()) {
-    const { text, bytes } = build();
-    await session.run(
-      `INSERT INTO workspaceSnapshots
-         (id, takenAt, createdAt, updatedAt, reason, part, bytes, counts, payload)
-       VALUES (?1, ?2, ?2, ?2, 'pre-restore', ?3, ?4, ?5, ?6)`,
-      session.newId(),
-      session.now,
-      position + 1,
-      bytes,
-      JSON.stringify(countsOf(workspace)),
-      text
-    );
+  const counts = JSON.stringify(countsOf(workspace));
+  for (const [fileIndex, pieces] of files.entries()) {
+    for (const [rowIndex, ofRow] of chunk(pieces, PIECES_TO_A_ROW).entries()) {
+      await session.run(
+        `INSERT INTO workspaceSnapshots
+           (id, takenAt, createdAt, updatedAt, reason, part, piece, counts, bytes, payload)
+         VALUES (?1, ?2, ?2, ?2, 'pre-restore', ?3, ?4, ?5, octet_length(?6), ?6)`,
+        session.newId(),
+        session.now,
+        fileIndex + 1,
+        rowIndex + 1,
+        counts,
+        ofRow.join('')
+      );
+    }
   }
 }

@@ -193,4 +193,27 @@ CREATE TABLE workspaceSnapshots (
 ) STRICT;
 `;
 
-export const MIGRATIONS = [firstRelease];
+// Over the years nearly every wheel is eaten, and the everyday lists want only the rest.
+const activeWheelIndexes = `
+CREATE INDEX activeWheelsByCave ON wheels (caveId, formedOn DESC, createdAt, id, status)
+  WHERE status IN ('pressing', 'brining', 'aging');
+CREATE INDEX activeWheelsByDate ON wheels (formedOn DESC, createdAt, id, status, search, makeId)
+  WHERE status IN ('pressing', 'brining', 'aging');
+DROP INDEX wheelsByCave;
+CREATE INDEX wheelsByCave ON wheels (caveId);
+`;
+
+// A file of the copy may span several rows. On its way in or out, a value is copied many times over.
+const copyInPieces = `
+ALTER TABLE workspaceSnapshots RENAME TO wholeFiles;
+CREATE TABLE workspaceSnapshots (
+  id TEXT PRIMARY KEY, takenAt TEXT NOT NULL, reason TEXT NOT NULL, part INTEGER NOT NULL,
+  piece INTEGER NOT NULL, bytes INTEGER NOT NULL, counts TEXT NOT NULL, createdAt TEXT NOT NULL,
+  updatedAt TEXT NOT NULL, payload TEXT NOT NULL, UNIQUE (part, piece)
+) STRICT;
+INSERT INTO workspaceSnapshots
+  SELECT id, takenAt, reason, part, 1, bytes, counts, createdAt, updatedAt, payload FROM wholeFiles;
+DROP TABLE wholeFiles;
+`;
+
+export const MIGRATIONS = [firstRelease, activeWheelIndexes, copyInPieces];

@@ -1,11 +1,16 @@
-import { ENTITIES, FIELDS } from '@/lib/entities';
-import { memoryConnection, testDatabase } from '@test/database';
-import { sample } from '@test/sample';
+import { createHash } from 'node:crypto';
 
-import { readCopy, replaceCopy } from './copy';
+import { countsOf, ENTITIES, FIELDS } from '@/lib/entities';
+import { ALL, memoryConnection, testDatabase } from '@test/database';
+import { sample, sampleText } from '@test/sample';
+import { synthetic } from '@test/synthetic';
+
+import { listCaves } from './caves';
+import { describeCopy, readCopy, replaceCopy } from './copy';
 import { MIGRATIONS } from './migrations';
 import { NewerDatabaseError, openDatabase } from './open';
-import { readWorkspace } from './workspace';
+import { listWheels, listWheelsOf } from './wheels';
+import { readWorkspace, replaceWorkspace } from './workspace';
 
 const environment = { now: () => '2027-01-06T12:00:00.000Z', newId: () => 'id' };
 
@@ -44,6 +49,47 @@ test('a later migration keeps the workspace, and the copy still opens', async ()
   ]);
   expect(await later.read(readWorkspace)).toEqual(sample());
   expect((await later.read(readCopy)).workspace).toEqual(sample());
+});
+
+test('no released step has been edited', () => {
+  const digest = (step) => createHash('sha256').update(step).digest('hex').slice(0, 12);
+  expect(MIGRATIONS.map(digest)).toEqual(['16da580c895d', '79bd37332f83', '6cccec67705d']);
+});
+
+test('a version 1 database opens whole, with its copy', async () => {
+  const connection = memoryConnection();
+  const first = await openDatabase(connection, environment, MIGRATIONS.slice(0, 1));
+  const current = synthetic({ makes: 3, wheels: 12, weighings: 20, tasks: 2, readings: 5 });
+  await first.write((session) => replaceWorkspace(session, current));
+  const [takenAt, bytes] = [environment.now(), Buffer.byteLength(sampleText)];
+  await connection.all(
+    `INSERT INTO workspaceSnapshots VALUES ('id', ?1, 'pre-restore', 1, ?2, ?3, ?1, ?1, ?4)`,
+    [takenAt, bytes, JSON.stringify(countsOf(sample())), sampleText]
+  );
+
+  const upgraded = await openDatabase(connection, environment);
+  expect(await upgraded.read(readWorkspace)).toEqual(current);
+  expect((await upgraded.read(readCopy)).workspace).toEqual(sample());
+  expect(await upgraded.read(describeCopy)).toEqual({
+    takenAt,
+    bytes,
+    parts: 1,
+    counts: countsOf(sample()),
+  });
+});
+
+test.each([
+  ['the wheels in the caves', (s) => listCaves(s, { search: '' }, ALL), 'activeWheelsByCave'],
+  ['a cave’s wheels', (s) => listWheelsOf(s, { kind: 'cave', id: '' }, ALL), 'activeWheelsByCave'],
+  ['a search', (s) => listWheels(s, { search: 'x', status: 'active' }, ALL), 'activeWheelsByDate'],
+])('%s are read without passing over finished wheels', async (_, query, index) => {
+  const { connection, read } = await testDatabase();
+  const all = jest.spyOn(connection, 'all');
+  await read(query);
+  const [sql, params] = all.mock.calls[0];
+  expect(JSON.stringify(await connection.all(`EXPLAIN QUERY PLAN ${sql}`, params))).toContain(
+    index
+  );
 });
 
 test('a migration that fails changes nothing', async () => {

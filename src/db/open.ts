@@ -4,19 +4,19 @@ import { MIGRATIONS } from './migrations';
 
 export class NewerDatabaseError extends Error {}
 
-const SETTINGS = `
-  PRAGMA foreign_keys = ON;
-  PRAGMA synchronous = FULL;
-  PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -32000;
-`;
+export const SETTINGS = [
+  'PRAGMA foreign_keys = ON',
+  'PRAGMA synchronous = FULL',
+  'PRAGMA temp_store = MEMORY',
+  'PRAGMA cache_size = -16000',
+];
 
 export async function openDatabase(
   connection: Connection,
   environment: Environment,
   migrations = MIGRATIONS
 ): Promise<Database> {
-  await connection.exec(SETTINGS);
+  await connection.exec(SETTINGS.join(';'));
   const [header] = await connection.all<{ user_version: number }>('PRAGMA user_version', []);
   const version = header?.user_version ?? 0;
   if (version > migrations.length) throw new NewerDatabaseError();

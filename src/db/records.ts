@@ -44,6 +44,12 @@ const SEARCHED_FIELD: Partial<Record<Entity, string>> = {
 export const columnsOf = (entity: Entity): string =>
   FIELDS[entity].map((field) => `${entity}.${field}`).join(', ');
 
+export function asRecords<E extends Entity>(entity: E, rows: Fields[]): RecordOf<E>[] {
+  // SQLite has no booleans.
+  if (entity === 'careTasks') rows.forEach((task) => (task.notify = task.notify === 1));
+  return rows as RecordOf<E>[];
+}
+
 export async function selectRecords<E extends Entity>(
   session: Session,
   entity: E,
@@ -51,10 +57,7 @@ export async function selectRecords<E extends Entity>(
   ...params: SqlValue[]
 ): Promise<RecordOf<E>[]> {
   const sql = `SELECT ${columnsOf(entity)} FROM ${entity} ${clauses}`;
-  const rows = await session.all<Fields>(sql, ...params);
-  // SQLite has no booleans.
-  if (entity === 'careTasks') rows.forEach((task) => (task.notify = task.notify === 1));
-  return rows as RecordOf<E>[];
+  return asRecords(entity, await session.all<Fields>(sql, ...params));
 }
 
 export async function findRecord<E extends Entity>(session: Session, entity: E, id: string | null) {

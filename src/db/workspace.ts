@@ -1,12 +1,39 @@
 // The workspace as a whole: read for a backup, or replaced by one. Both go in batches, which keeps
 // each message to SQLite small and lets the screen draw between them.
-import { byEntity, ENTITIES, type Workspace, workspaceOf } from '@/lib/entities';
-import { eachBatch, type OnProgress, pacer } from '@/lib/pace';
+import partition from 'lodash/partition';
+
+import {
+  byEntity,
+  ENTITIES,
+  type Entity,
+  FIELDS,
+  type Fields,
+  type Workspace,
+  workspaceOf,
+} from '@/lib/entities';
+import { eachBatch, type OnProgress, pacer, within } from '@/lib/pace';
 
 import type { Session } from './database';
-import { selectRecords, writeRecords } from './records';
+import { asRecords, IN_LIST, writeRecords } from './records';
 
 const BATCH = 2000;
+
+/** SQLite's own JSON keeps 15 digits, which would change some numbers. Twenty name any one exactly. */
+const inFull = (column: string) =>
+  `json(iif(${column} IS NULL, NULL, format('%!.20g', ${column})))`;
+
+/** A range of rows as one JSON text, which reaches JavaScript much sooner than the rows would. */
+async function batchQuery(session: Session, entity: Entity): Promise<string> {
+  const reals = await session.all<{ name: string }>(
+    `SELECT name FROM pragma_table_info(?) WHERE type = 'REAL'`,
+    entity
+  );
+  const pairs = FIELDS[entity].map(
+    (field) => `'${field}', ${reals.some(({ name }) => name === field) ? inFull(field) : field}`
+  );
+  return `SELECT json_group_array(json_object(${pairs.join(', ')})) AS json
+    FROM (SELECT * FROM ${entity} WHERE rowid > ? AND rowid <= ? ORDER BY rowid)`;
+}
 
 export async function readWorkspace(session: Session, onProgress?: OnProgress): Promise<Workspace> {
   const lastRows = byEntity(() => 0);
@@ -19,9 +46,10 @@ export async function readWorkspace(session: Session, onProgress?: OnProgress): 
   const lists = byEntity<unknown[]>(() => []);
   const advance = pacer(total, onProgress);
   for (const entity of ENTITIES) {
+    const sql = await batchQuery(session, entity);
     for (let after = 0; after < lastRows[entity]; after += BATCH) {
-      const batch = 'WHERE rowid > ? AND rowid <= ? ORDER BY rowid';
-      lists[entity].push(...(await selectRecords(session, entity, batch, after, after + BATCH)));
+      const batch = await session.first<{ json: string }>(sql, after, after + BATCH);
+      lists[entity].push(...asRecords(entity, JSON.parse(batch?.json ?? '[]') as Fields[]));
       await advance(Math.min(BATCH, lastRows[entity] - after));
     }
   }
@@ -33,9 +61,23 @@ export async function replaceWorkspace(
   workspace: Workspace,
   onProgress?: OnProgress
 ): Promise<void> {
-  for (const entity of [...ENTITIES].reverse()) await session.run(`DELETE FROM ${entity}`);
+  const schema = await session.all<{ type: string; sql: string }>(
+    `SELECT type, sql FROM sqlite_schema WHERE sql IS NOT NULL AND tbl_name ${IN_LIST} ORDER BY rowid`,
+    JSON.stringify(ENTITIES)
+  );
+  const [tables, indexes] = partition(schema, { type: 'table' });
+
+  // Under foreign keys, DELETE unpicks every index a row at a time. Dropping frees whole pages, and
+  // an index is built faster from a full table than kept up while the table fills.
+  for (const entity of [...ENTITIES].reverse()) await session.run(`DROP TABLE ${entity}`);
+  for (const { sql } of tables) await session.run(sql);
   await eachBatch(workspace, (entity, records) => writeRecords(session, entity, records), {
-    onProgress,
+    onProgress: within(onProgress, 0, 0.8),
     size: BATCH,
   });
+  const advance = pacer(indexes.length, within(onProgress, 0.8, 1));
+  for (const { sql } of indexes) {
+    await session.run(sql);
+    await advance(1);
+  }
 }

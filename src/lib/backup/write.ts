@@ -10,10 +10,8 @@ export interface Stamp {
   appVersion: string;
 }
 
-export interface BackupText {
-  text: string;
-  bytes: number;
-}
+/** A file's text is its pieces, joined. Left apart, they keep a large set from being in memory twice. */
+export type Pieces = string[];
 
 interface Batch {
   entity: Entity;
@@ -28,6 +26,9 @@ const SMALL_BATCH_BYTES = 256 * 1024;
 const WIDEST_PART: Part = { index: 999_999, of: 999_999 };
 
 const utf8Length = (text: string): number => new TextEncoder().encode(text).length;
+
+const withCommas = (items: (string | Pieces)[]): Pieces =>
+  items.flatMap((item) => [',', item].flat()).slice(1);
 
 function serialise(entity: Entity, records: AnyRecord[]): Batch {
   const json = JSON.stringify(records).slice(1, -1);
@@ -50,19 +51,20 @@ class Contents {
     return true;
   }
 
-  toFile(stamp: Stamp, part?: Part): BackupText {
+  toFile(stamp: Stamp, part?: Part): Pieces {
     const { exportedAt, appVersion } = stamp;
     const head = JSON.stringify({ schema: SCHEMA, exportedAt, app: APP, appVersion, part });
-    const wrap = (listOf: (entity: Entity) => string) =>
-      `${head.slice(0, -1)},"data":{${ENTITIES.map((name) => `"${name}":[${listOf(name)}]`).join()}}}`;
-    return {
-      text: wrap((entity) => this.lists[entity].join()),
-      bytes: utf8Length(wrap(() => '')) + this.bytes,
-    };
+    const lists = ENTITIES.map((entity) => [
+      `"${entity}":[`,
+      ...withCommas(this.lists[entity]),
+      ']',
+    ]);
+    return [`${head.slice(0, -1)},"data":{`, ...withCommas(lists), '}}'];
   }
 }
 
-const roomIn = (stamp: Stamp, part?: Part) => MOST_BYTES - new Contents().toFile(stamp, part).bytes;
+const roomIn = (stamp: Stamp, part?: Part) =>
+  MOST_BYTES - utf8Length(new Contents().toFile(stamp, part).join(''));
 
 function packSet(batches: Batch[], room: number): Contents[] {
   const files: Contents[] = [];
@@ -83,12 +85,11 @@ function packSet(batches: Batch[], room: number): Contents[] {
   return files;
 }
 
-/** Each file's text is built when asked for, so that a large set is never in memory twice. */
 export async function writeBackup(
   workspace: Workspace,
   stamp: Stamp,
   onProgress?: OnProgress
-): Promise<(() => BackupText)[]> {
+): Promise<Pieces[]> {
   const batches: Batch[] = [];
   await eachBatch(workspace, (entity, records) => void batches.push(serialise(entity, records)), {
     onProgress,
@@ -96,10 +97,10 @@ export async function writeBackup(
 
   const whole = new Contents();
   const room = roomIn(stamp);
-  if (batches.every((batch) => whole.take(batch, room))) return [() => whole.toFile(stamp)];
+  if (batches.every((batch) => whole.take(batch, room))) return [whole.toFile(stamp)];
 
-  return packSet(batches, roomIn(stamp, WIDEST_PART)).map(
-    (file, position, files) => () => file.toFile(stamp, { index: position + 1, of: files.length })
+  return packSet(batches, roomIn(stamp, WIDEST_PART)).map((file, position, files) =>
+    file.toFile(stamp, { index: position + 1, of: files.length })
   );
 }
 
