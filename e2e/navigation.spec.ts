@@ -204,6 +204,26 @@ test('the browser’s Back closes a dialog, then leads from a new make to the li
   await expect(page).toHaveURL('/makes');
 });
 
+for (const [way, steps] of Object.entries({ Forward: 1, 'jump of two steps': -2 })) {
+  test(`the browser’s ${way} closes a dialog and stays on its screen`, async ({ page }) => {
+    await restore(page, sampleText);
+    await page.goto('/makes');
+    await press(page, /^Tomme 5 Sep/);
+    await press(page, /^T1-1 · 1,000/);
+    await press(page, /^Make Tomme/);
+    await page.goBack();
+    await page.getByRole('heading', { name: 'T1-1' }).waitFor();
+    await press(page, 'Delete');
+    await page.getByRole('dialog').waitFor();
+
+    await page.evaluate((count) => history.go(count), steps);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(page).toHaveURL(`/makes/wheel/${IDS.wheel}`);
+    await page.goBack();
+    await expect(page).toHaveURL(`/makes/${IDS.tomme}`);
+  });
+}
+
 test('Back after a reload reopens the earlier screen', async ({ page }) => {
   await restore(page, sampleText);
   await page.goto(`/wheels/${IDS.wheel}`);
