@@ -1,5 +1,6 @@
 // Opens the database and hands it to the app, with the cache through which screens read it.
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import isEqual from 'lodash/isEqual';
 import memoize from 'lodash/memoize';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -8,8 +9,11 @@ import { connect } from '@/db/connection';
 import type { Database } from '@/db/database';
 import { NewerDatabaseError, openDatabase } from '@/db/open';
 import { newId } from '@/device/ids';
+import { keepStorage } from '@/device/keepStorage';
 import { becomeSoleInstance } from '@/device/soleInstance';
 import { adoptRegion, now } from '@/device/system';
+import { i18n } from '@/i18n';
+import { region } from '@/i18n/region';
 
 export type Opening =
   | { status: 'opening' | 'elsewhere' | 'newer' }
@@ -21,6 +25,7 @@ export const openOnce = memoize(
   async (onWaiting: () => void) => {
     adoptRegion();
     await becomeSoleInstance(onWaiting);
+    keepStorage();
     return openDatabase(await connect(), { now, newId });
   },
   () => 'database'
@@ -67,7 +72,10 @@ export function WorkspaceProvider({
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
+      const before = { ...region };
       adoptRegion();
+      // Screens watch the language, so announcing it again has them reformat their figures.
+      if (!isEqual(region, before)) void i18n.changeLanguage(i18n.language);
       void cache.invalidateQueries();
     });
     return () => subscription.remove();

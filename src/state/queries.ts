@@ -29,11 +29,11 @@ const keyOf = memoize((_query: unknown) => uniqueId());
 export const HiddenContext = createContext(false);
 
 /** A covered screen keeps what it has. Focus is asked for, since watching it would redraw the screen. */
-function useWhileShown() {
+function useWhileShown({ once }: ReadOptions = {}) {
   const navigation = useNavigation();
   const isHidden = use(HiddenContext);
   return (query: { state: { data: unknown } }) =>
-    query.state.data === undefined || (!isHidden && navigation.isFocused());
+    query.state.data === undefined || (!once && !isHidden && navigation.isFocused());
 }
 
 /** Call it once, at the root: a screen that is shown again reads what it has missed. */
@@ -74,9 +74,9 @@ export function useRead<Args, Result>(
 ): UseQueryResult<Result> {
   return useQuery({
     ...reading(useDatabase(), query, args),
-    enabled: useWhileShown(),
+    enabled: useWhileShown({ once }),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    ...(once && { staleTime: 'static', gcTime: 0 }),
+    ...(once && { gcTime: 0 }),
   });
 }
 

@@ -1,6 +1,6 @@
 // A row that slides aside to show shortcuts. They are hidden from screen readers and the keyboard,
 // so the row itself must offer the same actions as buttons.
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -21,10 +21,6 @@ interface Props {
 export function SwipeRow({ shortcuts, children }: Props) {
   const styles = useStyles();
   const [swipe, setSwipe] = useState<'never' | 'moving' | 'still'>('never');
-  // The gestures cost more to set up than the row does to draw, so they follow it.
-  const isReady = useDeferredValue(true, false);
-  if (!isReady) return children(false);
-
   const entries = Object.entries(shortcuts);
   const start = () => setSwipe('moving');
   const settle = () => setSwipe('still');

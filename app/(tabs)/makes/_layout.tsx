@@ -1,6 +1,8 @@
 import { MakesList } from '@/features/makes/MakesList';
 import { ListStack } from '@/features/shell/Stacks';
 
+export { Crashed as ErrorBoundary } from '@/features/shell/Crashed';
+
 // A screen reached by a link has the list beneath it, for Back to return to.
 export const unstable_settings = { anchor: 'index' };
 

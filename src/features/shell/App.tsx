@@ -9,6 +9,7 @@ import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 
 import { i18n } from '@/i18n';
+import { ENTITIES } from '@/lib/entities';
 import { MemoryProvider } from '@/state/memory';
 import { useCatchUp } from '@/state/queries';
 import { ReminderKeeper } from '@/state/reminders';
@@ -33,7 +34,16 @@ const seeThrough = {
 
 const sheetOptions = { presentation: 'transparentModal', animation: 'none' } as const;
 
+/** Modules run on first use. Nearly any tap needs the model, so it is built before the first one. */
+function useModelWarmUp(): void {
+  useEffect(() => {
+    const afterFirstScreen = setTimeout(() => ENTITIES, 300);
+    return () => clearTimeout(afterFirstScreen);
+  }, []);
+}
+
 function Screens() {
+  useModelWarmUp();
   useCatchUp();
   return (
     <ThemeProvider value={seeThrough}>

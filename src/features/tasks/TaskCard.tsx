@@ -1,4 +1,5 @@
 // One open task. Every action has a button; a swipe is only a shortcut to the same ones.
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -75,6 +76,10 @@ function Face({
 
 export function TaskCard(props: Props) {
   const { onDelete, onSkip, onDone } = props;
+  // The gestures cost more to load and set up than the card does to draw, so they follow it.
+  const canSwipe = useDeferredValue(true, false);
+  if (!canSwipe) return <Face {...props} isSwiping={false} />;
+
   return (
     <SwipeRow shortcuts={{ 'trash-2': onDelete, 'skip-forward': onSkip, check: onDone }}>
       {(isSwiping) => <Face {...props} isSwiping={isSwiping} />}

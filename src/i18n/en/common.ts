@@ -15,6 +15,10 @@ export const common = {
       message:
         'Nothing has been deleted. Check that the device has free space, then close the app and open it again.',
     },
+    crashed: {
+      title: 'This screen could not be shown',
+      message: 'Your records are unchanged, and More › Backup can still export them.',
+    },
     notFound: { title: 'There is no such page', message: 'The link may be old or mistyped.' },
   },
   tabs: { makes: 'Makes', wheels: 'Wheels', caves: 'Caves', tasks: 'Tasks', more: 'More' },
