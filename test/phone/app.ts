@@ -1,5 +1,5 @@
 // Launching the whole app on the stand-in phone, and using it by the names on its controls.
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import escapeRegExp from 'lodash/escapeRegExp';
 import { AppState, Dimensions } from 'react-native';
 
@@ -9,7 +9,7 @@ import { openOnce } from '@/state/WorkspaceProvider';
 
 import { phone } from './standIns';
 
-export { screen, waitFor };
+export { screen };
 
 const stored = () =>
   openDatabase(phone.connection, { now: () => new Date().toISOString(), newId: () => 'unused' });

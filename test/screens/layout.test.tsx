@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { control, field, launch, press, resize, screen, sees, settle, type } from '../phone/app';
 import { IDS, sample } from '../sample';
 
@@ -13,6 +15,14 @@ test('crossing the breakpoint keeps the open record and a half-filled editor', a
   await press('Save');
   expect([sees('Gouda'), sees('T1-3 · 98 g')]).toEqual([true, true]);
   expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/5 Sep 2026/);
+});
+
+test('at font scale 2, a comparison still shows the edge of its second make', async () => {
+  await launch(`/more/trials?makes=${IDS.tommes}`, { data: sample(), window: { fontScale: 2 } });
+  const widthOf = (element) => StyleSheet.flatten(element.props.style).width;
+  const label = widthOf(screen.UNSAFE_getAllByProps({ role: 'rowheader' })[0]);
+  const column = widthOf(screen.getAllByRole('link')[0]);
+  expect(label + column).toBeLessThan(390 - 60);
 });
 
 test.each([

@@ -8,7 +8,10 @@ import { ENTITIES, type Entity } from '@/lib/entities';
 import { corners, sizes, spacing } from '@/theme';
 import { themed } from '@/ui/styles';
 import { Text } from '@/ui/Text';
+import { useLayout } from '@/ui/useLayout';
 
+/** With less room than this for its size of text, a row's name stands above its figures. */
+const LEAST_ROOM = 300;
 const EFFECTS = ['removed', 'changed', 'added'] as const;
 
 export function DifferenceTable({
@@ -20,6 +23,8 @@ export function DifferenceTable({
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { width, fontScale } = useLayout();
+  const nameStyle = [styles.name, width / fontScale < LEAST_ROOM && styles.ownLine];
   const now = t('backup.table.now');
   const other = t(isCopy ? 'backup.table.copy' : 'backup.table.file');
 
@@ -40,7 +45,7 @@ export function DifferenceTable({
         aria-label={`${name}: ${now} ${before}, ${other} ${after}, ${change}`}
         style={[styles.row, styles.ruled]}
       >
-        <Text role="rowheader" variant="small" tone="muted" style={styles.name}>
+        <Text role="rowheader" variant="small" tone="muted" style={nameStyle}>
           {name}
         </Text>
         <Text role="cell" variant="figure" style={styles.count}>
@@ -62,7 +67,7 @@ export function DifferenceTable({
   };
 
   const headings = [
-    { text: t('backup.table.records'), style: styles.name },
+    { text: t('backup.table.records'), style: nameStyle },
     { text: now, style: styles.count },
     { text: other, style: styles.count },
     { text: t('backup.table.change'), style: styles.change },
@@ -91,9 +96,10 @@ const useStyles = themed((colour) => ({
     borderColor: colour.edge,
     backgroundColor: colour.card,
   },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: spacing.sm },
   ruled: { borderTopWidth: 1, borderTopColor: colour.rule },
-  name: { ...cell, flexGrow: 5, paddingLeft: spacing.md },
+  name: { ...cell, flexGrow: 5, paddingLeft: spacing.xs },
+  ownLine: { flexBasis: '100%', paddingBottom: 0 },
   count: { ...cell, flexGrow: 4, fontSize: 14, paddingLeft: spacing.xs },
   change: { ...cell, flexGrow: 5 },
   marked: { backgroundColor: colour.marked },

@@ -34,7 +34,7 @@ function Row({
         scrollX={frame.scrollX}
         style={[styles.cell, styles.label, { width: frame.label }]}
       >
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" maxFontSizeMultiplier={frame.mostLabelScale}>
           {label}
         </Text>
       </Pinned>

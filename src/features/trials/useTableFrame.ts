@@ -8,6 +8,7 @@ import { useLayout } from '@/ui/useLayout';
 export const CHARTS_WIDTH = 420;
 
 const LABEL = { narrow: 104, wide: 148 };
+const LABEL_PADDING = spacing.md + spacing.xs;
 const LEAST_COLUMN = 112;
 const MARGINS = 2 * (spacing.lg + sizes.outline);
 
@@ -26,7 +27,8 @@ export function useTableFrame(makeCount: number, { isBesidePicker }: { isBesideP
   const page = measured ?? windowWidth - (isBesidePicker ? listWidth : 0);
 
   const label = Math.min((isWide ? LABEL.wide : LABEL.narrow) * fontScale, 0.4 * page);
-  const leastColumn = Math.min(LEAST_COLUMN * fontScale, page - MARGINS - label);
+  // However large the text, the edge of a second make shows.
+  const leastColumn = Math.min(LEAST_COLUMN * fontScale, 0.85 * (page - MARGINS - label));
   const hasChartsBeside =
     hasTwoColumns && label + makeCount * leastColumn + MARGINS + CHARTS_WIDTH <= page;
   const viewport = page - MARGINS - (hasChartsBeside ? CHARTS_WIDTH : 0);
@@ -34,6 +36,8 @@ export function useTableFrame(makeCount: number, { isBesidePicker }: { isBesideP
 
   return {
     label,
+    /** Any larger, and the longest word of a label would break in two. */
+    mostLabelScale: Math.max(1, (label - LABEL_PADDING) / (LABEL.narrow - LABEL_PADDING)),
     column,
     viewport,
     hasChartsBeside,

@@ -56,7 +56,7 @@ export function LineChart({
   const values = series.flatMap(({ lines }) => lines.flat().map((point) => point.y));
   const yTicks = roundTicks(extentOf([...values, ...target]), 4);
   const left = EDGE + 0.56 * fontSize * Math.max(...yTicks.map((tick) => formatY(tick).length));
-  const right = Math.max(width - EDGE, left);
+  const right = Math.max(width - fontSize, left);
   const x = linear(extentOf(xTicks), left, right);
   const y = linear(extentOf(yTicks), height - 2 * fontSize - 4, EDGE);
   const [bandTop, bandBottom]: Domain = extentOf(target.map(y));
