@@ -46,4 +46,4 @@ export const importFiles = async (...contents) =>
   verifyBackup(await Promise.all(contents.map((content) => readBackupFile(picked(content)))));
 
 export const exportFiles = async (workspace, stamp = STAMP) =>
-  (await writeBackup(workspace, stamp)).map((pieces) => pieces.join(''));
+  (await writeBackup(workspace, stamp)).map(({ pieces }) => pieces.join(''));

@@ -1,8 +1,10 @@
 // The copy of the previous workspace. It is stored as the very files that an export would have
 // given, so it outlives any migration, and needs no reader or writer of its own.
+//
+// A large value is copied many times on its way to SQLite, so a file runs over several rows, in
+// the order of `part`. Its first row gives its size in `bytes`, and the others give 0.
 import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
-import sumBy from 'lodash/sumBy';
 
 import { t } from '@/i18n';
 import { Refusal } from '@/lib/backup/format';
@@ -26,7 +28,7 @@ export interface CopySummary {
 
 export async function describeCopy(session: Session): Promise<CopySummary | null> {
   const row = await session.first<Omit<CopySummary, 'counts'> & { counts: string }>(
-    `SELECT takenAt, sum(bytes) AS bytes, count(DISTINCT part) AS parts, counts FROM workspaceSnapshots
+    `SELECT takenAt, sum(bytes) AS bytes, sum(bytes > 0) AS parts, counts FROM workspaceSnapshots
      HAVING count(*) > 0`
   );
   return row && { ...row, counts: JSON.parse(row.counts) as Counts };
@@ -37,13 +39,16 @@ export async function eachCopyFile(
   session: Session,
   visit: (text: string, index: number, bytes: number) => void
 ): Promise<void> {
-  const parts = await session.all<{ part: number }>(
-    'SELECT DISTINCT part FROM workspaceSnapshots ORDER BY part'
+  const starts = await session.all<{ part: number; bytes: number }>(
+    'SELECT part, bytes FROM workspaceSnapshots WHERE bytes > 0 ORDER BY part'
   );
-  for (const { part } of parts) {
-    const sql = 'SELECT payload, bytes FROM workspaceSnapshots WHERE part = ? ORDER BY piece';
-    const rows = await session.all<{ payload: string; bytes: number }>(sql, part);
-    visit(rows.map(({ payload }) => payload).join(''), part, sumBy(rows, 'bytes'));
+  for (const [position, { part, bytes }] of starts.entries()) {
+    const rows = await session.all<{ payload: string }>(
+      'SELECT payload FROM workspaceSnapshots WHERE part >= ? AND part < coalesce(?, part + 1) ORDER BY part',
+      part,
+      starts[position + 1]?.part ?? null
+    );
+    visit(rows.map(({ payload }) => payload).join(''), position + 1, bytes);
   }
 }
 
@@ -76,19 +81,23 @@ export async function replaceCopy(
   const files = await writeBackup(workspace, { exportedAt: session.now, appVersion }, onProgress);
   await deleteCopy(session);
   const counts = JSON.stringify(countsOf(workspace));
-  for (const [fileIndex, pieces] of files.entries()) {
-    for (const [rowIndex, ofRow] of chunk(pieces, PIECES_TO_A_ROW).entries()) {
-      await session.run(
-        `INSERT INTO workspaceSnapshots
-           (id, takenAt, createdAt, updatedAt, reason, part, piece, counts, bytes, payload)
-         VALUES (?1, ?2, ?2, ?2, 'pre-restore', ?3, ?4, ?5, octet_length(?6), ?6)`,
-        session.newId(),
-        session.now,
-        fileIndex + 1,
-        rowIndex + 1,
-        counts,
-        ofRow.join('')
-      );
-    }
+  const rows = files.flatMap(({ pieces, bytes }) =>
+    chunk(pieces, PIECES_TO_A_ROW).map((ofRow, index) => ({
+      ofRow,
+      bytes: index === 0 ? bytes : 0,
+    }))
+  );
+  for (const [position, { ofRow, bytes }] of rows.entries()) {
+    await session.run(
+      `INSERT INTO workspaceSnapshots
+         (id, takenAt, createdAt, updatedAt, reason, part, bytes, counts, payload)
+       VALUES (?1, ?2, ?2, ?2, 'pre-restore', ?3, ?4, ?5, ?6)`,
+      session.newId(),
+      session.now,
+      position + 1,
+      bytes,
+      counts,
+      ofRow.join('')
+    );
   }
 }

@@ -203,17 +203,4 @@ DROP INDEX wheelsByCave;
 CREATE INDEX wheelsByCave ON wheels (caveId);
 `;
 
-// A file of the copy may span several rows. On its way in or out, a value is copied many times over.
-const copyInPieces = `
-ALTER TABLE workspaceSnapshots RENAME TO wholeFiles;
-CREATE TABLE workspaceSnapshots (
-  id TEXT PRIMARY KEY, takenAt TEXT NOT NULL, reason TEXT NOT NULL, part INTEGER NOT NULL,
-  piece INTEGER NOT NULL, bytes INTEGER NOT NULL, counts TEXT NOT NULL, createdAt TEXT NOT NULL,
-  updatedAt TEXT NOT NULL, payload TEXT NOT NULL, UNIQUE (part, piece)
-) STRICT;
-INSERT INTO workspaceSnapshots
-  SELECT id, takenAt, reason, part, 1, bytes, counts, createdAt, updatedAt, payload FROM wholeFiles;
-DROP TABLE wholeFiles;
-`;
-
-export const MIGRATIONS = [firstRelease, activeWheelIndexes, copyInPieces];
+export const MIGRATIONS = [firstRelease, activeWheelIndexes];

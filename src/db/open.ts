@@ -4,6 +4,7 @@ import { MIGRATIONS } from './migrations';
 
 export class NewerDatabaseError extends Error {}
 
+/** The benchmark's yardstick runs under these too. */
 export const SETTINGS = [
   'PRAGMA foreign_keys = ON',
   'PRAGMA synchronous = FULL',

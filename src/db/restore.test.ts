@@ -156,7 +156,7 @@ test.each([
 ])('a copy that is %s says so, and is not dropped unasked', async (_, payload) => {
   const { restoreFrom, preview, connection, dump } = await workspaceWith(sample());
   await restoreFrom(other());
-  await connection.all(`UPDATE workspaceSnapshots SET payload = iif(piece = 1, ?, '')`, [payload]);
+  await connection.all(`UPDATE workspaceSnapshots SET payload = iif(part = 1, ?, '')`, [payload]);
   await expect(preview('copy')).rejects.toThrow('damaged');
   expect((await preview(sample())).lostWithCopy).toBe('unreadable');
   expect(await dump()).toEqual(other());

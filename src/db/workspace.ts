@@ -18,7 +18,7 @@ import { asRecords, IN_LIST, writeRecords } from './records';
 
 const BATCH = 2000;
 
-/** SQLite's own JSON keeps 15 digits, which would change some numbers. Twenty name any one exactly. */
+/** SQLite's own JSON keeps 15 digits, which changes some numbers. This is exact from 1e-80 to 1e80. */
 const inFull = (column: string) =>
   `json(iif(${column} IS NULL, NULL, format('%!.20g', ${column})))`;
 

@@ -23,7 +23,7 @@ export const exportWorkspace: Exporter = async (database, onProgress) => {
 
   const written: OutgoingFile[] = [];
   const advance = pacer(parts.length, within(onProgress, 0.9, 1));
-  for (const [position, pieces] of parts.entries()) {
+  for (const [position, { pieces }] of parts.entries()) {
     const name = backupFileName(exportedAt, { index: position + 1, of: parts.length });
     written.push(files.write(name, 'json', pieces.join('')));
     await advance(1);

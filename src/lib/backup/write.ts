@@ -10,8 +10,11 @@ export interface Stamp {
   appVersion: string;
 }
 
-/** A file's text is its pieces, joined. Left apart, they keep a large set from being in memory twice. */
-export type Pieces = string[];
+interface BackupText {
+  /** Joined, they are the file. Left apart, they keep a large set from being in memory twice. */
+  pieces: string[];
+  bytes: number;
+}
 
 interface Batch {
   entity: Entity;
@@ -27,7 +30,7 @@ const WIDEST_PART: Part = { index: 999_999, of: 999_999 };
 
 const utf8Length = (text: string): number => new TextEncoder().encode(text).length;
 
-const withCommas = (items: (string | Pieces)[]): Pieces =>
+const withCommas = (items: (string | string[])[]): string[] =>
   items.flatMap((item) => [',', item].flat()).slice(1);
 
 function serialise(entity: Entity, records: AnyRecord[]): Batch {
@@ -51,20 +54,22 @@ class Contents {
     return true;
   }
 
-  toFile(stamp: Stamp, part?: Part): Pieces {
+  toFile(stamp: Stamp, part?: Part): BackupText {
     const { exportedAt, appVersion } = stamp;
     const head = JSON.stringify({ schema: SCHEMA, exportedAt, app: APP, appVersion, part });
-    const lists = ENTITIES.map((entity) => [
-      `"${entity}":[`,
-      ...withCommas(this.lists[entity]),
-      ']',
-    ]);
-    return [`${head.slice(0, -1)},"data":{`, ...withCommas(lists), '}}'];
+    const wrap = (listOf: (entity: Entity) => string[]) => [
+      `${head.slice(0, -1)},"data":{`,
+      ...withCommas(ENTITIES.map((entity) => [`"${entity}":[`, ...listOf(entity), ']'])),
+      '}}',
+    ];
+    return {
+      pieces: wrap((entity) => withCommas(this.lists[entity])),
+      bytes: utf8Length(wrap(() => []).join('')) + this.bytes,
+    };
   }
 }
 
-const roomIn = (stamp: Stamp, part?: Part) =>
-  MOST_BYTES - utf8Length(new Contents().toFile(stamp, part).join(''));
+const roomIn = (stamp: Stamp, part?: Part) => MOST_BYTES - new Contents().toFile(stamp, part).bytes;
 
 function packSet(batches: Batch[], room: number): Contents[] {
   const files: Contents[] = [];
@@ -89,7 +94,7 @@ export async function writeBackup(
   workspace: Workspace,
   stamp: Stamp,
   onProgress?: OnProgress
-): Promise<Pieces[]> {
+): Promise<BackupText[]> {
   const batches: Batch[] = [];
   await eachBatch(workspace, (entity, records) => void batches.push(serialise(entity, records)), {
     onProgress,
