@@ -12,7 +12,7 @@ import { useNavigation } from 'expo-router/react-navigation';
 import clamp from 'lodash/clamp';
 import memoize from 'lodash/memoize';
 import uniqueId from 'lodash/uniqueId';
-import { createContext, use, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { Database, Job, Session } from '@/db/database';
 import type { PagedQuery } from '@/db/records';
@@ -25,15 +25,11 @@ const LARGEST_PAGE = 480;
 // A function's name would not do as its key: names collide once the bundle is minified.
 const keyOf = memoize((_query: unknown) => uniqueId());
 
-/** True around a part of a screen that is out of sight. */
-export const HiddenContext = createContext(false);
-
 /** A covered screen keeps what it has. Focus is asked for, since watching it would redraw the screen. */
 function useWhileShown({ once }: ReadOptions = {}) {
   const navigation = useNavigation();
-  const isHidden = use(HiddenContext);
   return (query: { state: { data: unknown } }) =>
-    query.state.data === undefined || (!once && !isHidden && navigation.isFocused());
+    query.state.data === undefined || (!once && navigation.isFocused());
 }
 
 /** Call it once, at the root: a screen that is shown again reads what it has missed. */
@@ -91,8 +87,10 @@ export function useReadAhead() {
 /** A long list, read a page at a time. `rows` is undefined until the first page has come. */
 export function usePages<Args, Row>(query: PagedQuery<Args, Row>, args: Args, size = FIRST_PAGE) {
   const database = useDatabase();
+  const cache = useQueryClient();
+  const queryKey = [keyOf(query), args, size];
   const pages = useInfiniteQuery({
-    queryKey: [keyOf(query), args, size],
+    queryKey,
     queryFn: ({ pageParam: offset }) =>
       database.read(async (session) => {
         // Pages double, so that a list scrolled a long way is soon read again after a save.
@@ -110,7 +108,12 @@ export function usePages<Args, Row>(query: PagedQuery<Args, Row>, args: Args, si
     rows,
     query: pages,
     hasMore: pages.hasNextPage,
-    loadMore: () => void pages.fetchNextPage({ cancelRefetch: false }),
+    async loadMore() {
+      // A further page would pass the earlier ones off as fresh.
+      if (cache.getQueryState(queryKey)?.isInvalidated)
+        await pages.refetch({ cancelRefetch: false });
+      await pages.fetchNextPage({ cancelRefetch: false });
+    },
   };
 }
 

@@ -1,4 +1,6 @@
 // Screens redraw as little as they can. None may be left showing what is no longer so.
+import { act } from 'expo-router/testing-library';
+
 import * as figures from '@/lib/figures';
 
 import {
@@ -41,6 +43,23 @@ test('a tab that was behind during a save shows it on return', async () => {
   await addWheel();
   await press('Wheels', 'tab');
   expect(sees('T1-3')).toBe(true);
+});
+
+test('a list that loads another page from behind still shows what it missed', async () => {
+  const data = synthetic({ makes: 40, wheels: 1 });
+  Object.assign(data.wheels[0], { makeId: data.makes.at(-1).id, status: 'aging' });
+  await launch('/makes', { data });
+  const list = screen.UNSAFE_getByProps({ onEndReachedThreshold: 1 });
+  await press('Wheels', 'tab');
+  await press(data.wheels[0].label);
+  await press('Make');
+  await press('Edit');
+  await type('Recipe name', 'Renamed');
+  await press('Save');
+
+  await act(() => list.props.onEndReached());
+  await press('Makes', 'tab');
+  expect(sees('Renamed')).toBe(true);
 });
 
 test('the next editor offers the milk that the last one left', async () => {

@@ -38,7 +38,7 @@ function MakeForm({ draft, isNew }: { draft: MakeDraft; isNew: boolean }) {
       initialValues={initialValues}
       read={(values) => readMakeValues(values, draft)}
       save={saveMake}
-      onSaved={({ make }) => readAhead(findMake, make.id)}
+      onClosing={({ make }) => readAhead(findMake, make.id)}
       afterSave={isNew ? ({ make }) => openFromList('/makes', make.id) : undefined}
     >
       <FieldRow least={240}>

@@ -34,7 +34,7 @@ const seeThrough = {
 
 const sheetOptions = { presentation: 'transparentModal', animation: 'none' } as const;
 
-/** Modules run on first use. Nearly any tap needs the model, so it is built before the first one. */
+/** Under Metro's inlineRequires, naming an import runs its module. Nearly any tap needs this one. */
 function useModelWarmUp(): void {
   useEffect(() => {
     const afterFirstScreen = setTimeout(() => ENTITIES, 300);

@@ -22,14 +22,14 @@ type TabName = keyof typeof ICONS;
 
 const TABS = Object.keys(ICONS) as TabName[];
 
-type BarProps = Pick<BottomTabBarProps, 'navigation'> & { active: number };
+type BarProps = Pick<BottomTabBarProps, 'navigation'> & { active?: string };
 
 /** Given only the active tab, so that a step within a tab does not redraw it. */
 const Bar = memo(function Bar({ navigation, active }: BarProps) {
   const { t } = useTranslation();
 
-  const open = (index: number) => {
-    const route = navigation.getState().routes[index];
+  const open = (name: TabName) => {
+    const route = navigation.getState().routes.find((each) => each.name === name);
     if (!route) return;
     // A comparison opened from a make stands alone in More; the tab itself leads to the menu.
     const stack = route.state ?? (route.params as Pick<typeof route, 'state'> | undefined)?.state;
@@ -38,16 +38,16 @@ const Bar = memo(function Bar({ navigation, active }: BarProps) {
     }
     // The tab's stack hears this, and returns to its list if it was already showing.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (index !== active) navigation.navigate(route.name);
+    if (name !== active) navigation.navigate(route.name);
   };
 
   return (
     <TabBar
-      tabs={TABS.map((name, index) => ({
+      tabs={TABS.map((name) => ({
         label: t(`tabs.${name}`),
         icon: ICONS[name],
-        isActive: index === active,
-        onPress: () => open(index),
+        isActive: name === active,
+        onPress: () => open(name),
       }))}
     />
   );
@@ -66,7 +66,9 @@ export function MainTabs() {
           {children}
         </KeyboardAvoidingView>
       )}
-      tabBar={({ navigation, state }) => <Bar navigation={navigation} active={state.index} />}
+      tabBar={({ navigation, state }) => (
+        <Bar navigation={navigation} active={state.routes[state.index]?.name} />
+      )}
       screenOptions={{
         headerShown: false,
         sceneStyle: { backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right },

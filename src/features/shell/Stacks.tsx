@@ -3,7 +3,6 @@ import { Stack } from 'expo-router';
 import isEmpty from 'lodash/isEmpty';
 import { type ComponentProps, type ComponentType, memo } from 'react';
 
-import { HiddenContext } from '@/state/queries';
 import { Panes } from '@/ui/Panes';
 import { useLayout } from '@/ui/useLayout';
 import { useReducedMotion } from '@/ui/useReducedMotion';
@@ -53,13 +52,9 @@ export function ListStack({ path, List }: WithList & { path: ListPath }) {
       layout={({ state, children }) => {
         const opened = isWide ? state.routes.find((route) => route.name === '[id]') : undefined;
         const front = state.routes[state.index]?.name === 'index' ? 'list' : 'detail';
-        const list = (
-          <HiddenContext value={!isWide && front !== 'list'}>
-            <SteadyList List={List} openId={(opened?.params as { id?: string })?.id} />
-          </HiddenContext>
-        );
+        const openId = (opened?.params as { id?: string } | undefined)?.id;
         return (
-          <Panes front={front} list={list}>
+          <Panes front={front} list={<SteadyList List={List} openId={openId} />}>
             {children}
           </Panes>
         );

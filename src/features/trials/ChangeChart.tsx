@@ -22,7 +22,9 @@ import { shortNames } from './shortNames';
 const lineOf = ({ originalMassG, weighings }: AgedWheel): Point[] =>
   [{ age: 0, massG: originalMassG }, ...weighings]
     .sort((a, b) => a.age - b.age)
-    .map(({ age, massG }) => ({ x: age, y: changeOf({ originalMassG, massG }).pct.toNumber() }));
+    .map(({ age, massG }) => ({ x: age, y: changeOf({ originalMassG, massG }).pct.toNumber() }))
+    // An imported mass can be absurd enough to overflow, and a phone cannot draw such a path.
+    .filter(({ y }) => Number.isFinite(y));
 
 export function ChangeChart({ makes }: { makes: ComparedMake[] }) {
   const { t } = useTranslation();
