@@ -76,12 +76,12 @@ export function useRead<Args, Result>(
   });
 }
 
-/** Starts a read for a screen that is about to open. */
+/** Reads for a screen that is about to open, so that it opens filled. It never fails. */
 export function useReadAhead() {
   const database = useDatabase();
   const cache = useQueryClient();
   return <Args, Result>(query: Query<Args, Result>, args: Args) =>
-    void cache.prefetchQuery(reading(database, query, args));
+    cache.prefetchQuery(reading(database, query, args));
 }
 
 /** A long list, read a page at a time. `rows` is undefined until the first page has come. */

@@ -25,8 +25,8 @@ export interface Saving<Data> {
   /** A question to ask first about a legal but unlikely value, if there is one. */
   question?(session: Session, data: Data): Promise<string | null>;
   save(session: Session, data: Data): Promise<void>;
-  /** Runs after a save, as the editor starts to close. */
-  onClosing?(data: Data): void;
+  /** Awaited after a save, before the editor closes. */
+  beforeClosing?(data: Data): Promise<void>;
   /** Runs once the editor has closed. */
   afterSave?(data: Data): void;
 }
@@ -102,7 +102,7 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
     if (!saved) isSaving.current = false;
     else if (instead) instead(saved);
     else {
-      props.onClosing?.(saved);
+      await props.beforeClosing?.(saved);
       leave(afterSave && (() => afterSave(saved)));
       toast(t('common.saved'));
     }

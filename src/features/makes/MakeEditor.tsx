@@ -38,7 +38,7 @@ function MakeForm({ draft, isNew }: { draft: MakeDraft; isNew: boolean }) {
       initialValues={initialValues}
       read={(values) => readMakeValues(values, draft)}
       save={saveMake}
-      onClosing={({ make }) => readAhead(findMake, make.id)}
+      beforeClosing={({ make }) => readAhead(findMake, make.id)}
       afterSave={isNew ? ({ make }) => openFromList('/makes', make.id) : undefined}
     >
       <FieldRow least={240}>
