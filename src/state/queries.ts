@@ -2,6 +2,7 @@
 // arguments; after any write, whatever is on screen is read again and the rest waits its turn.
 import {
   keepPreviousData,
+  type Query as CachedQuery,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -36,16 +37,18 @@ function useWhileShown({ once }: ReadOptions = {}) {
 export function useCatchUp(): void {
   const cache = useQueryClient();
   const navigator = useNavigationContainerRef();
-  useEffect(
-    () =>
-      navigator.addListener('state', () => {
-        void cache.refetchQueries(
-          { type: 'active', predicate: (query) => query.state.isInvalidated },
-          { cancelRefetch: false }
-        );
-      }),
-    [cache, navigator]
-  );
+  useEffect(() => {
+    const reread = (isDue: (query: CachedQuery) => boolean) =>
+      cache.refetchQueries(
+        { type: 'active', predicate: (query) => query.state.isInvalidated && isDue(query) },
+        { cancelRefetch: false }
+      );
+    return navigator.addListener('state', async () => {
+      // A list may lie beneath the record that was saved, so it waits for that record's screen.
+      await reread((query) => !query.meta?.isList);
+      await reread(() => true);
+    });
+  }, [cache, navigator]);
 }
 
 interface ReadOptions {
@@ -84,8 +87,12 @@ export function useReadAhead() {
     cache.prefetchQuery(reading(database, query, args));
 }
 
-/** A long list, read a page at a time. `rows` is undefined until the first page has come. */
-export function usePages<Args, Row>(query: PagedQuery<Args, Row>, args: Args, size = FIRST_PAGE) {
+/**
+ * A long list, read a page at a time, or just the few rows that fit `inCard`. `rows` is undefined
+ * until the first page has come.
+ */
+export function usePages<Args, Row>(query: PagedQuery<Args, Row>, args: Args, inCard?: number) {
+  const size = inCard ?? FIRST_PAGE;
   const database = useDatabase();
   const cache = useQueryClient();
   const queryKey = [keyOf(query), args, size];
@@ -98,6 +105,7 @@ export function usePages<Args, Row>(query: PagedQuery<Args, Row>, args: Args, si
         const rows = await query(session, args, { offset, limit: count + 1 });
         return { rows: rows.slice(0, count), next: rows.length > count ? offset + count : null };
       }),
+    meta: { isList: !inCard },
     initialPageParam: 0,
     getNextPageParam: (page) => page.next,
     enabled: useWhileShown(),
