@@ -18,6 +18,8 @@ import { asRecords, IN_LIST, writeRecords } from './records';
 
 const BATCH = 2000;
 
+export const currentRevision = async (session: Session) => session.revision;
+
 /** SQLite's own JSON keeps 15 digits, which changes some numbers. This is exact from 1e-80 to 1e80. */
 const inFull = (column: string) =>
   `json(iif(${column} IS NULL, NULL, format('%!.20g', ${column})))`;

@@ -102,6 +102,23 @@ test('a full disk is explained, and nothing changes', async () => {
   expect(await dump()).toEqual(sample());
 });
 
+test('a set is withdrawn once a record changes, and the next one holds the change', async () => {
+  await launch('/more/backup', { data: synthetic({ lots: 2001 }) });
+  await press('Export backup');
+  await press('Export part 1');
+  await press('Makes', 'tab');
+  await press('New make');
+  await type('Recipe name', 'Tomme');
+  await type('Litres used', '1');
+  await press('Save');
+  await press('More', 'tab');
+  expect([sees('Export part'), sees('have changed since that set')]).toEqual([false, true]);
+
+  for (const name of ['Export backup', 'Export part 1', 'Export part 2']) await press(name);
+  const makes = phone.shared.slice(1).flatMap(({ text }) => JSON.parse(text).data.makes);
+  expect(makes).toMatchObject([{ recipeName: 'Tomme' }]);
+});
+
 test('Save to folder writes every part, overwrites nothing, and a cancel is no failure', async () => {
   await launch('/more/backup', { data: synthetic({ lots: 2001 }) });
   await press('Save to folder');

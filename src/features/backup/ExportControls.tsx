@@ -3,8 +3,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { currentRevision } from '@/db/workspace';
 import { files } from '@/device/files';
 import type { OutgoingFile } from '@/device/files.types';
+import { useRead } from '@/state/queries';
 import { useDatabase } from '@/state/WorkspaceProvider';
 import { type ButtonProps, ButtonRow } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -13,6 +15,39 @@ import { toast } from '@/ui/Toasts';
 
 import { useGuarded } from '../shell/useGuarded';
 import type { Exporter } from './exports';
+
+interface WrittenSet {
+  parts: OutgoingFile[];
+  revision: number;
+}
+
+interface PartsProps extends WrittenSet {
+  pressed(work: () => Promise<void>): () => void;
+}
+
+/** Withdrawn at the next change, so that an old set cannot pass for a backup of today's records. */
+function SetParts({ parts, revision, pressed }: PartsProps) {
+  const { t } = useTranslation();
+  const { data: latest = revision } = useRead(currentRevision, null);
+  const [opened, setOpened] = useState<OutgoingFile[]>([]);
+  const share = async (part: OutgoingFile) => {
+    await files.share(part);
+    setOpened([...opened, part]);
+  };
+
+  if (latest > revision) return <Notice message={t('backup.setIsOld')} />;
+  return (
+    <Notice message={t('backup.isSet', { count: parts.length })}>
+      <ButtonRow
+        buttons={parts.map((part, position) => ({
+          label: t('backup.exportPart', { index: position + 1 }),
+          icon: opened.includes(part) ? 'check' : 'share',
+          onPress: pressed(() => share(part)),
+        }))}
+      />
+    </Notice>
+  );
+}
 
 interface Props extends Pick<ButtonProps, 'label' | 'look'> {
   exporter: Exporter;
@@ -24,22 +59,18 @@ export function ExportControls({ exporter, folderLabel, ...button }: Props) {
   const database = useDatabase();
   const guarded = useGuarded();
   const [done, setDone] = useState<number | null>(null);
-  const [parts, setParts] = useState<OutgoingFile[]>([]);
-  const [opened, setOpened] = useState<OutgoingFile[]>([]);
+  const [set, setSet] = useState<WrittenSet | null>(null);
 
   const write = () => {
     setDone(0);
-    setParts([]);
+    setSet(null);
     return exporter(database, setDone).finally(() => setDone(null));
   };
   const share = async () => {
-    const written = await write();
-    if (written.length > 1) setParts(written);
-    else if (written[0]) await files.share(written[0]);
-  };
-  const sharePart = async (part: OutgoingFile) => {
-    await files.share(part);
-    setOpened([...opened, part]);
+    const revision = await database.read(currentRevision);
+    const parts = await write();
+    if (parts.length > 1) setSet({ parts, revision });
+    else if (parts[0]) await files.share(parts[0]);
   };
   const saveToFolder = async () => {
     const written = await write();
@@ -60,17 +91,7 @@ export function ExportControls({ exporter, folderLabel, ...button }: Props) {
         ]}
       />
       {done !== null && <ProgressBar label={t('backup.progress.exporting')} done={done} />}
-      {parts.length > 0 && (
-        <Notice message={t('backup.isSet', { count: parts.length })}>
-          <ButtonRow
-            buttons={parts.map((part, position) => ({
-              label: t('backup.exportPart', { index: position + 1 }),
-              icon: opened.includes(part) ? 'check' : 'share',
-              onPress: pressed(() => sharePart(part)),
-            }))}
-          />
-        </Notice>
-      )}
+      {set && <SetParts {...set} pressed={pressed} />}
     </>
   );
 }

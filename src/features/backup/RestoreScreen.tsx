@@ -66,7 +66,7 @@ function Restored({ difference }: { difference: Difference }) {
         <Text variant="heading" tone="onFill">
           {t('backup.replaced')}
         </Text>
-        <Text tone="onFill">{t('backup.nowHolds', holding('after'))}</Text>
+        <Text tone="onFill">{t('backup.broughtIn', holding('after'))}</Text>
       </Card>
       <Card title={t('backup.copy.title')}>
         <Text>{t('backup.wayBack', holding('before'))}</Text>

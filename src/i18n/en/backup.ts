@@ -3,13 +3,15 @@ export const backup = {
   title: 'Backup',
   exportTitle: 'Keep a backup',
   exportWhy:
-    'Your records live only on this device. Export them now and then, and keep the file somewhere else.',
+    'The app keeps your records only on this device. Export them now and then, and keep the file somewhere else.',
   export: 'Export backup',
   toFolder: 'Save to folder',
   inFolder_one: 'Written to the folder',
   inFolder_other: '{{count}} files written to the folder',
   notExported: 'Not exported',
   isSet: 'This backup is a set of {{count}} files. Export every part: a restore needs them all.',
+  setIsOld:
+    'Your records have changed since that set was written. Export again for an up-to-date one.',
   exportPart: 'Export part {{index}}',
   importTitle: 'Restore from a file',
   importWhy:
@@ -36,7 +38,8 @@ export const backup = {
     flooded: 'This file is over the record limits: it holds more entries than any backup can.',
     newerSchema:
       'This backup has schema {{schema}}, from a newer version of the app. Update the app to restore it; this version reads schema 1.',
-    otherSchema: 'This backup’s schema is {{schema}}. The app reads only schema 1.',
+    otherSchema: 'This backup’s schema is {{schema}}, and must be the number 1.',
+    noSchema: 'This backup has no schema. The app reads only schema 1.',
     envelope: 'The details at the top of this backup are damaged.',
     overLimit:
       'This file is over a record limit: it has {{found, number}} {{entity}}, and the limit is {{limit, number}}.',
@@ -101,7 +104,7 @@ export const backup = {
 
   restored: 'Restored',
   replaced: 'The workspace was replaced',
-  nowHolds: 'It now holds {{records}}.',
+  broughtIn: 'The restore brought in {{records}}.',
   wayBack: 'What was here before ({{records}}) is kept. Restore it to go back.',
   finish: 'Finish',
 

@@ -27,6 +27,7 @@ test.each([
   ['nested brackets', () => '['.repeat(MOST_BYTES), 'not a backup from this app'],
   ['a flood of records', () => `{"a":[${'{},'.repeat(5e6)}{}]}`, 'over the record limits'],
   ['a newer schema', () => backupText(sample(), { schema: 2 }), 'schema 2, from a newer version'],
+  ['no schema', () => backupText(sample(), { schema: undefined }), 'has no schema'],
   ['a schema in quotes', () => backupText(sample(), { schema: '1' }), 'schema is "1"'],
   ['no export time', () => backupText(sample(), { exportedAt: 'today' }), 'are damaged'],
   ['a part past the end', () => backupText(sample(), { part: { index: 3, of: 2 } }), 'are damaged'],

@@ -76,8 +76,9 @@ function parse(text: string): unknown {
 
 function refuseOtherSchemas(schema: unknown): void {
   if (schema === SCHEMA) return;
+  if (schema === undefined) throw new Refusal(t('backup.refusals.noSchema'));
   const isNewer = typeof schema === 'number' && schema > SCHEMA;
-  const shown = JSON.stringify(schema ?? null).slice(0, 20);
+  const shown = JSON.stringify(schema).slice(0, 20);
   throw new Refusal(
     t(isNewer ? 'backup.refusals.newerSchema' : 'backup.refusals.otherSchema', { schema: shown })
   );
