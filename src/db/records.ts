@@ -123,6 +123,8 @@ export interface DraftRequest {
   makeId?: string;
   wheelId?: string;
   caveId?: string;
+  /** The day to start on, where that is not today. */
+  day?: string;
 }
 
 /** The record to edit, or null if it, or the owner of a new one, no longer exists. */

@@ -33,7 +33,7 @@ export const listWeighings = (session: Session, wheel: Owner, page: Page) =>
 export const draftWeighing = (session: Session, request: DraftRequest) =>
   draftOf(session, 'weightRecords', request, async () => ({
     wheelId: request.wheelId ?? null,
-    at: session.today,
+    at: request.day ?? session.today,
     massG: null,
   }));
 

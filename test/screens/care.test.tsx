@@ -85,7 +85,7 @@ test('acceptance check 12: with permission denied the task saves, under a banner
   expect(sees('Reminders are off')).toBe(false);
 });
 
-test('a tasting added on a make asks which wheel, and is listed with its age', async () => {
+test('a tasting added on a make asks which wheel, is listed with its age, and can be moved', async () => {
   await launch(`/makes/${IDS.tommes[2]}`, { data: sample() });
   await press('Add tasting');
   await type('Flavour', 'Buttery');
@@ -93,7 +93,11 @@ test('a tasting added on a make asks which wheel, and is listed with its age', a
   expect(screen.getByRole('alert')).toHaveTextContent('A value is needed.');
   await press(/T3-2/, 'radio');
   await press('Save');
-  expect(sees('T3-2 · 6 Jan 2027 · 60 days old')).toBe(true);
+  await press(/T3-2 · 6 Jan 2027 · 60 days old/);
+  await press(/^Wheel: T3-2/);
+  await press(/T3-1/, 'radio');
+  await press('Save');
+  expect(sees('T3-1 · 6 Jan 2027 · 60 days old')).toBe(true);
 });
 
 test('a blank observation is refused, and a reading dated in the future asks first', async () => {

@@ -6,11 +6,21 @@ import { Platform } from 'react-native';
 import { control, dump, field, launch, press, screen, sees, settle, type } from '../phone/app';
 import { phone } from '../phone/standIns';
 import { IDS, sample } from '../sample';
+import { synthetic } from '../synthetic';
 
 async function startMake(litres = '20') {
   await press('New make');
   await type('Recipe name', 'Tomme');
   await type('Litres used', litres);
+}
+
+async function pickDay(day) {
+  await press('Date, 6 Jan 2027');
+  const picker =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
+      : screen.UNSAFE_getByType('DateTimePicker').props;
+  act(() => picker.onValueChange({}, new Date(`${day}T12:00:00.000Z`)));
 }
 
 test('acceptance checks 1 and 2: yield, and weight change kept separate', async () => {
@@ -52,12 +62,7 @@ test('in German and in Auckland, a comma is the decimal mark and the date is loc
 test('the system’s date picker sets the day', async () => {
   await launch();
   await startMake();
-  await press('Date, 6 Jan 2027');
-  const picker =
-    Platform.OS === 'android'
-      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
-      : screen.UNSAFE_getByType('DateTimePicker').props;
-  act(() => picker.onValueChange({}, new Date('2026-12-31T12:00:00.000Z')));
+  await pickDay('2026-12-31');
   await press('Save');
   expect((await dump()).makes[0].date).toBe('2026-12-31');
 });
@@ -102,6 +107,64 @@ test('an unlikely mass asks first, showing how it was read', async () => {
   expect((await dump()).wheels.at(-1)).toMatchObject({ label: 'G1-1', originalMassG: 1.2 });
 });
 
+test('a new wheel’s defaults follow its make, and what was typed stays', async () => {
+  await launch('/wheels', { data: sample() });
+  await press('New wheel');
+  await type('Original mass', '1000');
+  await type('Shape', 'Brick');
+  for (const make of [/^Chèvre/, /^Tomme · 5 Sep/]) {
+    await press(/^Make: /);
+    await press(make, 'radio');
+  }
+  await press('Save');
+  expect((await dump()).wheels.at(-1)).toMatchObject({
+    makeId: IDS.tomme,
+    label: 'T1-3',
+    formedOn: '2026-09-05',
+    shape: 'Brick',
+    originalMassG: 1000,
+  });
+});
+
+test('the oldest of many lots with one name can be chosen', async () => {
+  const data = synthetic({ lots: 20 });
+  data.milkLots.forEach((lot) => (lot.source = 'Hill farm'));
+  await launch('/', { data });
+  await startMake('1');
+  await press(/^Milk lot: /);
+  await press('Show more');
+  await press('Show more');
+  expect(sees('Show more')).toBe(false);
+  fireEvent.press(screen.getAllByRole('radio', { name: /^Hill farm/ })[19]);
+  await press('Save');
+  expect((await dump()).makeMilks).toMatchObject([{ milkLotId: data.milkLots[0].id }]);
+});
+
+test('a saved make can be moved to new milk, whose volume follows the litres', async () => {
+  await launch();
+  await startMake('2');
+  await press('Save');
+  await press('Edit');
+  await type('Litres used', '20');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/only 2 L left.* raise the lot’s volume/);
+  await press(/^Milk lot: /);
+  await press('New milk', 'radio');
+  await press('Save');
+  expect(await dump()).toMatchObject({
+    milkLots: [{ volumeL: 2 }, { volumeL: 20 }],
+    makeMilks: [{ litresUsed: 20 }],
+  });
+});
+
+test('the next weighing starts on the date of the one just saved', async () => {
+  await launch(`/edit/weighing?wheelId=${IDS.wheel}`, { data: sample() });
+  await type('Mass', '950');
+  await pickDay('2026-10-01');
+  await press('Save and add another');
+  expect(control('Date, 1 Oct 2026')).toBeOnTheScreen();
+});
+
 test('a temperature takes a minus without one on the keypad', async () => {
   await launch(`/edit/reading?caveId=${IDS.cave}`, { data: sample() });
   await type('Temperature', '1,5');
@@ -114,8 +177,8 @@ test.each([
   ['PRAGMA user_version = 99', 'come from a newer version'],
   ['CREATE TABLE makes (clash)', 'could not be opened'],
 ])('after "%s" the app says that its records %s', async (sql, message) => {
-  await phone.connection.exec(`CREATE TABLE kept (x); ${sql}`);
+  await phone.connection.exec(`CREATE TABLE kept (x); INSERT INTO kept VALUES (1); ${sql}`);
   await launch();
   expect(sees(message)).toBe(true);
-  expect(await phone.connection.all('SELECT * FROM kept', [])).toEqual([]);
+  expect(await phone.connection.all('SELECT * FROM kept', [])).toEqual([{ x: 1 }]);
 });

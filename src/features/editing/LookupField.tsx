@@ -1,4 +1,5 @@
-// Chooses another record. It unfolds in place into the likeliest few, with search for the rest.
+// Chooses another record. It unfolds in place into the likeliest few. Search narrows the rest, and
+// "Show more" reaches those that share a name.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 import { useRead } from '@/state/queries';
 import { spacing } from '@/theme';
 import { Tick } from '@/ui/Checkbox';
+import { Chip, ChipRow } from '@/ui/Chip';
 import { Labelled } from '@/ui/form/Labelled';
 import { SearchBox } from '@/ui/form/SearchBox';
 import { useWellStyles } from '@/ui/form/TextBox';
@@ -14,7 +16,9 @@ import { Text } from '@/ui/Text';
 import { Touch } from '@/ui/Touch';
 
 import { type FieldProps, useFormField } from './fields';
-import { type Lookup, MOST_OPTIONS } from './lookups';
+import type { Lookup } from './lookups';
+
+const FIRST_OPTIONS = 6;
 
 interface Props extends FieldProps {
   lookup: Lookup;
@@ -34,19 +38,18 @@ interface OptionsProps extends Pick<Props, 'lookup' | 'makeId' | 'none'> {
 function Options({ lookup, makeId, none, label, value, onChoose }: OptionsProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
+  const [limit, setLimit] = useState(FIRST_OPTIONS);
   const { data: found } = useRead(
     lookup.options,
-    { search, makeId },
+    { search, makeId, limit },
     { keepPrevious: true, once: true }
   );
-  const hasMore = (found?.length ?? 0) > MOST_OPTIONS;
-  const options = [
-    ...(none ? [{ id: null, name: none }] : []),
-    ...(found ?? []).slice(0, MOST_OPTIONS),
-  ];
+  const options = [...(none ? [{ id: null, name: none }] : []), ...(found?.options ?? [])];
   return (
     <>
-      {(hasMore || search !== '') && <SearchBox onSearch={setSearch} />}
+      {(found?.hasMore || limit > FIRST_OPTIONS || search !== '') && (
+        <SearchBox onSearch={setSearch} />
+      )}
       {options.length > 0 && (
         <View role="radiogroup" aria-label={label}>
           {options.map(({ id, name }) => (
@@ -68,9 +71,14 @@ function Options({ lookup, makeId, none, label, value, onChoose }: OptionsProps)
           ))}
         </View>
       )}
-      {(hasMore || found?.length === 0) && (
+      {found?.hasMore && (
+        <ChipRow>
+          <Chip label={t('editor.showMore')} onPress={() => setLimit(limit * 3)} />
+        </ChipRow>
+      )}
+      {found?.options.length === 0 && (
         <Text variant="small" tone="muted">
-          {t(hasMore ? 'editor.searchForMore' : 'editor.nothingToChoose')}
+          {t('editor.nothingToChoose')}
         </Text>
       )}
     </>

@@ -9,13 +9,13 @@ import { t } from '@/i18n';
 import { formatDay } from '@/lib/days';
 import { dotted, litres, lotName } from '@/lib/figures';
 
-export const MOST_OPTIONS = 6;
-
 type Search = { search: string; makeId?: string };
 
 export interface Lookup {
-  /** One more than can be shown, if there are that many. */
-  options(session: Session, search: Search): Promise<{ id: string; name: string }[]>;
+  options(
+    session: Session,
+    search: Search & { limit: number }
+  ): Promise<{ options: { id: string; name: string }[]; hasMore: boolean }>;
   nameOf(session: Session, chosen: { id: string | null; makeId?: string }): Promise<string | null>;
 }
 
@@ -25,9 +25,10 @@ function lookup<Row extends { id: string }>(
   name: (row: Row) => string
 ): Lookup {
   return {
-    async options(session, search) {
-      const rows = await list(session, search, { offset: 0, limit: MOST_OPTIONS + 1 });
-      return rows.map((row) => ({ id: row.id, name: name(row) }));
+    async options(session, { limit, ...search }) {
+      const rows = await list(session, search, { offset: 0, limit: limit + 1 });
+      const options = rows.slice(0, limit).map((row) => ({ id: row.id, name: name(row) }));
+      return { options, hasMore: rows.length > limit };
     },
     async nameOf(session, { id, makeId }) {
       const row = id && (await find(session, id, makeId));

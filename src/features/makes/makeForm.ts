@@ -23,7 +23,11 @@ export const newMilkRow = ({ blankLot }: MakeDraft, milkLotId: string | null): M
 export function toMakeValues(draft: MakeDraft, isNew: boolean): MakeValues {
   const milk = isNew
     ? [newMilkRow(draft, draft.suggestedLotId)]
-    : draft.uses.map((use) => ({ ...newMilkRow(draft, null), ...toFormValues(use) }));
+    : draft.uses.map((use) => ({
+        ...newMilkRow(draft, null),
+        // Should the row be switched to new milk, that lot starts as large as the litres used.
+        ...toFormValues({ ...use, volumeL: use.litresUsed }),
+      }));
   return { ...toFormValues(draft.make), milk };
 }
 

@@ -1,4 +1,8 @@
+import { useFormikContext } from 'formik';
+
 import { draftTasting, saveTasting } from '@/db/tastings';
+import { findWheel } from '@/db/wheels';
+import { useRead } from '@/state/queries';
 import { useDraftRequest } from '@/state/useDraft';
 import { FieldRow } from '@/ui/form/Labelled';
 
@@ -7,10 +11,18 @@ import { LookupField } from '../editing/LookupField';
 import { wheelLookup } from '../editing/lookups';
 import { RecordEditor } from '../editing/RecordEditor';
 
+/** A saved tasting can move to another wheel of the same make. */
+function SavedWheelField() {
+  const { wheelId } = useFormikContext<{ wheelId: string }>().initialValues;
+  const { data: wheel } = useRead(findWheel, wheelId, { once: true });
+  return <LookupField name="wheelId" lookup={wheelLookup} makeId={wheel?.makeId} />;
+}
+
 export function TastingEditor() {
   const { id, makeId, wheelId } = useDraftRequest();
   return (
     <RecordEditor entity="tastingNotes" load={draftTasting} save={saveTasting}>
+      {id && <SavedWheelField />}
       {!id && !wheelId && <LookupField name="wheelId" lookup={wheelLookup} makeId={makeId} />}
       <FieldRow least={240}>
         <TextField name="texture" />

@@ -18,7 +18,7 @@ export function WeighingEditor() {
       save={saveWeighing}
       another={({ massG, at, wheelId }) => ({
         note: t('wheels.savedOne', { label: formatDay(at), mass: grams(massG) }),
-        request: { wheelId },
+        request: { wheelId, day: at },
       })}
     >
       <FieldRow>

@@ -11,6 +11,7 @@ import { ChoiceField, DateField, NumberField, TextField } from '../editing/field
 import { LookupField } from '../editing/LookupField';
 import { caveLookup, makeLookup } from '../editing/lookups';
 import { RecordEditor } from '../editing/RecordEditor';
+import { MakeField } from './MakeField';
 
 export function WheelEditor() {
   const { t } = useTranslation();
@@ -37,7 +38,7 @@ export function WheelEditor() {
       <ChoiceField name="status" options={STATUSES} labelOf={(status) => t(`statuses.${status}`)} />
       <FieldRow least={240}>
         <LookupField name="caveId" lookup={caveLookup} none={t('wheels.noCave')} />
-        <LookupField name="makeId" lookup={makeLookup} />
+        {isNew ? <MakeField /> : <LookupField name="makeId" lookup={makeLookup} />}
       </FieldRow>
     </RecordEditor>
   );

@@ -28,7 +28,8 @@ export const cheese = {
     allUsed: 'all used',
     leftTitle: 'Left in this lot',
     ofVolume: 'of {{volume}}',
-    overdrawn: 'This lot has only {{left}} left. Use less, or add more milk.',
+    overdrawn:
+      'This lot has only {{left}} left. Use less, add more milk, or raise the lot’s volume under More › Milk.',
     belowUse: 'Makes already use {{used}} of this lot, so it cannot hold less.',
     inUse_one: 'A make uses this lot. Take the lot out of that make, or delete the make, first.',
     inUse_other:

@@ -53,7 +53,7 @@ export const common = {
     notSaved: 'Not saved. {{reason}}',
     sign: 'Plus or minus',
     choose: 'Choose one',
-    searchForMore: 'Search to find others.',
+    showMore: 'Show more',
     nothingToChoose: 'None found.',
     discard: {
       title: 'Discard your changes?',

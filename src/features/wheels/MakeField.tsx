@@ -1,0 +1,40 @@
+// Chooses a new wheel's make. The defaults that came from the last make follow the new one, and
+// whatever the person has changed stays.
+import { useFormikContext } from 'formik';
+import pickBy from 'lodash/pickBy';
+import { useRef } from 'react';
+
+import { draftWheel } from '@/db/wheelEditing';
+import type { Fields } from '@/lib/entities';
+import { useDatabase } from '@/state/WorkspaceProvider';
+
+import { LookupField } from '../editing/LookupField';
+import { makeLookup } from '../editing/lookups';
+import { useGuarded } from '../shell/useGuarded';
+
+const FROM_MAKE = ['label', 'formedOn', 'shape', 'status', 'caveId'];
+
+export function MakeField() {
+  const { initialValues, setValues } = useFormikContext<Fields>();
+  const database = useDatabase();
+  const guarded = useGuarded();
+  const defaults = useRef(initialValues);
+
+  const followMake = async (makeId: string) => {
+    const before = defaults.current;
+    const after = await database.read((session) => draftWheel(session, { makeId }));
+    if (!after) return;
+    defaults.current = after;
+    await setValues((values) => ({
+      ...values,
+      ...pickBy(after, (_, field) => FROM_MAKE.includes(field) && values[field] === before[field]),
+    }));
+  };
+  return (
+    <LookupField
+      name="makeId"
+      lookup={makeLookup}
+      onChanged={(makeId) => guarded(() => followMake(makeId))}
+    />
+  );
+}
