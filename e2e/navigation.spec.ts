@@ -20,12 +20,13 @@ import { expect, test } from './test';
 const PHONE = { width: 390, height: 844 };
 const TABLET = { width: 1180, height: 820 };
 
-const BACKS = {
-  'the Back button': (page) => press(page, 'Back'),
-  'the browser’s Back': (page) => page.goBack(),
-};
+// The browser's history holds every tab's stack, so its Back also puts More as it was before.
+const BACKS = [
+  { way: 'the Back button', back: (page) => press(page, 'Back'), more: '/more' },
+  { way: 'the browser’s Back', back: (page) => page.goBack(), more: '/more/backup/restore' },
+];
 
-for (const [way, back] of Object.entries(BACKS)) {
+for (const { way, back, more } of BACKS) {
   test(`${way} retraces lineage and a comparison, step by step`, async ({ page }) => {
     await restore(page, sampleText);
     await openTab(page, 'Makes');
@@ -51,9 +52,26 @@ for (const [way, back] of Object.entries(BACKS)) {
     }
     await expect(button(page, 'New make')).toBeVisible();
     await openTab(page, 'More');
-    await expect(page).toHaveURL(/\/more(\/backup\/restore)?$/);
+    await expect(page).toHaveURL(more);
   });
 }
+
+test('Tab goes down a list in the order shown, after a new row has come in at the top', async ({
+  page,
+}) => {
+  await restore(page, sampleText);
+  await openTab(page, 'Makes');
+  await press(page, 'New make');
+  await field(page, 'Recipe name').fill('Brie');
+  await field(page, 'Litres used').fill('0.1');
+  await press(page, 'Save');
+  await press(page, 'Back');
+  await button(page, /^Brie/).focus();
+  for (const next of [/^Gouda/, /^Chèvre/]) {
+    await page.keyboard.press('Tab');
+    await expect(button(page, next)).toBeFocused();
+  }
+});
 
 test('after arriving by a link, Back leads to the list', async ({ page }) => {
   await restore(page, sampleText);

@@ -12,6 +12,7 @@ import { Header, type HeaderProps } from '@/ui/Header';
 import { themed } from '@/ui/styles';
 
 import { Room } from './Room';
+import { RowFrame } from './RowFrame';
 
 export interface ListScreenProps<Row> {
   /** Under which its scroll position is remembered. */
@@ -70,6 +71,7 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
             data={rows}
             keyExtractor={(row) => row.id}
             renderItem={renderItem}
+            CellRendererComponent={RowFrame}
             ListHeaderComponent={
               <View style={styles.top}>
                 <Header {...header} />
