@@ -215,4 +215,5 @@ test('nothing lands in the middle of a restore', async () => {
     write(editLot, {}, { volumeL: 5 }),
   ]);
   expect(during).toEqual(other());
+  expect((await dump()).milkLots).toMatchObject([...other().milkLots, { volumeL: 5 }]);
 });

@@ -35,7 +35,7 @@ test.each([
   [`/more/trials?makes=${IDS.tommes}`, '1.16', 'Export report'],
   ['/more/backup', 'Previous workspace', 'Export backup'],
   ['/edit/make', 'Litres used', 'Save'],
-])('at font scale 2, %s shows %s uncut, and %s', async (url, text, action) => {
+])('at font scale 2, %s shows %s with no line limit, and %s', async (url, text, action) => {
   await launch(url, { data: sample(), window: { width: 320, height: 568, fontScale: 2 } });
   const [shown] = screen.getAllByText(text);
   expect(shown.props).not.toHaveProperty('numberOfLines', expect.any(Number));

@@ -85,11 +85,12 @@ test('a restore cancels every reminder and rebuilds them', async () => {
 test('a failure to schedule does not fail a save', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation();
   phone.failsToSchedule = true;
-  await launch('/tasks', { data: withTasksOn('2027-01-10') });
+  await launch('/tasks', { data: withTasksOn(), now: '2027-01-06T07:00:00.000Z' });
   await press('New task');
   await press(/T1-2/, 'radio');
+  await press(/^Reminder/, 'checkbox');
   await press('Save');
-  expect((await dump()).careTasks).toHaveLength(2);
+  expect((await dump()).careTasks).toMatchObject([{ notify: true }]);
   expect(warn).toHaveBeenCalledWith(new Error('Too many alarms'));
   warn.mockRestore();
 });
