@@ -29,6 +29,17 @@ export interface Owner {
 
 export type PagedQuery<Args, Row> = (session: Session, args: Args, page: Page) => Promise<Row[]>;
 
+/** Asks for one row more than the page holds, which tells whether another page follows. */
+export async function readPage<Args, Row>(
+  session: Session,
+  query: PagedQuery<Args, Row>,
+  args: Args,
+  { offset, limit }: Page
+) {
+  const rows = await query(session, args, { offset, limit: limit + 1 });
+  return { rows: rows.slice(0, limit), hasMore: rows.length > limit };
+}
+
 export const paged = ({ limit, offset }: Page): string => `LIMIT ${limit} OFFSET ${offset}`;
 
 /** Bind the list with JSON.stringify. */

@@ -2,7 +2,6 @@
 // arguments; after any write, whatever is on screen is read again and the rest waits its turn.
 import {
   keepPreviousData,
-  type Query as CachedQuery,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -16,7 +15,7 @@ import uniqueId from 'lodash/uniqueId';
 import { useEffect, useMemo } from 'react';
 
 import type { Database, Job, Session } from '@/db/database';
-import type { PagedQuery } from '@/db/records';
+import { type PagedQuery, readPage } from '@/db/records';
 
 import { useDatabase } from './WorkspaceProvider';
 
@@ -37,18 +36,23 @@ function useWhileShown({ once }: ReadOptions = {}) {
 export function useCatchUp(): void {
   const cache = useQueryClient();
   const navigator = useNavigationContainerRef();
-  useEffect(() => {
-    const reread = (isDue: (query: CachedQuery) => boolean) =>
-      cache.refetchQueries(
-        { type: 'active', predicate: (query) => query.state.isInvalidated && isDue(query) },
-        { cancelRefetch: false }
-      );
-    return navigator.addListener('state', async () => {
-      // A list may lie beneath the record that was saved, so it waits for that record's screen.
-      await reread((query) => !query.meta?.isList);
-      await reread(() => true);
-    });
-  }, [cache, navigator]);
+  useEffect(
+    () =>
+      navigator.addListener('state', async () => {
+        // A list may lie beneath the record that was saved, so it waits for that record's screen.
+        for (const isList of [false, true]) {
+          await cache.refetchQueries(
+            {
+              type: 'active',
+              predicate: ({ state, meta }) =>
+                state.isInvalidated && Boolean(meta?.isList) === isList,
+            },
+            { cancelRefetch: false }
+          );
+        }
+      }),
+    [cache, navigator]
+  );
 }
 
 interface ReadOptions {
@@ -101,9 +105,9 @@ export function usePages<Args, Row>(query: PagedQuery<Args, Row>, args: Args, in
     queryFn: ({ pageParam: offset }) =>
       database.read(async (session) => {
         // Pages double, so that a list scrolled a long way is soon read again after a save.
-        const count = clamp(offset, size, LARGEST_PAGE);
-        const rows = await query(session, args, { offset, limit: count + 1 });
-        return { rows: rows.slice(0, count), next: rows.length > count ? offset + count : null };
+        const limit = clamp(offset, size, LARGEST_PAGE);
+        const { rows, hasMore } = await readPage(session, query, args, { offset, limit });
+        return { rows, next: hasMore ? offset + limit : null };
       }),
     meta: { isList: !inCard },
     initialPageParam: 0,

@@ -22,6 +22,7 @@ interface WrittenSet {
 }
 
 interface PartsProps extends WrittenSet {
+  /** Shared with the export buttons, because Android throws if two share sheets overlap. */
   pressed(work: () => Promise<void>): () => void;
 }
 
@@ -59,17 +60,17 @@ export function ExportControls({ exporter, folderLabel, ...button }: Props) {
   const database = useDatabase();
   const guarded = useGuarded();
   const [done, setDone] = useState<number | null>(null);
-  const [set, setSet] = useState<WrittenSet | null>(null);
+  const [offered, setOffered] = useState<WrittenSet | null>(null);
 
   const write = () => {
     setDone(0);
-    setSet(null);
+    setOffered(null);
     return exporter(database, setDone).finally(() => setDone(null));
   };
   const share = async () => {
     const revision = await database.read(currentRevision);
     const parts = await write();
-    if (parts.length > 1) setSet({ parts, revision });
+    if (parts.length > 1) setOffered({ parts, revision });
     else if (parts[0]) await files.share(parts[0]);
   };
   const saveToFolder = async () => {
@@ -91,7 +92,7 @@ export function ExportControls({ exporter, folderLabel, ...button }: Props) {
         ]}
       />
       {done !== null && <ProgressBar label={t('backup.progress.exporting')} done={done} />}
-      {set && <SetParts {...set} pressed={pressed} />}
+      {offered && <SetParts {...offered} pressed={pressed} />}
     </>
   );
 }

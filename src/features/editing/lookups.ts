@@ -3,7 +3,7 @@ import { findCave, listCaves } from '@/db/caves';
 import type { Session } from '@/db/database';
 import { findMakeRows, listMakes } from '@/db/makes';
 import { findLot, listLotsWithMilk } from '@/db/milkLots';
-import type { PagedQuery } from '@/db/records';
+import { type PagedQuery, readPage } from '@/db/records';
 import { findWheel, listWheels } from '@/db/wheels';
 import { t } from '@/i18n';
 import { formatDay } from '@/lib/days';
@@ -26,9 +26,8 @@ function lookup<Row extends { id: string }>(
 ): Lookup {
   return {
     async options(session, { limit, ...search }) {
-      const rows = await list(session, search, { offset: 0, limit: limit + 1 });
-      const options = rows.slice(0, limit).map((row) => ({ id: row.id, name: name(row) }));
-      return { options, hasMore: rows.length > limit };
+      const { rows, hasMore } = await readPage(session, list, search, { offset: 0, limit });
+      return { options: rows.map((row) => ({ id: row.id, name: name(row) })), hasMore };
     },
     async nameOf(session, { id, makeId }) {
       const row = id && (await find(session, id, makeId));
