@@ -84,7 +84,8 @@ export const fonts = {
 } as const;
 
 export const textStyles = {
-  title: { fontFamily: fonts.title, fontSize: 32, lineHeight: 38, letterSpacing: -0.5 },
+  title: { fontFamily: fonts.title, fontSize: 30, lineHeight: 36, letterSpacing: -0.5 },
+  titleLong: { fontFamily: fonts.title, fontSize: 24, lineHeight: 29, letterSpacing: -0.5 },
   heading: { fontFamily: fonts.title, fontSize: 20, lineHeight: 25 },
   subheading: { fontFamily: fonts.title, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: fonts.text, fontSize: 16, lineHeight: 22 },
@@ -101,9 +102,26 @@ export const textStyles = {
     textTransform: 'uppercase',
   },
   figure: { fontFamily: fonts.figure, fontSize: 16, lineHeight: 22 },
+  figureSmall: { fontFamily: fonts.figure, fontSize: 14, lineHeight: 19 },
   figureLarge: { fontFamily: fonts.figure, fontSize: 22 },
   figureHuge: { fontFamily: fonts.figure, fontSize: 64, letterSpacing: -1.5 },
+  figureLong: { fontFamily: fonts.figure, fontSize: 36, letterSpacing: -0.5 },
+  unit: { fontFamily: fonts.figure, fontSize: 22, letterSpacing: 0 },
 } as const;
+
+export type TextVariant = keyof typeof textStyles;
+
+/** These would not fit the screen at twice their size. All but the tab label are large already. */
+export const mostTextScale: Partial<Record<TextVariant, number>> = {
+  title: 1.4,
+  titleLong: 1.4,
+  heading: 1.7,
+  figureLarge: 1.5,
+  figureHuge: 1.1,
+  figureLong: 1.1,
+  unit: 1.1,
+  tab: 1.3,
+};
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
 export const corners = { field: 14, button: 18, card: 20, sheet: 28, round: 999 } as const;
@@ -112,9 +130,10 @@ export const sizes = {
   outline: 2,
   shadow: 3,
   target: 48,
-  twoPanes: 720,
+  twoPanes: 600,
   twoColumns: 1100,
-  listMin: 320,
+  listMin: 260,
   listMax: 400,
   column: 640,
+  shortWindow: 640,
 } as const;

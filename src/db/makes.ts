@@ -15,6 +15,8 @@ export interface MakeFilter {
   oldestFirst?: boolean;
 }
 
+const MATCHING = 'WHERE instr(search, ?)';
+
 const byDate = (direction: 'ASC' | 'DESC') =>
   `ORDER BY date ${direction}, createdAt ${direction}, id ${direction}`;
 
@@ -45,11 +47,14 @@ async function selectRows(session: Session, clauses: string, ...params: SqlValue
 export const listMakes = (session: Session, { search, oldestFirst }: MakeFilter, page: Page) =>
   selectRows(
     session,
-    `WHERE instr(search, ?) ${byDate(oldestFirst ? 'ASC' : 'DESC')} ${paged(page)}`,
+    `${MATCHING} ${byDate(oldestFirst ? 'ASC' : 'DESC')} ${paged(page)}`,
     fold(search)
   );
 
 export const countMakes = (session: Session) => session.count('SELECT count(*) FROM makes');
+
+export const countListedMakes = (session: Session, { search }: MakeFilter) =>
+  session.count(`SELECT count(*) FROM makes ${MATCHING}`, fold(search));
 
 export const listMakesOfLot = (session: Session, lot: Owner, page: Page) =>
   selectRows(
@@ -82,7 +87,7 @@ export type MakeDetails = NonNullable<Awaited<ReturnType<typeof findMake>>>;
 /** Earlier recipe names that contain what has been typed, most recently made first. */
 export async function suggestRecipes(session: Session, typed: string): Promise<string[]> {
   const recent = await session.all<Pick<Make, 'recipeName'>>(
-    `SELECT recipeName FROM makes WHERE instr(search, ?) ${byDate('DESC')} LIMIT 100`,
+    `SELECT recipeName FROM makes ${MATCHING} ${byDate('DESC')} LIMIT 100`,
     fold(typed)
   );
   return [...new Set(recent.map((make) => make.recipeName))].slice(0, 4);

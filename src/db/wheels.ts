@@ -67,8 +67,10 @@ export function listWheels(session: Session, filter: WheelFilter, page: Page) {
 
 export const countWheels = (session: Session) => session.count('SELECT count(*) FROM wheels');
 
-export const countActiveWheels = (session: Session) =>
-  session.count(`SELECT count(*) FROM wheels WHERE ${IS_ACTIVE}`);
+export function countListedWheels(session: Session, filter: WheelFilter) {
+  const [where, ...params] = matching(filter);
+  return session.count(`SELECT count(*) FROM wheels ${where}`, ...params);
+}
 
 export function listWheelsOf(session: Session, owner: Owner, page: Page) {
   const clauses =

@@ -7,7 +7,9 @@ import { spacing } from '@/theme';
 import { Icon } from './Icon';
 import { themed } from './styles';
 import { Text } from './Text';
+import { useFontScale } from './textSize';
 import { Touch } from './Touch';
+import { longestWordWidth } from './words';
 
 export interface FactProps {
   label: string;
@@ -18,9 +20,10 @@ export interface FactProps {
 
 export function Fact({ label, detail, figure, onPress }: FactProps) {
   const styles = useStyles();
+  const flexBasis = longestWordWidth(`${label} ${detail ?? ''}`, 'body', useFontScale());
   const content = (
     <View style={styles.content}>
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis }]}>
         <Text>{label}</Text>
         {detail ? (
           <Text variant="small" tone="muted">
@@ -70,6 +73,6 @@ const useStyles = themed((colour) => ({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  words: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
   ruled: { borderTopWidth: 1, borderTopColor: colour.rule },
 }));

@@ -27,11 +27,9 @@ export function FigureCard({ title, figure, unit, reason, note }: Props) {
           {reason}
         </Text>
       ) : (
-        <Text variant="figureHuge" tone="onFill" style={isLong(figure, unit) && styles.long}>
+        <Text variant={isLong(figure, unit) ? 'figureLong' : 'figureHuge'} tone="onFill">
           {figure}
-          {unit && (
-            <Text variant="figureLarge" tone="onFill" style={styles.unit}>{` ${unit}`}</Text>
-          )}
+          {unit && <Text variant="unit" tone="onFill">{` ${unit}`}</Text>}
         </Text>
       )}
       {note && (
@@ -46,8 +44,6 @@ export function FigureCard({ title, figure, unit, reason, note }: Props) {
 }
 
 const useStyles = themed((colour) => ({
-  long: { fontSize: 36, letterSpacing: -0.5 },
-  unit: { letterSpacing: 0 },
   note: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

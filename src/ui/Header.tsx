@@ -1,13 +1,15 @@
-// The top of every screen: a status line, which is also the way back, and a large title.
+// The top of every screen, in one row: the way back, a status line over a large title, and actions.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useFontScale } from './textSize';
 import { Touch } from './Touch';
+import { longestWordWidth } from './words';
 
 export interface HeaderProps {
   title: string;
@@ -16,45 +18,60 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-/** Past this many characters, a title is set smaller so that it does not fill a phone. */
-const LONGEST_LARGE = 28;
+/** Past either, a title is set smaller, so that it neither fills a small phone nor breaks on it. */
+const LARGE_TITLE = { mostLetters: 28, widestWord: 244 };
+/** What the arrow takes of the row. The rest of its target lies in the page's margin. */
+const BACK_WIDTH = 36;
+const LEAST_STATUS_WIDTH = 88;
 
 export function Header({ title, status, onBack, actions }: HeaderProps) {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
+  const isLong =
+    title.length > LARGE_TITLE.mostLetters ||
+    longestWordWidth(title, 'title', fontScale) > LARGE_TITLE.widestWord;
+  const variant = isLong ? 'titleLong' : 'title';
+  // The actions drop to a line of their own before a word would break.
+  const wordsWidth = Math.max(
+    longestWordWidth(title, variant, fontScale),
+    LEAST_STATUS_WIDTH * fontScale
+  );
   return (
     <View style={styles.header}>
-      <View style={styles.top}>
+      <View style={[styles.lead, { flexBasis: wordsWidth + (onBack ? BACK_WIDTH : 0) }]}>
         {onBack && (
           <Touch aria-label={t('common.back')} onPress={onBack} style={styles.back}>
-            <Icon name="chevron-left" size={22} />
-            <Text variant="smallStrong">{t('common.back')}</Text>
+            <Icon name="arrow-left" size={24} />
           </Touch>
         )}
-        <Text variant="overline" tone="muted" style={[styles.status, !onBack && styles.aboveTitle]}>
-          {status}
-        </Text>
-        {actions && <View style={styles.actions}>{actions}</View>}
+        <View style={styles.words}>
+          {/* An empty status keeps its line, so that the title stays put when a count arrives. */}
+          {(status !== undefined || !onBack) && (
+            <Text variant="overline" tone="muted">
+              {status || ' '}
+            </Text>
+          )}
+          <Text variant={variant} heading={1}>
+            {title}
+          </Text>
+        </View>
       </View>
-      <Text variant="title" heading={1} style={title.length > LONGEST_LARGE && styles.long}>
-        {title}
-      </Text>
+      {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.sm, gap: 2 },
-  top: {
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'stretch',
-    columnGap: spacing.md,
-    minHeight: sizes.target,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
   },
-  back: { flexDirection: 'row', alignItems: 'center', marginLeft: -spacing.xs - 2 },
-  status: { flexGrow: 1, flexBasis: 96 },
-  aboveTitle: { alignSelf: 'flex-end' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, maxWidth: '100%' },
-  long: { fontSize: 24, lineHeight: 29 },
+  lead: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1 },
+  back: { alignItems: 'center', marginLeft: -spacing.md },
+  words: { flex: 1 },
+  actions: { maxWidth: '100%' },
 });

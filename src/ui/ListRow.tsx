@@ -8,7 +8,9 @@ import { Icon, type IconName } from './Icon';
 import { Raised } from './Raised';
 import { themed } from './styles';
 import { Text } from './Text';
+import { useFontScale } from './textSize';
 import { spaceKeyFor } from './Touch';
+import { longestWordWidth } from './words';
 
 export interface ListRowProps {
   title: string;
@@ -35,6 +37,12 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const role = isTicked === undefined ? 'button' : 'checkbox';
+  const fontScale = useFontScale();
+  // The figure drops below the words before one of them would break.
+  const flexBasis = Math.max(
+    longestWordWidth(title, 'heading', fontScale),
+    longestWordWidth(lines.join(' '), 'small', fontScale)
+  );
   return (
     <Raised
       role={role}
@@ -48,7 +56,7 @@ export function ListRow({
       {isTicked !== undefined && <Tick isTicked={isTicked} />}
       {icon && <Icon name={icon} size={24} />}
       <View style={styles.content}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis }]}>
           <Text variant="heading" numberOfLines={2}>
             {title}
           </Text>
@@ -90,6 +98,6 @@ const useStyles = themed((colour) => ({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  words: { flexGrow: 1, flexShrink: 1, minWidth: '50%' },
   figure: { alignItems: 'flex-end', maxWidth: '100%' },
 }));

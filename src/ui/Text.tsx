@@ -1,25 +1,28 @@
-// The only text component. It follows the system's text size.
+// The only text component. It follows the system's text size, and keeps a unit with its number.
 import mapValues from 'lodash/mapValues';
+import { Children } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
-import { type Colours, textStyles } from '@/theme';
+import { type Colours, mostTextScale, textStyles, type TextVariant } from '@/theme';
 
 import { themed } from './styles';
+import { scalable } from './textSize';
+import { longestWordWidth, withUnitsAttached } from './words';
 
 export type Tone = Exclude<keyof Colours, 'series'>;
-type Variant = keyof typeof textStyles;
 
-interface Props extends TextProps {
-  variant?: Variant;
+interface Props extends Omit<TextProps, 'maxFontSizeMultiplier'> {
+  variant?: TextVariant;
   tone?: Tone;
   /** Makes it a heading of this level for a screen reader. */
   heading?: 1 | 2;
+  /** The width of a column that cannot give way. Large text stops growing before a word breaks. */
+  room?: number;
 }
 
-const variants = StyleSheet.create({ ...textStyles });
-
-// These would not fit the screen at twice their size. All but the tab label are large already.
-const MOST_SCALE: Partial<Record<Variant, number>> = { title: 1.4, figureHuge: 1.2, tab: 1.3 };
+const variants = StyleSheet.create(
+  mapValues(textStyles, (type, variant) => scalable(type, mostTextScale[variant as TextVariant]))
+);
 
 // Even one long word gives way and wraps, rather than push its neighbours off the screen.
 const { yielding } = StyleSheet.create({ yielding: { flexShrink: 1, minWidth: 0 } });
@@ -27,14 +30,23 @@ const { yielding } = StyleSheet.create({ yielding: { flexShrink: 1, minWidth: 0 
 // In a sheet, so that a browser does not parse a colour for every piece of text.
 const useTones = themed(({ series: _, ...tones }) => mapValues(tones, (color) => ({ color })));
 
-export function Text({ variant = 'body', tone = 'ink', heading, style, ...rest }: Props) {
+export function Text(props: Props) {
+  const { variant = 'body', tone = 'ink', heading, room, style, children, ...rest } = props;
   const tones = useTones();
+  const mostScale = room
+    ? Math.max(1, room / longestWordWidth(String(children), variant))
+    : mostTextScale[variant];
+  const type = room ? scalable(textStyles[variant], mostScale) : variants[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MOST_SCALE[variant]}
+      maxFontSizeMultiplier={mostScale}
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[variants[variant], yielding, tones[tone], style]}
+      style={[type, yielding, tones[tone], style]}
       {...rest}
-    />
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? withUnitsAttached(child) : child
+      )}
+    </NativeText>
   );
 }

@@ -10,8 +10,8 @@ import { themed } from '@/ui/styles';
 import { Text } from '@/ui/Text';
 import { useLayout } from '@/ui/useLayout';
 
-/** With less room than this for its size of text, a row's name stands above its figures. */
-const LEAST_ROOM = 300;
+/** With less room than this for its size of text, a row's name or change takes a line of its own. */
+const LEAST_ROOM = { name: 390, change: 260 };
 const EFFECTS = ['removed', 'changed', 'added'] as const;
 
 export function DifferenceTable({
@@ -24,7 +24,9 @@ export function DifferenceTable({
   const styles = useStyles();
   const { t } = useTranslation();
   const { width, fontScale } = useLayout();
-  const nameStyle = [styles.name, width / fontScale < LEAST_ROOM && styles.ownLine];
+  const room = Math.min(width, sizes.column) / fontScale;
+  const nameStyle = [styles.name, room < LEAST_ROOM.name && styles.above];
+  const changeStyle = [styles.change, room < LEAST_ROOM.change && styles.below];
   const now = t('backup.table.now');
   const other = t(isCopy ? 'backup.table.copy' : 'backup.table.file');
 
@@ -48,17 +50,17 @@ export function DifferenceTable({
         <Text role="rowheader" variant="small" tone="muted" style={nameStyle}>
           {name}
         </Text>
-        <Text role="cell" variant="figure" style={styles.count}>
+        <Text role="cell" variant="figureSmall" style={styles.count}>
           {before}
         </Text>
-        <Text role="cell" variant="figure" style={styles.count}>
+        <Text role="cell" variant="figureSmall" style={styles.count}>
           {after}
         </Text>
         <Text
           role="cell"
           variant={effects.length > 0 ? 'smallStrong' : 'small'}
           tone={effects.length > 0 ? 'ink' : 'muted'}
-          style={[styles.change, isAtRisk && styles.marked]}
+          style={[changeStyle, isAtRisk && styles.marked]}
         >
           {change}
         </Text>
@@ -70,7 +72,7 @@ export function DifferenceTable({
     { text: t('backup.table.records'), style: nameStyle },
     { text: now, style: styles.count },
     { text: other, style: styles.count },
-    { text: t('backup.table.change'), style: styles.change },
+    { text: t('backup.table.change'), style: changeStyle },
   ];
   return (
     <View role="table" style={styles.table}>
@@ -98,9 +100,10 @@ const useStyles = themed((colour) => ({
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: spacing.sm },
   ruled: { borderTopWidth: 1, borderTopColor: colour.rule },
-  name: { ...cell, flexGrow: 5, paddingLeft: spacing.xs },
-  ownLine: { flexBasis: '100%', paddingBottom: 0 },
-  count: { ...cell, flexGrow: 4, fontSize: 14, paddingLeft: spacing.xs },
+  name: { ...cell, flexGrow: 5.5, paddingLeft: spacing.xs },
+  below: { flexBasis: '100%', paddingLeft: spacing.xs },
+  above: { flexBasis: '100%', paddingBottom: 0 },
+  count: { ...cell, flexGrow: 4, paddingLeft: spacing.xs },
   change: { ...cell, flexGrow: 5 },
   marked: { backgroundColor: colour.marked },
 }));

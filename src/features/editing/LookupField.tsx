@@ -12,6 +12,7 @@ import { Labelled } from '@/ui/form/Labelled';
 import { SearchBox } from '@/ui/form/SearchBox';
 import { useWellStyles } from '@/ui/form/TextBox';
 import { Icon } from '@/ui/Icon';
+import { themed } from '@/ui/styles';
 import { Text } from '@/ui/Text';
 import { Touch } from '@/ui/Touch';
 
@@ -36,6 +37,7 @@ interface OptionsProps extends Pick<Props, 'lookup' | 'makeId' | 'none'> {
 }
 
 function Options({ lookup, makeId, none, label, value, onChoose }: OptionsProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [limit, setLimit] = useState(FIRST_OPTIONS);
@@ -52,18 +54,13 @@ function Options({ lookup, makeId, none, label, value, onChoose }: OptionsProps)
       )}
       {options.length > 0 && (
         <View role="radiogroup" aria-label={label}>
-          {options.map(({ id, name }) => (
+          {options.map(({ id, name }, index) => (
             <Touch
               key={id}
               role="radio"
               aria-checked={id === value}
               onPress={() => onChoose(id)}
-              style={{
-                flexDirection: 'row',
-                alignItems: 'center',
-                justifyContent: 'flex-start',
-                gap: spacing.md,
-              }}
+              style={[styles.option, index > 0 && styles.ruled]}
             >
               <Tick isTicked={id === value} isRound />
               <Text>{name}</Text>
@@ -112,3 +109,14 @@ export function LookupField({ lookup, makeId, none, startsOpen = false, ...props
     </Labelled>
   );
 }
+
+const useStyles = themed((colour) => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  ruled: { borderTopWidth: 1, borderTopColor: colour.rule },
+}));

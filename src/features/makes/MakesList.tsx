@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countMakes, listMakes, type MakeRow } from '@/db/makes';
+import { countListedMakes, countMakes, listMakes, type MakeRow } from '@/db/makes';
 import { useRemembered } from '@/state/memory';
 import { useRead } from '@/state/queries';
 import { Chip, ChipRow } from '@/ui/Chip';
@@ -20,6 +20,7 @@ export function MakesList({ openId }: ListProps) {
   const [search, setSearch] = useRemembered('makes search', '');
   const [oldestFirst, setOldestFirst] = useRemembered('makes order', false);
   const { data: count } = useRead(countMakes, null);
+  const { data: listed } = useRead(countListedMakes, { search }, { keepPrevious: true });
 
   const renderRow = useCallback(
     (make: MakeRow) => (
@@ -58,7 +59,10 @@ export function MakesList({ openId }: ListProps) {
       name="makes"
       query={listMakes}
       args={{ search, oldestFirst }}
-      header={{ title: t('tabs.makes'), status: count ? t('counted.makes', { count }) : undefined }}
+      header={{
+        title: t('tabs.makes'),
+        status: count && listed !== undefined ? t('counted.makes', { count: listed }) : undefined,
+      }}
       controls={count !== 0 && controls}
       empty={count === 0 ? noMakes : count ? <NoMatches /> : null}
       action={{ label: t('makes.new'), onPress: () => openEditor('make') }}

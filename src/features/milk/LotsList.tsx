@@ -23,7 +23,7 @@ export function LotsList({ openId }: ListProps) {
       args={null}
       header={{
         title: t('milk.title'),
-        status: count ? t('counted.milkLots', { count }) : undefined,
+        status: count ? t('counted.milkLots', { count }) : '',
         onBack: () => router.dismissTo('/more'),
       }}
       empty={<EmptyState {...t('milk.empty', { returnObjects: true })} />}

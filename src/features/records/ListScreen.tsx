@@ -6,10 +6,11 @@ import { View } from 'react-native';
 
 import { useMemorySlot } from '@/state/memory';
 import { sizes, spacing } from '@/theme';
-import type { ButtonProps } from '@/ui/Button';
+import { Button, type ButtonProps } from '@/ui/Button';
 import { FloatingButton, useFloatingClearance } from '@/ui/FloatingButton';
 import { Header, type HeaderProps } from '@/ui/Header';
 import { themed } from '@/ui/styles';
+import { useLayout } from '@/ui/useLayout';
 
 import { Room } from './Room';
 import { RowFrame } from './RowFrame';
@@ -23,7 +24,10 @@ export interface ListScreenProps<Row> {
   /** Search and filters, below the header. */
   controls?: ReactNode;
   empty: ReactElement | null;
+  /** It floats, except in a short window, where it would hide the first rows and joins the header. */
   action?: ButtonProps;
+  /** For an action that follows a choice of rows, and so must stay in reach however far they go. */
+  alwaysFloats?: boolean;
   onEndReached?(): void;
   renderRow(row: Row, previous: Row | undefined): ReactElement;
 }
@@ -48,7 +52,8 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
   const styles = useStyles();
   const place = useMemorySlot(`${name} offset`, 0);
   const list = useRef<FlashListRef<Row>>(null);
-  const paddingBottom = useFloatingClearance();
+  const floats = !useLayout().isShort || props.alwaysFloats;
+  const clearance = useFloatingClearance();
 
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<Row>) => (
@@ -74,12 +79,15 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
             CellRendererComponent={RowFrame}
             ListHeaderComponent={
               <View style={styles.top}>
-                <Header {...header} />
+                <Header
+                  actions={action && !floats && <Button look="main" icon="plus" {...action} />}
+                  {...header}
+                />
                 {controls}
                 {rows?.length === 0 && empty}
               </View>
             }
-            contentContainerStyle={{ paddingBottom }}
+            contentContainerStyle={{ paddingBottom: floats ? clearance : spacing.sm }}
             maintainVisibleContentPosition={UNANCHORED}
             keyboardShouldPersistTaps="handled"
             onEndReached={onEndReached}
@@ -89,7 +97,7 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
             drawDistance={DRAW_DISTANCE}
           />
         </Room>
-        {action && <FloatingButton {...action} />}
+        {action && floats && <FloatingButton {...action} />}
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Session } from '@/db/database';
 import { countMakes, listMakes } from '@/db/makes';
 import { countDueTasks } from '@/db/tasks';
-import { countActiveWheels } from '@/db/wheels';
+import { countListedWheels } from '@/db/wheels';
 import { formatNumber } from '@/i18n/numbers';
 import { formatDay } from '@/lib/days';
 import { useRead } from '@/state/queries';
@@ -20,7 +20,7 @@ async function glance(session: Session, today: string) {
   return {
     lastMadeOn: latest?.date,
     makes: await countMakes(session),
-    wheels: await countActiveWheels(session),
+    wheels: await countListedWheels(session, { search: '', status: 'active' }),
     due: await countDueTasks(session, today),
   };
 }

@@ -71,6 +71,7 @@ export function MakePicker({ ids, notices, onChange, onDone }: Props) {
           ? { label: t('trials.compare', { count }), icon: 'columns', onPress: onDone }
           : undefined
       }
+      alwaysFloats
       renderRow={(make) => (
         <MakeListRow make={make} isTicked={ids.includes(make.id)} onPress={() => toggle(make.id)} />
       )}

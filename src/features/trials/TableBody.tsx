@@ -34,7 +34,7 @@ function Row({
         scrollX={frame.scrollX}
         style={[styles.cell, styles.label, { width: frame.label }]}
       >
-        <Text variant="small" tone="muted" maxFontSizeMultiplier={frame.mostLabelScale}>
+        <Text variant="small" tone="muted" room={frame.labelRoom}>
           {label}
         </Text>
       </Pinned>

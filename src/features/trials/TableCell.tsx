@@ -27,6 +27,7 @@ export const TableCell = memo(function TableCell({ label, make, width, ...cell }
       ? t('trials.fromBaseline', { delta: cell.delta })
       : cell.isMarked && t('trials.notBaseline'),
   ];
+  const room = width - 2 * spacing.sm;
   const remarks = [cell.note, cell.delta].filter(Boolean).join('\n');
 
   return (
@@ -40,11 +41,12 @@ export const TableCell = memo(function TableCell({ label, make, width, ...cell }
         variant={cell.shown ? 'figure' : cell.isMissing ? 'small' : 'smallStrong'}
         tone={cell.isMissing ? 'muted' : 'ink'}
         numberOfLines={cell.shown ? undefined : 6}
+        room={room}
       >
         {cell.isMarked ? DIFFERS + cell.text : cell.text}
       </Text>
       {remarks !== '' && (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" room={room}>
           {remarks}
         </Text>
       )}

@@ -16,6 +16,8 @@ import { Touch } from '@/ui/Touch';
 import { useOpenLinked } from '../shell/navigation';
 import type { TableFrame } from './useTableFrame';
 
+const MARKER_WIDTH = 18;
+
 // A browser would scroll an "overflow: hidden" box to show the focus, out of step with the body.
 const clipped = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
 
@@ -30,6 +32,7 @@ export function TableHeadings({
   const { t } = useTranslation();
   const openLinked = useOpenLinked();
   const { scrollX, body, label, column } = frame;
+  const room = column - 2 * spacing.sm;
   const translateX = useMemo(() => Animated.multiply(scrollX, -1), [scrollX]);
 
   return (
@@ -55,11 +58,11 @@ export function TableHeadings({
               >
                 <View style={styles.name}>
                   <Marker series={index} />
-                  <Text variant="subheading" numberOfLines={2}>
+                  <Text variant="subheading" numberOfLines={2} room={room - MARKER_WIDTH}>
                     {make.recipeName}
                   </Text>
                 </View>
-                <Text variant="caption" tone="muted">
+                <Text variant="caption" tone="muted" room={room}>
                   {dotted(
                     formatDay(make.date),
                     index === comparison.baseline && t('trials.isBaseline')

@@ -32,7 +32,7 @@ export function YieldBars({ makes }: { makes: ComparedMake[] }) {
           <View key={each.make.id} style={styles.make}>
             <View style={styles.words}>
               <Marker series={index} />
-              <Text variant="smallStrong" tone="onFill" numberOfLines={1} style={styles.name}>
+              <Text variant="smallStrong" tone="onFill" numberOfLines={2} style={styles.name}>
                 {names[index]}
               </Text>
               <Text
@@ -54,8 +54,8 @@ export function YieldBars({ makes }: { makes: ComparedMake[] }) {
 const useStyles = themed((colour) => ({
   bars: { gap: spacing.sm },
   make: { gap: 2 },
-  words: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
-  figure: { flexShrink: 0 },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  name: { flexGrow: 1, flexBasis: '55%' },
+  figure: { marginLeft: 'auto' },
   bar: { height: 14, borderRadius: 5, backgroundColor: colour.onFill },
 }));

@@ -36,8 +36,7 @@ export function useTableFrame(makeCount: number, { isBesidePicker }: { isBesideP
 
   return {
     label,
-    /** Any larger, and the longest word of a label would break in two. */
-    mostLabelScale: Math.max(1, (label - LABEL_PADDING) / (LABEL.narrow - LABEL_PADDING)),
+    labelRoom: label - LABEL_PADDING,
     column,
     viewport,
     hasChartsBeside,

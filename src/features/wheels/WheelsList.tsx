@@ -4,7 +4,13 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countMakes } from '@/db/makes';
-import { countWheels, listWheels, type WheelFilter, type WheelRow } from '@/db/wheels';
+import {
+  countListedWheels,
+  countWheels,
+  listWheels,
+  type WheelFilter,
+  type WheelRow,
+} from '@/db/wheels';
 import { dotted, gramsChange, percentChange } from '@/lib/figures';
 import { STATUSES } from '@/lib/model';
 import { useRemembered } from '@/state/memory';
@@ -28,6 +34,7 @@ export function WheelsList({ openId }: ListProps) {
   const [search, setSearch] = useRemembered('wheels search', '');
   const [status, setStatus] = useRemembered<WheelFilter['status']>('wheels status', 'active');
   const { data: count } = useRead(countWheels, null);
+  const { data: listed } = useRead(countListedWheels, { search, status }, { keepPrevious: true });
   const { data: makes } = useRead(countMakes, null);
 
   const renderRow = useCallback(
@@ -76,7 +83,10 @@ export function WheelsList({ openId }: ListProps) {
       name="wheels"
       query={listWheels}
       args={{ search, status }}
-      header={{ title: t('tabs.wheels'), status: count ? t('wheels.inAll', { count }) : undefined }}
+      header={{
+        title: t('tabs.wheels'),
+        status: count && listed !== undefined ? t('counted.wheels', { count: listed }) : undefined,
+      }}
       controls={count !== 0 && controls}
       empty={count === 0 ? noWheels : count ? <NoMatches /> : null}
       action={makes ? { label: t('wheels.new'), onPress: () => openEditor('wheel') } : undefined}

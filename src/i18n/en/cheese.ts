@@ -61,8 +61,6 @@ export const cheese = {
       title: 'No wheels yet',
       message: 'Wheels come from makes. Each is logged with what it weighed when formed.',
     },
-    inAll_one: '1 wheel in all',
-    inAll_other: '{{count, number}} wheels in all',
     age_one: '{{count, number}} day old',
     age_other: '{{count, number}} days old',
     formsOn: 'forms on {{day}}',
