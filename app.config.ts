@@ -38,6 +38,12 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     'expo-router',
+    // Without the scene life cycle, iOS 27 ends an app built with Xcode 27 at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // The text is English in every region, so the screens are never mirrored.
+    ['expo-localization', { supportsRTL: false }],
+    // Android draws only the icon's outline, so it is white on transparent.
+    ['expo-notifications', { icon: './assets/notification.png', color: '#F5923A' }],
     [
       'expo-splash-screen',
       {

@@ -1,7 +1,11 @@
 // What a phone build is given, read from the config as Expo resolves it.
 import { execFileSync } from 'node:child_process';
 
-function resolve(variant) {
+import memoize from 'lodash/memoize';
+
+import { scripts } from '../package.json';
+
+const resolve = memoize((variant) => {
   const cli = require.resolve('expo/bin/cli');
   const env = { ...process.env, APP_VARIANT: variant, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const config = JSON.parse(
@@ -18,11 +22,35 @@ function resolve(variant) {
   return {
     config,
     ios,
+    strings: android.strings.resources.string,
     application: android.manifest.manifest.application[0],
     asked: named(false),
     removed: named(true),
   };
-}
+});
+
+test('iOS gets the scene life cycle', () => {
+  const { UISceneConfigurations } = resolve('').ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
+});
+
+test('neither platform mirrors the screens', () => {
+  const { ios, strings } = resolve('');
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  expect(strings.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL')._).toBe('false');
+});
+
+test('Android has a notification icon', () => {
+  expect(resolve('').application['meta-data'].map(({ $ }) => $)).toContainEqual({
+    'android:name': 'expo.modules.notifications.default_notification_icon',
+    'android:resource': '@drawable/notification_icon',
+  });
+});
+
+test('the server for Expo Go can sign in, and the one for a browser needs no network', () => {
+  expect(scripts.start).not.toContain('--offline');
+  expect(scripts.web).toContain('--offline');
+});
 
 test('a release cannot reach the network, and keeps its data to itself', () => {
   const { config, ios, application, asked, removed } = resolve('');
