@@ -2,7 +2,13 @@
 import { t } from '@/i18n';
 import { type CareTask, isActive } from '@/lib/model';
 import { RuleError } from '@/lib/problems';
-import { type DueDate, MOST_REMINDERS, nextDueOn, TASKS_NAMED } from '@/lib/schedule';
+import {
+  MOST_OVERDUE_REMINDERS,
+  MOST_REMINDERS,
+  TASKS_NAMED,
+  type TasksDue,
+} from '@/lib/reminderPlan';
+import { nextDueOn } from '@/lib/schedule';
 
 import { likeliestCare } from './careEvents';
 import type { Session } from './database';
@@ -51,20 +57,27 @@ export async function wantsReminders(session: Session, owner: Owner | null): Pro
   return (await session.first(sql, ...params)) !== null;
 }
 
-/** One date more than can be scheduled, since today's reminder may already be past. */
-export async function datesToRemind(session: Session): Promise<DueDate[]> {
-  const dates = await session.all<Omit<DueDate, 'tasks'> & { tasks: string }>(
-    `SELECT dueOn, count(*) AS count, (
+/** Up to one due date more than can be scheduled, since today's reminder may already be past. */
+export async function tasksToRemind(session: Session): Promise<TasksDue[]> {
+  const groups = await session.all<Omit<TasksDue, 'tasks'> & { tasks: string }>(
+    `SELECT dueOn, repeatDays, count(*) AS count, (
        SELECT json_group_array(json_object('type', type, 'targetName', targetName)) FROM (
          SELECT type, ${TARGET_NAME} AS targetName FROM careTasks
-         WHERE ${WANTS_REMINDER} AND dueOn = due.dueOn LIMIT ${TASKS_NAMED}
+         WHERE ${WANTS_REMINDER} AND dueOn = due.dueOn AND repeatDays IS due.repeatDays
+         LIMIT ${TASKS_NAMED}
        )
      ) AS tasks
-     FROM careTasks AS due WHERE ${WANTS_REMINDER} AND dueOn >= ?
-     GROUP BY dueOn ORDER BY dueOn LIMIT ${MOST_REMINDERS + 1}`,
+     FROM careTasks AS due
+     WHERE ${WANTS_REMINDER}
+       AND dueOn >= date(?1, format('-%d days', ${MOST_OVERDUE_REMINDERS} * repeatDays))
+       AND dueOn <= coalesce((
+         SELECT DISTINCT dueOn FROM careTasks WHERE ${WANTS_REMINDER} AND dueOn >= ?1
+         ORDER BY dueOn LIMIT 1 OFFSET ${MOST_REMINDERS}
+       ), dueOn)
+     GROUP BY dueOn, repeatDays`,
     session.today
   );
-  return dates.map((date) => ({ ...date, tasks: JSON.parse(date.tasks) as DueDate['tasks'] }));
+  return groups.map((group) => ({ ...group, tasks: JSON.parse(group.tasks) as TasksDue['tasks'] }));
 }
 
 export const draftTask = (session: Session, request: DraftRequest) =>

@@ -4,7 +4,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import once from 'lodash/once';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { type Files, MEDIA_TYPES } from './files.types';
 import { newId } from './ids';
@@ -65,11 +65,14 @@ export const files: Files = {
 
   async pick(read) {
     // Providers mislabel JSON and misreport sizes, so any type is allowed and the copy is measured.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    // In Expo Go, Android's picker copies to a cache that the file system may not read.
+    const pickerCopies = Platform.OS !== 'android';
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: pickerCopies });
     const [asset] = assets ?? [];
     if (!asset) return null;
-    const copy = new File(asset.uri);
+    const copy = pickerCopies ? new File(asset.uri) : new File(Paths.cache, newId());
     try {
+      if (!pickerCopies) await new File(asset.uri).copy(copy);
       return await read({ name: asset.name, size: copy.size, bytes: () => copy.bytes() });
     } finally {
       if (copy.exists) copy.delete();

@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { t } from '@/i18n';
-import type { Reminder } from '@/lib/schedule';
+import type { Reminder } from '@/lib/reminderPlan';
 
 import type { Permission, Reminders } from './reminders.types';
 
@@ -41,19 +41,23 @@ function triggerFor({ wallTime, instant }: Reminder): Notifications.Notification
   return { type: CALENDAR, year, month, day, hour, minute, repeats: false };
 }
 
-async function reconcile(wanted: Reminder[]): Promise<void> {
-  const missing = new Map(wanted.map((reminder) => [`care-${reminder.instant}`, reminder]));
+const identifierOf = ({ instant }: Reminder) => `care-${instant}`;
+
+async function reconcile(wanted: Reminder[], afresh: boolean): Promise<void> {
+  const settled = new Set<Reminder>();
   for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
-    const reminder = missing.get(identifier);
-    if (reminder?.title === content.title && reminder.body === content.body)
-      missing.delete(identifier);
-    else await Notifications.cancelScheduledNotificationAsync(identifier);
+    const reminder = wanted.find((each) => identifierOf(each) === identifier);
+    if (!reminder) await Notifications.cancelScheduledNotificationAsync(identifier);
+    else if (reminder.title === content.title && reminder.body === content.body)
+      settled.add(reminder);
   }
-  if (missing.size > 0) await ensureChannel();
-  for (const [identifier, reminder] of missing) {
+  const missing = wanted.filter((each) => !each.isPast && (afresh || !settled.has(each)));
+  if (missing.length > 0) await ensureChannel();
+  // Scheduling under an identifier that is in use replaces that reminder.
+  for (const reminder of missing) {
     const content = { title: reminder.title, body: reminder.body };
     await Notifications.scheduleNotificationAsync({
-      identifier,
+      identifier: identifierOf(reminder),
       content,
       trigger: triggerFor(reminder),
     });
@@ -71,9 +75,9 @@ export const reminders: Reminders = {
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
 
-  keepOnly(wanted) {
+  keepOnly(wanted, { afresh } = { afresh: false }) {
     // In turn, or an older list could schedule what a newer one has just cancelled.
-    lastTurn = lastTurn.catch(() => {}).then(() => reconcile(wanted));
+    lastTurn = lastTurn.catch(() => {}).then(() => reconcile(wanted, afresh));
     return lastTurn;
   },
 

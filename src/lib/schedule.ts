@@ -1,14 +1,8 @@
-// When care falls due, and which reminders should be pending for it.
+// When care falls due.
 import { t } from '@/i18n';
 
-import { daysAfter, instantAt } from './days';
-import { firstOf } from './figures';
+import { daysAfter } from './days';
 import type { CareTask, CareType } from './model';
-
-/** iOS keeps only 64 pending notifications. */
-export const MOST_REMINDERS = 60;
-export const TASKS_NAMED = 4;
-const REMINDER_TIME = '08:00';
 
 export type DueGroup = 'overdue' | 'today' | 'upcoming';
 
@@ -21,33 +15,3 @@ export const nextDueOn = ({ repeatDays }: CareTask, closedOn: string): string | 
 
 export const taskName = (task: { type: CareType; targetName: string }): string =>
   t('tasks.name', { type: t(`careTypes.${task.type}`), target: task.targetName });
-
-export interface DueDate {
-  dueOn: string;
-  count: number;
-  /** The first few of that day's tasks. */
-  tasks: { type: CareType; targetName: string }[];
-}
-
-export interface Reminder {
-  wallTime: string;
-  instant: string;
-  title: string;
-  body: string;
-}
-
-/** One for each date whose morning is still ahead. */
-export function planReminders(dates: DueDate[], now: string): Reminder[] {
-  return dates
-    .map(({ dueOn, count, tasks }) => {
-      const wallTime = `${dueOn}T${REMINDER_TIME}`;
-      return {
-        wallTime,
-        instant: instantAt(wallTime),
-        title: t('tasks.reminderTitle', { count }),
-        body: firstOf(tasks.map(taskName), count),
-      };
-    })
-    .filter((reminder) => reminder.instant > now)
-    .slice(0, MOST_REMINDERS);
-}

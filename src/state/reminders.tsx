@@ -2,12 +2,12 @@
 // return to the foreground. It runs after a save and apart from it, so it can never fail one.
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { createContext, type ReactNode, use, useEffect, useRef, useState } from 'react';
 
-import { datesToRemind } from '@/db/tasks';
+import { tasksToRemind } from '@/db/tasks';
 import { reminders } from '@/device/reminders';
 import { now } from '@/device/system';
-import { planReminders } from '@/lib/schedule';
+import { planReminders } from '@/lib/reminderPlan';
 
 import { useDatabase } from './WorkspaceProvider';
 
@@ -28,21 +28,35 @@ export function useReminderTaps(): void {
   useEffect(() => reminders.onOpened(() => router.navigate('/tasks')), []);
 }
 
-/** Draws nothing. */
-export function ReminderKeeper() {
+const RetryContext = createContext<(() => unknown) | null>(null);
+
+/** If the last attempt to schedule failed, the way to try again. */
+export const useSchedulingRetry = () => use(RetryContext);
+
+export function ReminderKeeper({ children }: { children: ReactNode }) {
   const database = useDatabase();
   const { permission } = useReminderPermission();
-  const { data: dates } = useQuery({
-    queryKey: ['reminder dates', permission],
-    queryFn: () => (permission === 'granted' ? database.read(datesToRemind) : []),
+  const [hasFailed, setHasFailed] = useState(false);
+  // A force stop on Android clears the alarms but not their list, so each launch distrusts the list.
+  const hasScheduled = useRef(false);
+  const { data: tasks, refetch } = useQuery({
+    queryKey: ['tasks to remind', permission],
+    queryFn: () => (permission === 'granted' ? database.read(tasksToRemind) : []),
     enabled: permission !== undefined,
-    // Each read reconciles, even one that finds the same dates.
+    // Each read reconciles, even one that finds the same tasks.
     structuralSharing: false,
   });
 
   useEffect(() => {
-    if (dates) reminders.keepOnly(planReminders(dates, now())).catch(console.warn);
-  }, [dates]);
+    if (!tasks) return;
+    reminders.keepOnly(planReminders(tasks, now()), { afresh: !hasScheduled.current }).then(
+      () => {
+        hasScheduled.current = true;
+        setHasFailed(false);
+      },
+      () => setHasFailed(true)
+    );
+  }, [tasks]);
 
-  return null;
+  return <RetryContext value={hasFailed ? refetch : null}>{children}</RetryContext>;
 }

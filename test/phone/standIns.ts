@@ -1,5 +1,7 @@
 // Stand-ins for the native packages, built from their types and source. They show that the app
 // handles each outcome; they cannot show that a real phone behaves this way.
+import { Platform } from 'react-native';
+
 import { memoryConnection } from '../database';
 
 const fresh = () => ({
@@ -13,6 +15,8 @@ const fresh = () => ({
   permission: { granted: false, canAskAgain: true },
   answerToPrompt: true,
   pending: new Map(),
+  /** The pending reminders that will really fire. A force stop on Android clears only these. */
+  alarms: new Set(),
   notificationCalls: [],
   failsToSchedule: false,
   tapListeners: new Set<() => void>(),
@@ -58,9 +62,22 @@ class Entry {
   }
 }
 
+/** Expo Go on Android keeps a project out of the host app's own cache. */
+const HOST_CACHE = 'file:///host-cache';
+
 class File extends Entry {
+  private read() {
+    if (this.uri.startsWith(HOST_CACHE)) throw new Error("Missing 'READ' permission");
+    return phone.disk.get(this.uri);
+  }
+
   get size() {
-    return phone.disk.get(this.uri).length;
+    return this.read().length;
+  }
+
+  async copy(destination) {
+    destination.create();
+    destination.write(this.read());
   }
 
   write(content) {
@@ -68,7 +85,7 @@ class File extends Entry {
   }
 
   async bytes() {
-    return new Uint8Array(phone.disk.get(this.uri));
+    return new Uint8Array(this.read());
   }
 }
 
@@ -103,9 +120,10 @@ export const sharing = {
 };
 
 export const documentPicker = {
-  async getDocumentAsync() {
+  async getDocumentAsync({ copyToCacheDirectory }) {
     if (phone.fileToPick === null) return { canceled: true, assets: null };
-    const uri = 'file:///cache/picked';
+    const cache = Platform.OS === 'android' ? HOST_CACHE : fileSystem.Paths.cache;
+    const uri = `${copyToCacheDirectory ? cache : 'content://provider'}/picked`;
     phone.disk.set(uri, Buffer.from(phone.fileToPick));
     // Providers really do report no size.
     return { canceled: false, assets: [{ uri, name: 'backup.json', size: 0 }] };
@@ -127,10 +145,12 @@ export const notifications = {
     if (phone.failsToSchedule) throw new Error('Too many alarms');
     phone.notificationCalls.push('schedule');
     phone.pending.set(request.identifier, request);
+    phone.alarms.add(request.identifier);
   },
   async cancelScheduledNotificationAsync(identifier) {
     phone.notificationCalls.push('cancel');
     phone.pending.delete(identifier);
+    phone.alarms.delete(identifier);
   },
   getLastNotificationResponse: () => phone.launchedBy,
   clearLastNotificationResponse: () => void (phone.launchedBy = null),

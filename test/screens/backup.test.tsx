@@ -36,7 +36,7 @@ test('acceptance check 9: a deleted make comes back, and the copy is without it'
   await confirmReplace();
   expect(screen.getByRole('heading', { name: 'Restored' })).toBeOnTheScreen();
   expect(await dump()).toEqual(sample());
-  expect(phone.disk.has('file:///cache/picked')).toBe(false);
+  expect([...phone.disk.keys()].filter((uri) => /cache\/(?!outbox)/.test(uri))).toEqual([]);
 
   await press('Finish');
   expect(sees('It holds 4 makes')).toBe(true);

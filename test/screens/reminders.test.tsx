@@ -4,7 +4,17 @@ import { Platform } from 'react-native';
 
 import { daysAfter } from '@/lib/days';
 
-import { confirmReplace, dump, importBackup, launch, press, settle } from '../phone/app';
+import {
+  confirmReplace,
+  dump,
+  importBackup,
+  launch,
+  press,
+  returnToForeground,
+  screen,
+  sees,
+  settle,
+} from '../phone/app';
 import { phone } from '../phone/standIns';
 import { sample } from '../sample';
 import { backupText } from '../synthetic';
@@ -82,8 +92,61 @@ test('a restore cancels every reminder and rebuilds them', async () => {
   expect([...phone.pending.keys()]).toEqual(['care-2027-01-11T08:00:00.000Z']);
 });
 
-test('a failure to schedule does not fail a save', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
+test('a launch after a force stop sets the alarms again, and only once', async () => {
+  await launch('/', { data: withTasksOn('2027-01-10') });
+  screen.unmount();
+  phone.alarms.clear();
+  await launch();
+  expect([...phone.alarms]).toEqual(['care-2027-01-10T08:00:00.000Z']);
+  phone.notificationCalls.length = 0;
+  await returnToForeground();
+  expect(phone.notificationCalls).toEqual([]);
+});
+
+test('a reminder that is running late is left alone until its task is done', async () => {
+  await launch('/', { data: withTasksOn('2027-01-07') });
+  screen.unmount();
+  phone.notificationCalls.length = 0;
+  await launch('/tasks', { now: '2027-01-07T08:02:00.000Z' });
+  expect([pending().length, phone.notificationCalls]).toEqual([1, []]);
+  await press('Done');
+  expect(pending()).toEqual([]);
+});
+
+describe('a repeating task that is left open', () => {
+  function withRepeatOn8January(...otherDays) {
+    const data = withTasksOn('2027-01-08', ...otherDays);
+    data.careTasks[0].repeatDays = 2;
+    return data;
+  }
+  const titles = () =>
+    Object.fromEntries(
+      pending().map((each) => [each.identifier.slice(10, 15), each.content.title])
+    );
+
+  test('reminds three more times, as overdue', async () => {
+    await launch('/', { data: withRepeatOn8January('2027-01-12') });
+    expect(titles()).toEqual({
+      '01-08': 'A cheese task is due today',
+      '01-10': 'A cheese task is overdue',
+      '01-12': 'A cheese task is due today, and 1 is overdue',
+      '01-14': 'A cheese task is overdue',
+    });
+  });
+
+  test('gets no more for the app being opened meanwhile', async () => {
+    await launch('/', { data: withRepeatOn8January(), now: '2027-01-14T07:00:00.000Z' });
+    expect(Object.keys(titles())).toEqual(['01-14']);
+  });
+
+  test('never crowds out a real due date', async () => {
+    const later = Array.from({ length: 58 }, (_, index) => daysAfter('2027-02-01', index));
+    await launch('/', { data: withRepeatOn8January(...later) });
+    expect(Object.keys(titles())).toEqual(['01-08', ...later.map((day) => day.slice(5)), '01-10']);
+  });
+});
+
+test('a failure to schedule does not fail a save, and the banner says so', async () => {
   phone.failsToSchedule = true;
   await launch('/tasks', { data: withTasksOn(), now: '2027-01-06T07:00:00.000Z' });
   await press('New task');
@@ -91,8 +154,11 @@ test('a failure to schedule does not fail a save', async () => {
   await press(/^Reminder/, 'checkbox');
   await press('Save');
   expect((await dump()).careTasks).toMatchObject([{ notify: true }]);
-  expect(warn).toHaveBeenCalledWith(new Error('Too many alarms'));
-  warn.mockRestore();
+  expect(sees('could not be scheduled')).toBe(true);
+
+  phone.failsToSchedule = false;
+  await press('Try again');
+  expect([pending().length, sees('could not be scheduled')]).toEqual([1, false]);
 });
 
 test('tapping a reminder opens Tasks', async () => {

@@ -57,7 +57,6 @@ function Screens() {
       </DialogHost>
       <RestoreInProgress />
       <Toasts />
-      <ReminderKeeper />
     </ThemeProvider>
   );
 }
@@ -79,7 +78,9 @@ function Launch() {
           <TodayProvider>
             <MemoryProvider>
               <RestoreProvider>
-                <Screens />
+                <ReminderKeeper>
+                  <Screens />
+                </ReminderKeeper>
               </RestoreProvider>
             </MemoryProvider>
           </TodayProvider>

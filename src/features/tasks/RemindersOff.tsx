@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import type { Owner } from '@/db/records';
 import { wantsReminders } from '@/db/tasks';
 import { useRead } from '@/state/queries';
-import { useReminderPermission } from '@/state/reminders';
+import { useReminderPermission, useSchedulingRetry } from '@/state/reminders';
 import { ButtonRow } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 
@@ -13,7 +13,17 @@ export function RemindersOff({ owner }: { owner: Owner | null }) {
   const { t } = useTranslation();
   const { permission, ask } = useReminderPermission();
   const { data: isWanted } = useRead(wantsReminders, owner);
-  if (!isWanted || permission === undefined || permission === 'granted') return null;
+  const retry = useSchedulingRetry();
+  if (!isWanted || permission === undefined) return null;
+  if (permission === 'granted') {
+    return (
+      retry && (
+        <Notice kind="problem" message={t('tasks.notScheduled')}>
+          <ButtonRow buttons={[{ label: t('common.retry'), onPress: retry }]} />
+        </Notice>
+      )
+    );
+  }
 
   const remedies = {
     askable: { label: t('tasks.turnOn'), onPress: ask },

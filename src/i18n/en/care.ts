@@ -45,6 +45,11 @@ export const care = {
     channel: 'Cheese care',
     reminderTitle_one: 'A cheese task is due today',
     reminderTitle_other: '{{count, number}} cheese tasks are due today',
+    overdueTitle_one: 'A cheese task is overdue',
+    overdueTitle_other: '{{count, number}} cheese tasks are overdue',
+    andOverdue_one: '{{title}}, and 1 is overdue',
+    andOverdue_other: '{{title}}, and {{count, number}} are overdue',
+    notScheduled: 'Reminders are off, because they could not be scheduled. Your tasks still work.',
     off: 'Reminders are off, because notifications are not allowed. Your tasks still work.',
     offInBrowser:
       'Reminders are off, because a browser cannot schedule them. Your tasks still work.',
