@@ -1,26 +1,24 @@
-// A scroll view that brings the focused field back into sight when the keyboard shrinks it.
+// A scroll view that keeps the focused field in sight: when the keyboard shrinks it, and when Next
+// moves the focus. It measures the field within its content, which holds while a sheet is rising.
 import { useRef } from 'react';
-import {
-  type LayoutChangeEvent,
-  Platform,
-  ScrollView,
-  type ScrollViewProps,
-  TextInput,
-} from 'react-native';
+import { Platform, ScrollView, type ScrollViewProps, TextInput } from 'react-native';
 
 import { spacing } from '@/theme';
 
+/** A browser cannot tell a drag from its own scrolling to a field, and would drop the focus. */
+export const DISMISS_ON_DRAG = Platform.OS === 'web' ? 'none' : 'on-drag';
+
 export function KeyboardScroll(props: ScrollViewProps) {
   const scroll = useRef<ScrollView>(null);
-  const offset = useRef(0);
+  const view = useRef({ offset: 0, height: 0 });
 
-  const revealFocusedField = ({ nativeEvent }: LayoutChangeEvent) => {
+  const revealFocusedField = () => {
     const viewport = scroll.current?.getNativeScrollRef();
     // A browser does this by itself.
-    if (Platform.OS === 'web' || !viewport) return;
+    if (Platform.OS === 'web' || !viewport || view.current.height === 0) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(viewport, (_x, top, _width, height) => {
-      const y = top + height + spacing.xxl - nativeEvent.layout.height;
-      if (y > offset.current) scroll.current?.scrollTo({ y, animated: false });
+      const y = top + height + spacing.xxl - view.current.height;
+      if (y > view.current.offset) scroll.current?.scrollTo({ y, animated: false });
     });
   };
 
@@ -28,9 +26,14 @@ export function KeyboardScroll(props: ScrollViewProps) {
     <ScrollView
       ref={scroll}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_ON_DRAG}
       scrollEventThrottle={32}
-      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
-      onLayout={revealFocusedField}
+      onScroll={({ nativeEvent }) => (view.current.offset = nativeEvent.contentOffset.y)}
+      onFocus={revealFocusedField}
+      onLayout={({ nativeEvent }) => {
+        view.current.height = nativeEvent.layout.height;
+        revealFocusedField();
+      }}
       {...props}
     />
   );

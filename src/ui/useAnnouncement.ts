@@ -1,9 +1,13 @@
-// VoiceOver has no live regions, so what appears unasked is spoken to it directly.
+// What appears unasked is spoken directly: VoiceOver has no live regions, and on Android `Text`
+// does not pass `aria-live` on. In a browser this does nothing, and the live region speaks.
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+
+export const announce = (message: string): void =>
+  AccessibilityInfo.announceForAccessibility(message);
 
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    if (message) announce(message);
   }, [message]);
 }

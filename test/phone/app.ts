@@ -1,7 +1,8 @@
 // Launching the whole app on the stand-in phone, and using it by the names on its controls.
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import escapeRegExp from 'lodash/escapeRegExp';
-import { AppState, Dimensions } from 'react-native';
+import { AppState, Dimensions, Modal, Platform } from 'react-native';
 
 import { openDatabase } from '@/db/open';
 import { readWorkspace, replaceWorkspace } from '@/db/workspace';
@@ -60,6 +61,17 @@ export const field = (label) =>
 
 export async function type(label, text) {
   fireEvent.changeText(field(label), text);
+  await settle();
+}
+
+export async function pickDay(day, label = 'Date') {
+  await press(new RegExp(`^${label}, `));
+  const isDialog = Platform.OS === 'android';
+  const picker = isDialog
+    ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
+    : screen.UNSAFE_getByType('DateTimePicker').props;
+  act(() => picker.onValueChange({}, new Date(`${day}T12:00:00.000Z`)));
+  if (!isDialog) act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
   await settle();
 }
 

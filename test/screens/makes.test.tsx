@@ -1,9 +1,18 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { router } from 'expo-router';
 import { act, fireEvent } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
 
-import { control, dump, field, launch, press, screen, sees, settle, type } from '../phone/app';
+import {
+  control,
+  dump,
+  field,
+  launch,
+  pickDay,
+  press,
+  screen,
+  sees,
+  settle,
+  type,
+} from '../phone/app';
 import { phone } from '../phone/standIns';
 import { IDS, sample } from '../sample';
 import { synthetic } from '../synthetic';
@@ -12,15 +21,6 @@ async function startMake(litres = '20') {
   await press('New make');
   await type('Recipe name', 'Tomme');
   await type('Litres used', litres);
-}
-
-async function pickDay(day) {
-  await press('Date, 6 Jan 2027');
-  const picker =
-    Platform.OS === 'android'
-      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
-      : screen.UNSAFE_getByType('DateTimePicker').props;
-  act(() => picker.onValueChange({}, new Date(`${day}T12:00:00.000Z`)));
 }
 
 test('acceptance checks 1 and 2: yield, and weight change kept separate', async () => {

@@ -16,6 +16,7 @@ import { Notice } from '@/ui/Notice';
 import { SheetBody } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/Toasts';
+import { announce } from '@/ui/useAnnouncement';
 
 import { DeleteButton, type Deletion } from '../records/DeleteButton';
 import { FieldOrder, FieldOrderContext } from './fieldOrder';
@@ -67,6 +68,7 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
     setHasTried(true);
     form.setErrors(problems as FormikErrors<Values>);
     order.focusFirstOf(problems);
+    announce(t('editor.checkFields'));
     return null;
   };
 

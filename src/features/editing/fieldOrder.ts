@@ -1,6 +1,6 @@
 // The text fields of a form in the order they are shown, for Enter and for finding the first error.
-import { createContext, use, useLayoutEffect, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { createContext, use, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { Keyboard, Platform, type TextInput } from 'react-native';
 
 import type { Problems } from '@/lib/problems';
 
@@ -12,12 +12,9 @@ export class FieldOrder {
     return () => void this.inputs.delete(name);
   }
 
-  /** False if there is no field after this one. */
-  focusAfter(name: string): boolean {
-    const names = [...this.inputs.keys()];
-    const next = this.inputs.get(names[names.indexOf(name) + 1] ?? '');
-    next?.focus();
-    return next !== undefined;
+  after(input: TextInput | null): TextInput | null | undefined {
+    const inputs = [...this.inputs.values()];
+    return inputs[inputs.indexOf(input) + 1];
   }
 
   focusFirstOf(problems: Problems): void {
@@ -32,5 +29,17 @@ export function useFieldOrder(name: string) {
   const ref = useRef<TextInput>(null);
   // All fields render together, so registering on every render keeps them in screen order.
   useLayoutEffect(() => order.add(name, ref.current));
-  return { ref, submit, onEnter: () => order.focusAfter(name) || submit() };
+
+  // Left unnamed until the order is known, because iOS never relabels a number pad's bar.
+  const [enterKeyHint, setEnterKeyHint] = useState<'next' | 'done'>();
+  useEffect(() => setEnterKeyHint(order.after(ref.current) ? 'next' : 'done'), [order]);
+
+  // A phone's Done only closes the keyboard: a date or a choice may still lie beneath it.
+  const finish = Platform.OS === 'web' ? submit : Keyboard.dismiss;
+  const onEnter = () => {
+    const next = order.after(ref.current);
+    if (next) next.focus();
+    else finish();
+  };
+  return { ref, enterKeyHint, onEnter };
 }

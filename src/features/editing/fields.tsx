@@ -51,21 +51,16 @@ type InputOptions = Pick<TextBoxProps, 'autoFocus' | 'multiline' | 'inputMode' |
 export function TextField({ unit, ...props }: FieldProps & InputOptions & { unit?: string }) {
   const { name, group, label: _, hint, onChanged, ...input } = props;
   const { path, value, label, error, setValue } = useFormField<string | null>(props);
-  const { ref, onEnter } = useFieldOrder(path);
+  const place = useFieldOrder(path);
   return (
     <Labelled label={label} error={error} hint={hint}>
       <TextBox
-        ref={ref}
+        {...place}
         aria-label={unit ? `${label} (${unit})` : label}
         accessibilityHint={error}
         value={value ?? ''}
         onChangeText={setValue}
         isInvalid={error !== undefined}
-        {...(!input.multiline && {
-          onSubmitEditing: onEnter,
-          submitBehavior: 'submit',
-          blurOnSubmit: false,
-        })}
         {...input}
       />
     </Labelled>

@@ -3,6 +3,7 @@
 import { router, useRoute } from 'expo-router';
 import { CommonActions, useNavigation } from 'expo-router/react-navigation';
 import { createContext, use } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { DraftRequest } from '@/db/records';
 import { useLayout } from '@/ui/useLayout';
@@ -26,13 +27,19 @@ export type EditorName =
 
 export const StackContext = createContext<StackPath>('/makes');
 
+// A list stays mounted beneath what it opens, so its search would keep the keyboard up.
+function open(go: () => void): void {
+  Keyboard.dismiss();
+  go();
+}
+
 export const openEditor = (editor: EditorName, request: DraftRequest = {}): void =>
-  router.navigate({ pathname: `/edit/${editor}`, params: { ...request } });
+  open(() => router.navigate({ pathname: `/edit/${editor}`, params: { ...request } }));
 
 /** Shows a list's row in place of whatever its stack held, so that history does not pile up. */
 export function openFromList(list: ListPath, id: string): void {
   router.dismissTo(list);
-  router.push({ pathname: `${list}/[id]`, params: { id } });
+  open(() => router.push({ pathname: `${list}/[id]`, params: { id } }));
 }
 
 export function goBack(): void {
@@ -50,7 +57,7 @@ export function useBack(): (() => void) | undefined {
 export function useOpenLinked() {
   const stack = use(StackContext);
   return (params: { kind: string; id: string; of?: string }) =>
-    router.push({ pathname: `${stack}/[kind]/[id]`, params });
+    open(() => router.push({ pathname: `${stack}/[kind]/[id]`, params }));
 }
 
 export function useOpenTrials() {

@@ -39,6 +39,7 @@ export const common = {
     search: 'Search',
     timeOfDay: 'Time of day',
   },
+  keyboard: { next: 'Next', done: 'Done' },
   failures: {
     title: 'That did not work',
     diskFull: 'The device’s storage is full. Free some space, then try again.',

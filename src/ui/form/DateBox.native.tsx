@@ -1,5 +1,5 @@
 // A day, or a day and a time, through the system's picker: a dialog on Android, and on iOS a
-// calendar or wheel that unfolds below the field. The picker is told that it is in UTC, so the
+// calendar or wheel in a panel of its own. The picker is told that it is in UTC, so the
 // digits pass through it unchanged whatever the phone's zone.
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
@@ -14,6 +14,7 @@ import { useColours } from '../styles';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
 import type { DateBoxProps } from './DateBox';
+import { PickerPanel } from './PickerPanel';
 import { useWellStyles } from './TextBox';
 
 type Mode = 'date' | 'time';
@@ -39,17 +40,16 @@ export function DateBox({ label, value, hasTime, isInvalid, onChange }: DateBoxP
     },
   });
 
-  const toggle = (mode: Mode) => {
+  const show = (mode: Mode) => {
     Keyboard.dismiss();
     if (Platform.OS === 'android') DateTimePickerAndroid.open(pickerFor(mode));
-    else setOpen(open === mode ? null : mode);
+    else setOpen(mode);
   };
 
   const opener = (mode: Mode, name: string, shown: string) => (
     <Touch
       aria-label={`${name}, ${shown}`}
-      aria-expanded={open === mode}
-      onPress={() => toggle(mode)}
+      onPress={() => show(mode)}
       style={[wellStyles.well, styles.opener, isInvalid && wellStyles.invalid]}
     >
       <Text>{shown}</Text>
@@ -64,11 +64,13 @@ export function DateBox({ label, value, hasTime, isInvalid, onChange }: DateBoxP
         {hasTime && opener('time', t('common.timeOfDay'), time)}
       </View>
       {open && (
-        <DateTimePicker
-          {...pickerFor(open)}
-          display={IOS_DISPLAY[open]}
-          accentColor={colour.cellar}
-        />
+        <PickerPanel title={label} onClose={() => setOpen(null)}>
+          <DateTimePicker
+            {...pickerFor(open)}
+            display={IOS_DISPLAY[open]}
+            accentColor={colour.cellar}
+          />
+        </PickerPanel>
       )}
     </>
   );

@@ -1,19 +1,30 @@
 // The well that text is typed into.
-import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useId, useState } from 'react';
+import { Keyboard, Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { corners, sizes, spacing, textStyles } from '@/theme';
 
 import { themed, useColours } from '../styles';
+import { KeyboardBar } from './KeyboardBar';
 
 export interface TextBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
   isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** What the keyboard's Next or Done does. Without it, the keyboard closes. */
+  onEnter?(): void;
 }
 
-export function TextBox({ isInvalid, leading, trailing, ...input }: TextBoxProps) {
+export function TextBox({
+  isInvalid,
+  leading,
+  trailing,
+  onEnter = Keyboard.dismiss,
+  ...input
+}: TextBoxProps) {
+  const barId = useId();
+  const needsBar = Platform.OS === 'ios' && input.multiline;
   const styles = useStyles();
   const wellStyles = useWellStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -30,8 +41,21 @@ export function TextBox({ isInvalid, leading, trailing, ...input }: TextBoxProps
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, input.multiline && styles.tall]}
+        // An iOS number pad has no return key, and gets a bar with one only if it is named.
+        enterKeyHint="done"
+        inputAccessoryViewID={needsBar ? barId : undefined}
         {...input}
+        {...(input.multiline
+          ? { enterKeyHint: 'enter' }
+          : { onSubmitEditing: () => onEnter(), submitBehavior: 'submit', blurOnSubmit: false })}
       />
+      {needsBar && (
+        <KeyboardBar
+          id={barId}
+          action={input.enterKeyHint === 'next' ? 'next' : 'done'}
+          onPress={onEnter}
+        />
+      )}
       {trailing}
     </View>
   );
