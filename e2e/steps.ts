@@ -2,6 +2,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
+import memoize from 'lodash/memoize';
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -66,4 +67,12 @@ export async function download(page: Page, buttonName: string) {
   await press(page, buttonName);
   const file = await started;
   return { name: file.suggestedFilename(), text: await readFile(await file.path(), 'utf8') };
+}
+
+const settingsOf = memoize((page: Page) => page.context().newCDPSession(page));
+
+/** Changes the default font size in the browser's settings. */
+export async function setTextSize(page: Page, percent: number) {
+  const fontSizes = { standard: (16 * percent) / 100 };
+  await (await settingsOf(page)).send('Page.setFontSizes', { fontSizes });
 }

@@ -1,22 +1,29 @@
-// Opens every route, empty and full, at every size, in light and dark.
+// Opens every route, empty and full, at every size of window and text, in light and dark.
 import { readdirSync } from 'node:fs';
 
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { IDS, sample, sampleText } from '../test/sample';
 import { backupText, synthetic } from '../test/synthetic';
-import { confirmReplace, field, pickFile, press, restore, restored } from './steps';
+import { layoutFaults, textFaults } from './layoutFaults';
+import { confirmReplace, field, pickFile, press, restore, restored, setTextSize } from './steps';
 import { expect, test } from './test';
 
-const SIZES = [
-  [320, 568],
-  [390, 844],
-  [844, 390],
-  [768, 1024],
-  [820, 1180],
-  [1366, 1024],
+/** Colours do not change with the size, nor layout with the colours, so axe sees only two. */
+const WINDOWS = [
+  { width: 320, height: 568, text: 200 },
+  { width: 390, height: 844, text: 200 },
+  { width: 600, height: 960, text: 200 },
+  { width: 1366, height: 1024, text: 200 },
+  { width: 320, height: 568 },
+  { width: 390, height: 844, hasAxe: true },
+  { width: 844, height: 390 },
+  { width: 600, height: 960 },
+  { width: 712, height: 1138 },
+  { width: 768, height: 1024 },
+  { width: 820, height: 1180 },
+  { width: 1366, height: 1024, hasAxe: true },
 ];
-const SCHEMES = ['light', 'dark'] as const;
 
 /** The sample with the longest names and largest figures that the model allows. */
 function full() {
@@ -79,34 +86,6 @@ test('the sweep lists every route', () => {
   expect(Object.keys(ROUTES).sort()).toEqual(files.sort());
 });
 
-/** Runs in the page. Gives what sticks out sideways, and what is too small to tap. */
-function layoutFaults() {
-  const isShown = (element) =>
-    element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true]');
-  const named = (element) =>
-    (element.getAttribute('aria-label') ?? element.textContent).slice(0, 40);
-  const slidesSideways = (element) =>
-    element &&
-    (['auto', 'clip'].includes(getComputedStyle(element).overflowX) ||
-      slidesSideways(element.parentElement));
-
-  const controls =
-    'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab], [role=link]';
-  const small = [...document.querySelectorAll(controls)].filter((element) => {
-    const { width, height } = element.getBoundingClientRect();
-    return isShown(element) && Math.min(width, height) < 47.99;
-  });
-  const outside = [...document.querySelectorAll(`[dir=auto], ${controls}`)].filter((element) => {
-    const { left, right } = element.getBoundingClientRect();
-    return (left < -1 || right > innerWidth + 1) && isShown(element) && !slidesSideways(element);
-  });
-  return [
-    ...(document.documentElement.scrollWidth > innerWidth ? ['the page scrolls sideways'] : []),
-    ...small.map((element) => `under 48 pt: ${named(element)}`),
-    ...outside.map((element) => `sticks out: ${named(element)}`),
-  ];
-}
-
 /** Waits until the page has gone several frames without changing. */
 const settled = (page) =>
   page.evaluate(async () => {
@@ -116,28 +95,39 @@ const settled = (page) =>
     }
   });
 
+async function accessFaults(page) {
+  const faults = [];
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await settled(page);
+    const { violations } = await new AxeBuilder({ page })
+      .options({
+        runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+        resultTypes: ['violations'],
+      })
+      .setLegacyMode()
+      .analyze();
+    faults.push(
+      ...violations.map(({ id, nodes }) => `${colorScheme} ${id}: ${nodes[0].html.slice(0, 160)}`)
+    );
+  }
+  return faults;
+}
+
 async function inspect(page) {
   const faults = [];
-  for (const [width, height] of SIZES) {
-    for (const colorScheme of SCHEMES) {
-      await page.setViewportSize({ width, height });
-      await page.emulateMedia({ colorScheme });
-      await settled(page);
-      const { violations } = await new AxeBuilder({ page })
-        .options({
-          runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
-          resultTypes: ['violations'],
-        })
-        .setLegacyMode()
-        .analyze();
-      const found = [
-        ...(await page.evaluate(layoutFaults)),
-        ...violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`),
-      ];
-      faults.push(...found.map((fault) => `${width}×${height} ${colorScheme}: ${fault}`));
-    }
+  for (const { width, height, text = 100, hasAxe } of WINDOWS) {
+    await page.setViewportSize({ width, height });
+    await setTextSize(page, text);
+    await settled(page);
+    const found = [
+      ...(await page.evaluate(layoutFaults)),
+      ...(await page.evaluate(textFaults)),
+      ...(hasAxe ? await accessFaults(page) : []),
+    ];
+    faults.push(...found.map((fault) => `${width}×${height} at ${text} %: ${fault}`));
   }
-  expect(faults).toEqual([]);
+  expect.soft(faults).toEqual([]);
 }
 
 for (const url of Object.values(ROUTES).flat()) {
@@ -176,5 +166,13 @@ test('an editor with errors, and a dialog above it', async ({ page }) => {
   await press(page, 'Save');
   await inspect(page);
   await press(page, 'Close');
+  await inspect(page);
+});
+
+test('the wheel chooser with long names', async ({ page }) => {
+  await restore(page, backupText(full()));
+  await page.goto(`/edit/task?wheelId=${wheel}`);
+  await press(page, /^Wheel/);
+  await page.getByRole('radio', { name: /cider/ }).first().waitFor();
   await inspect(page);
 });

@@ -17,6 +17,29 @@ test('crossing the breakpoint keeps the open record and a half-filled editor', a
   expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/5 Sep 2026/);
 });
 
+test.each([
+  [599, 960, false],
+  [600, 960, true],
+  [712, 1138, true],
+])('at %i×%i, the list is beside the detail: %s', async (width, height, isBeside) => {
+  await launch(`/makes/${IDS.tomme}`, { data: sample(), window: { width, height } });
+  expect(sees('Gouda')).toBe(isBeside);
+});
+
+test('a status line counts what is listed', async () => {
+  await launch('/wheels', { data: sample() });
+  expect(screen.getByText('6 wheels')).toBeVisible();
+  await press('All', 'radio');
+  expect(screen.getByText('8 wheels')).toBeVisible();
+  await type('Search', 'T1-1');
+  expect(screen.getByText('1 wheel')).toBeVisible();
+
+  await press('Makes', 'tab');
+  expect(screen.getByText('5 makes')).toBeVisible();
+  await type('Search', 'tomme');
+  expect(screen.getByText('3 makes')).toBeVisible();
+});
+
 test('at font scale 2, a comparison still shows the edge of its second make', async () => {
   await launch(`/more/trials?makes=${IDS.tommes}`, { data: sample(), window: { fontScale: 2 } });
   const widthOf = (element) => StyleSheet.flatten(element.props.style).width;

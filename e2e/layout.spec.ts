@@ -1,0 +1,59 @@
+import { sampleText } from '../test/sample';
+import { textFaults } from './layoutFaults';
+import { button, field, restore, setTextSize, shown } from './steps';
+import { expect, test } from './test';
+
+const areApart = async (...controls) => {
+  const [one, other] = await Promise.all(controls.map((control) => control.boundingBox()));
+  return one.y + one.height <= other.y || other.y + other.height <= one.y;
+};
+
+for (const [width, height, text] of [
+  [320, 568, 100],
+  [375, 667, 100],
+  [844, 390, 100],
+  [390, 844, 125],
+  [390, 844, 200],
+]) {
+  test(`at ${width}×${height} and ${text} %, New task hides neither the first Done nor the last`, async ({
+    page,
+  }) => {
+    await restore(page, sampleText);
+    await page.setViewportSize({ width, height });
+    await setTextSize(page, text);
+    await page.goto('/tasks');
+    const [create, done] = [button(page, 'New task'), button(page, 'Done')];
+    await page.getByTestId('swipe-shortcuts').first().waitFor({ state: 'attached' });
+    expect(await areApart(create, done.first())).toBe(true);
+
+    await page.mouse.move(width / 2, height / 2);
+    await expect(async () => {
+      await page.mouse.wheel(0, 5000);
+      await expect(done.last()).toBeInViewport({ ratio: 1, timeout: 500 });
+      expect(await areApart(create, done.last())).toBe(true);
+    }).toPass({ timeout: 15_000 });
+  });
+}
+
+test('text and layout follow the browser’s font size', async ({ page }) => {
+  await page.goto('/edit/lot');
+  await expect(shown(page, 'Save')).toHaveCSS('font-size', '16px');
+  await expect.poll(() => areApart(field(page, 'Fat'), field(page, 'Protein'))).toBe(false);
+  await setTextSize(page, 200);
+  await expect(shown(page, 'Save')).toHaveCSS('font-size', '32px');
+  await expect.poll(() => areApart(field(page, 'Fat'), field(page, 'Protein'))).toBe(true);
+});
+
+test('the sweep’s check finds each kind of spoilt text', async ({ page }) => {
+  await page.setContent(`
+    <p style="width: 40px; overflow-wrap: anywhere">Observations</p>
+    <p style="width: 30px">1,500 kg</p>
+    <p style="width: 20px; overflow: hidden">Caerphilly</p>
+    <div style="height: 0">Gouda</div><div>Tomme</div>`);
+  expect(await page.evaluate(textFaults)).toEqual([
+    'broken: Observations',
+    'broken: 1,500 kg',
+    'clipped: Caerphilly',
+    'overlap: Gouda and Tomme',
+  ]);
+});
