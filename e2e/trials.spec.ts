@@ -45,9 +45,9 @@ test('the baseline and the age live in the address, and an edit shows at once', 
   await expect(page).toHaveURL(/baseline=/);
   await page.reload();
   await expect(cells(page, 'Near day 30')).toHaveText([
-    /^−5.9 %.*\s−1.1 pts/,
-    /^−4.8 %/,
-    /^−7.4 %/,
+    /^−5.9\s%.*\s−1.1\spts/,
+    /^−4.8\s%/,
+    /^−7.4\s%/,
   ]);
 
   await choose(page, 'Differences');

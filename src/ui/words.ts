@@ -12,6 +12,7 @@ export const withUnitsAttached = (text: string): string =>
 /** As a share of the font size, on the generous side for the app's typefaces. */
 function letterWidth(letter: string): number {
   if ('mwMW%'.includes(letter)) return 0.95;
+  if (letter !== letter.toLowerCase()) return 0.74;
   return 'fijlrt.,\u00A0'.includes(letter) ? 0.38 : 0.62;
 }
 
