@@ -4,6 +4,7 @@ import { useColorScheme } from 'react-native';
 import { corners, sizes, spacing, textStyles } from '@/theme';
 
 import { useColours } from '../styles';
+import { scalable } from '../textSize';
 
 export interface DateBoxProps {
   label: string;
@@ -37,7 +38,7 @@ export function DateBox({ label, value, hasTime, isInvalid, onChange, onSubmit }
         color: colour.ink,
         colorScheme: useColorScheme() === 'dark' ? 'dark' : 'light',
         fontFamily: textStyles.body.fontFamily,
-        fontSize: textStyles.body.fontSize,
+        fontSize: scalable(textStyles.body).fontSize,
       }}
     />
   );

@@ -5,6 +5,7 @@ import { Keyboard, Platform, TextInput, type TextInputProps, View } from 'react-
 import { corners, sizes, spacing, textStyles } from '@/theme';
 
 import { themed, useColours } from '../styles';
+import { scalable } from '../textSize';
 import { KeyboardBar } from './KeyboardBar';
 
 export interface TextBoxProps extends TextInputProps {
@@ -86,7 +87,7 @@ const useStyles = themed((colour) => ({
     minHeight: sizes.target,
     padding: 0,
     fontFamily: textStyles.body.fontFamily,
-    fontSize: textStyles.body.fontSize,
+    fontSize: scalable(textStyles.body).fontSize,
     color: colour.ink,
     // The well shows the focus instead.
     outlineStyle: 'solid',
