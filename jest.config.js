@@ -24,7 +24,7 @@ module.exports = {
       testEnvironment: 'node',
       setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
       testMatch: [
-        '<rootDir>/src/{lib,db,i18n,ui}/**/*.test.ts',
+        '<rootDir>/src/{lib,db,actions,i18n,ui}/**/*.test.ts',
         '<rootDir>/src/*.test.ts',
         '<rootDir>/test/*.test.ts',
       ],

@@ -1,6 +1,7 @@
 // The app's own storage code on real SQLite in memory.
 import { Database as Sqlite } from 'node-sqlite3-wasm';
 
+import { perform } from '@/actions/action';
 import { openDatabase } from '@/db/open';
 import { readWorkspace, replaceWorkspace } from '@/db/workspace';
 import { readBackupFile } from '@/lib/backup/read';
@@ -9,8 +10,9 @@ import { writeBackup } from '@/lib/backup/write';
 
 import { STAMP } from './synthetic';
 
-export function memoryConnection() {
-  const sqlite = new Sqlite();
+/** In memory, unless it is given a file. */
+export function sqliteConnection(path?) {
+  const sqlite = new Sqlite(path);
   // This build turns foreign keys on by itself; a phone's does not.
   sqlite.exec('PRAGMA foreign_keys = OFF');
   return {
@@ -20,20 +22,39 @@ export function memoryConnection() {
 }
 
 /** Time moves on a second with each turn, and ids count up. */
-export async function testDatabase(workspace?, start = '2027-01-06T12:00:00.000Z') {
-  let time = Date.parse(start);
+export async function openTestDatabase(connection, start = '2027-01-06T12:00:00.000Z') {
+  const clock = { time: Date.parse(start) };
   let ids = 0;
-  const connection = memoryConnection();
   const database = await openDatabase(connection, {
-    now: () => new Date((time += 1000)).toISOString(),
+    now: () => new Date((clock.time += 1000)).toISOString(),
     newId: () => `id-${(ids += 1)}`,
   });
-  if (workspace) await database.write((session) => replaceWorkspace(session, workspace));
-
   const read = (query, ...args) => database.read((session) => query(session, ...args));
-  const write = (change, ...args) => database.write((session) => change(session, ...args));
-  return { connection, database, read, write, dump: () => read(readWorkspace) };
+  return {
+    connection,
+    database,
+    clock,
+    read,
+    dump: () => read(readWorkspace),
+    /** Agrees to any question. */
+    write: (action, ...args) =>
+      perform(database, (session) => action(session, ...args), { isAgreed: true }),
+    /** Saves only if there are none. */
+    questionsOf: (action, ...args) =>
+      perform(database, (session) => action(session, ...args)).then(
+        () => [],
+        (error) => error.questions ?? Promise.reject(error)
+      ),
+  };
 }
+
+export async function testDatabase(workspace?, start?) {
+  const opened = await openTestDatabase(sqliteConnection(), start);
+  if (workspace) await opened.database.write([], (session) => replaceWorkspace(session, workspace));
+  return opened;
+}
+
+export const AGREED = { appVersion: '1.0.0', discardCopy: true };
 
 export const ALL = { offset: 0, limit: 1000 };
 

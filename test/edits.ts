@@ -1,46 +1,35 @@
-// Changes made the way the editors make them: a draft, what was typed, and a save.
+// Changes made the way the editors make them: the defaults, what was typed, and a save.
 import * as fc from 'fast-check';
 
-import { draftCareEvent } from '@/db/careEvents';
-import { draftCave } from '@/db/caves';
-import { draftReading } from '@/db/climate';
-import { deleteRecord } from '@/db/deletes';
-import { draftMake, saveMake } from '@/db/makeEditing';
-import { draftLot, saveLot } from '@/db/milkLots';
-import { draftObservation } from '@/db/observations';
-import { fresh, putRecord } from '@/db/records';
-import { draftSaltCalc } from '@/db/saltCalcs';
-import { closeTask, draftTask, saveTask } from '@/db/tasks';
-import { draftTasting, saveTasting } from '@/db/tastings';
-import { draftWeighing, saveWeighing } from '@/db/weighings';
-import { draftWheel, saveWheel } from '@/db/wheelEditing';
+import { perform } from '@/actions/action';
+import { unsaved } from '@/actions/blank';
+import { deleteRecords } from '@/actions/deletes';
+import { recordToEdit, saveRecords } from '@/actions/editable';
+import { makeToEdit, saveMakes } from '@/actions/makes';
+import { closeTasks } from '@/actions/tasks';
 import { readWorkspace } from '@/db/workspace';
 import { ENTITIES } from '@/lib/entities';
 import { STATUSES } from '@/lib/model';
 import { RuleError } from '@/lib/problems';
 
-const editor = (draft, save) => async (session, request, typed) => {
-  const record = { ...(await draft(session, request)), ...typed };
-  await save(session, record);
-  return record;
+export const edit = (entity) => async (session, request, typed) => {
+  const record = { ...(await recordToEdit(session, entity, request)), ...typed };
+  return { ...(await saveRecords(session, entity, [record])), id: record.id };
 };
-const put = (entity) => (session, record) => putRecord(session, entity, record);
 
-export const editLot = editor(draftLot, saveLot);
-export const editWheel = editor(draftWheel, saveWheel);
-export const editWeighing = editor(draftWeighing, saveWeighing);
-export const editTasting = editor(draftTasting, saveTasting);
-export const editTask = editor(draftTask, saveTask);
-const editCave = editor(draftCave, put('caves'));
+export const editLot = edit('milkLots');
+export const editWheel = edit('wheels');
+export const editWeighing = edit('weightRecords');
+export const editTasting = edit('tastingNotes');
+export const editTask = edit('careTasks');
 
 /** `milk` is a list of [lot id, litres]. */
 export async function editMake(session, request, milk, recipeName = 'Tomme') {
-  const make = { ...(await draftMake(session, request)).make, recipeName };
+  const make = { ...(await makeToEdit(session, request)).make, recipeName };
   const uses = milk.map(([milkLotId, litresUsed]) => ({
-    use: { ...fresh(session), makeId: make.id, milkLotId, litresUsed },
+    use: { ...unsaved(session), makeId: make.id, milkLotId, litresUsed },
   }));
-  await saveMake(session, { make, milk: uses });
-  return make;
+  return { ...(await saveMakes(session, [{ make, milk: uses }])), id: make.id };
 }
 
 /** Each takes a way to choose an existing record, a number from 1 to 40, and some text. */
@@ -62,31 +51,20 @@ const STEPS = [
     ),
   (s, any, n) => editWeighing(s, { wheelId: any('wheels') }, { massG: n * 31 }),
   (s, any, _, flavour) => editTasting(s, { wheelId: any('wheels') }, { flavour }),
-  (s, _, n, name) => editCave(s, {}, { name, targetTempC: n }),
-  (s, any, n) =>
-    editor(draftReading, put('climateReadings'))(s, { caveId: any('caves') }, { tempC: n }),
+  (s, _, n, name) => edit('caves')(s, {}, { name, targetTempC: n }),
+  (s, any, n) => edit('climateReadings')(s, { caveId: any('caves') }, { tempC: n }),
   (s, any, n) =>
     editTask(s, n > 20 ? { caveId: any('caves') } : { wheelId: any('wheels') }, {
       repeatDays: 2,
       notify: true,
     }),
-  (s, any, n) => closeTask(s, any('careTasks'), n > 10 ? 'done' : 'skipped'),
+  (s, any, n) => closeTasks(s, [any('careTasks')], n > 10 ? 'done' : 'skipped'),
   (s, any, _, note) =>
-    editor(draftCareEvent, put('careEvents'))(
-      s,
-      { wheelId: any('wheels') },
-      { note, caveId: any('caves') }
-    ),
-  (s, any, ph, text) =>
-    editor(draftObservation, put('observations'))(s, { makeId: any('makes') }, { text, ph }),
-  (s, any, n) =>
-    editor(draftSaltCalc, put('saltCalcs'))(
-      s,
-      { wheelId: any('wheels') },
-      { pct: 2, resultG: n / 3 }
-    ),
+    edit('careEvents')(s, { wheelId: any('wheels') }, { note, caveId: any('caves') }),
+  (s, any, ph, text) => edit('observations')(s, { makeId: any('makes') }, { text, ph }),
+  (s, any, n) => edit('saltCalcs')(s, { wheelId: any('wheels') }, { pct: 2, resultG: n / 3 }),
   ...ENTITIES.filter((entity) => entity !== 'makeMilks').map(
-    (entity) => (s, any) => deleteRecord(s, entity, any(entity))
+    (entity) => (s, any) => deleteRecords(s, entity, [any(entity)])
   ),
 ];
 
@@ -101,19 +79,18 @@ export const anyEdits = fc.array(
 );
 
 /** An edit that the workspace refuses is passed over, as it would be in the app. */
+export async function applyEdit(database, [step, choice, number, text]) {
+  const workspace = await database.read(readWorkspace);
+  const any = (entity) => {
+    if (workspace[entity].length === 0) throw new RuleError('nothing to choose');
+    return workspace[entity][choice % workspace[entity].length].id;
+  };
+  const action = (session) => STEPS[step](session, any, number, text);
+  return perform(database, action, { isAgreed: true }).catch((error) => {
+    if (!(error instanceof RuleError)) throw error;
+  });
+}
+
 export async function applyEdits(database, edits) {
-  for (const [step, choice, number, text] of edits) {
-    await database
-      .write(async (session) => {
-        const workspace = await readWorkspace(session);
-        const any = (entity) => {
-          if (workspace[entity].length === 0) throw new RuleError('nothing to choose');
-          return workspace[entity][choice % workspace[entity].length].id;
-        };
-        await STEPS[step](session, any, number, text);
-      })
-      .catch((error) => {
-        if (!(error instanceof RuleError)) throw error;
-      });
-  }
+  for (const each of edits) await applyEdit(database, each);
 }

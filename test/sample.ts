@@ -2,13 +2,15 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { withDefaults } from './synthetic';
+
 export const sampleText = readFileSync(
   join(process.cwd(), 'test/fixtures/tomme-trial.json'),
   'utf8'
 );
 
 /** A fresh copy each time, free to be edited. */
-export const sample = () => JSON.parse(sampleText).data;
+export const sample = () => withDefaults(JSON.parse(sampleText).data);
 
 const { makes, wheels, caves, milkLots } = sample();
 

@@ -1,28 +1,23 @@
 // Care that was given. A cave's own events are those that belong to no wheel.
-import type { CareType } from '@/lib/model';
-
 import type { Session } from './database';
-import { draftOf, type DraftRequest, type Owner, type Page, paged, selectRecords } from './records';
+import { limitedTo, type RowRange } from './paging';
+import { IN_LIST, type Owner, selectRecords } from './records';
 
-export const OF_CAVE_ALONE = 'caveId = ?1 AND wheelId IS NULL';
+const OF_CAVE_ALONE = 'caveId = ?1 AND wheelId IS NULL';
 
-export const listCareEvents = (session: Session, owner: Owner, page: Page) =>
+export const listCareEvents = (session: Session, owner: Owner, range: RowRange) =>
   selectRecords(
     session,
     'careEvents',
     `WHERE ${owner.kind === 'cave' ? OF_CAVE_ALONE : 'wheelId = ?1'}
-     ORDER BY at DESC, rowid DESC ${paged(page)}`,
+     ORDER BY at DESC, rowid DESC ${limitedTo(range)}`,
     owner.id
   );
 
-export const likeliestCare = ({ caveId }: DraftRequest): CareType => (caveId ? 'inspect' : 'turn');
-
-export const draftCareEvent = (session: Session, request: DraftRequest) =>
-  draftOf(session, 'careEvents', request, async () => ({
-    wheelId: request.wheelId ?? null,
-    caveId: request.caveId ?? null,
-    taskId: null,
-    type: likeliestCare(request),
-    at: session.now,
-    note: '',
-  }));
+export const careOfCavesAlone = (session: Session, caveIds: string[]) =>
+  selectRecords(
+    session,
+    'careEvents',
+    `WHERE caveId ${IN_LIST} AND wheelId IS NULL`,
+    JSON.stringify(caveIds)
+  );

@@ -3,7 +3,8 @@ import { fold } from '@/lib/fold';
 import type { Cave, ClimateReading } from '@/lib/model';
 
 import type { Session, SqlValue } from './database';
-import { columnsOf, draftOf, type DraftRequest, type Page, paged } from './records';
+import { limitedTo, type RowRange } from './paging';
+import { columnsOf } from './records';
 import { IS_ACTIVE } from './wheels';
 
 export type CaveRow = Cave &
@@ -20,10 +21,10 @@ const selectCaves = (session: Session, clauses: string, ...params: SqlValue[]) =
     ...params
   );
 
-export const listCaves = (session: Session, { search }: { search: string }, page: Page) =>
+export const listCaves = (session: Session, { search }: { search: string }, range: RowRange) =>
   selectCaves(
     session,
-    `WHERE instr(search, ?) ORDER BY search, caves.id ${paged(page)}`,
+    `WHERE instr(search, ?) ORDER BY search, caves.id ${limitedTo(range)}`,
     fold(search)
   );
 
@@ -31,12 +32,3 @@ export const countCaves = (session: Session) => session.count('SELECT count(*) F
 
 export const findCave = async (session: Session, id: string) =>
   (await selectCaves(session, 'WHERE caves.id = ?', id))[0] ?? null;
-
-export const draftCave = (session: Session, request: DraftRequest) =>
-  draftOf(session, 'caves', request, async () => ({
-    name: '',
-    targetTempC: null,
-    targetHumidityMin: null,
-    targetHumidityMax: null,
-    notes: '',
-  }));

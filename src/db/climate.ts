@@ -1,11 +1,12 @@
 // A cave's readings, and the series that its charts draw. A long series is thinned to the lowest
 // and highest value of each short stretch of time, so that no spike is lost.
-import range from 'lodash/range';
+import times from 'lodash/times';
 
 import { DAY_MS } from '@/lib/days';
 
 import type { Session } from './database';
-import { draftOf, type DraftRequest, type Owner, type Page, paged, selectRecords } from './records';
+import { limitedTo, type RowRange } from './paging';
+import { type Owner, selectRecords } from './records';
 
 export interface ClimatePoint {
   /** Milliseconds since 1970. */
@@ -20,21 +21,13 @@ export interface ClimateSeries {
 
 const MOST_POINTS = 400;
 
-export const listReadings = (session: Session, cave: Owner, page: Page) =>
+export const listReadings = (session: Session, cave: Owner, range: RowRange) =>
   selectRecords(
     session,
     'climateReadings',
-    `WHERE caveId = ? ORDER BY at DESC, rowid DESC ${paged(page)}`,
+    `WHERE caveId = ? ORDER BY at DESC, rowid DESC ${limitedTo(range)}`,
     cave.id
   );
-
-export const draftReading = (session: Session, request: DraftRequest) =>
-  draftOf(session, 'climateReadings', request, async () => ({
-    caveId: request.caveId ?? null,
-    at: session.now,
-    tempC: null,
-    humidityPct: null,
-  }));
 
 type Sample = { time: number } & Record<keyof ClimateSeries, number | null>;
 
@@ -56,7 +49,7 @@ async function thinned(session: Session, caveId: string, from: string): Promise<
        FROM climateReadings WHERE caveId = ? AND at >= value ->> 0 AND at < value ->> 1
      ) AS extremes FROM json_each(?)`,
     caveId,
-    JSON.stringify(range(buckets).map((index) => [edge(index), edge(index + 1)]))
+    JSON.stringify(times(buckets, (index) => [edge(index), edge(index + 1)]))
   );
   return rows.flatMap((row, index) => {
     const [lowC, lowPct, highC, highPct] = JSON.parse(row.extremes) as (number | null)[];

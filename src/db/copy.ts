@@ -1,18 +1,11 @@
-// The copy of the previous workspace. It is stored as the very files that an export would have
-// given, so it outlives any migration, and needs no reader or writer of its own.
+// The copy of the previous workspace, stored as backup files.
 //
 // A large value is copied many times on its way to SQLite, so a file runs over several rows, in
 // the order of `part`. Its first row gives its size in `bytes`, and the others give 0.
 import chunk from 'lodash/chunk';
-import isEqual from 'lodash/isEqual';
 
-import { t } from '@/i18n';
-import { Refusal } from '@/lib/backup/format';
-import { type BackupFile, readBackupText } from '@/lib/backup/read';
-import { type Backup, verifyBackup } from '@/lib/backup/verify';
-import { writeBackup } from '@/lib/backup/write';
-import { type Counts, countsOf, type Workspace } from '@/lib/entities';
-import type { OnProgress } from '@/lib/pace';
+import type { BackupText } from '@/lib/backup/write';
+import type { Counts } from '@/lib/entities';
 
 import type { Session } from './database';
 
@@ -52,35 +45,14 @@ export async function eachCopyFile(
   }
 }
 
-/** Checked as an import would be. Throws a Refusal if the copy is damaged. */
-export async function readCopy(session: Session, onProgress?: OnProgress): Promise<Backup | null> {
-  const summary = await describeCopy(session);
-  if (!summary) return null;
-  try {
-    const files: BackupFile[] = [];
-    await eachCopyFile(session, (text, _, bytes) =>
-      files.push(readBackupText(text, t('backup.copy.title'), bytes))
-    );
-    const copy = await verifyBackup(files, onProgress);
-    if (!isEqual(countsOf(copy.workspace), summary.counts)) throw new Refusal('');
-    return copy;
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    throw new Refusal(t('backup.copy.damaged'), error.problems, error.hasMore);
-  }
-}
+export const clearCopy = (session: Session) => session.run('DELETE FROM workspaceSnapshots');
 
-export const deleteCopy = (session: Session) => session.run('DELETE FROM workspaceSnapshots');
-
-export async function replaceCopy(
+export async function storeCopy(
   session: Session,
-  workspace: Workspace,
-  appVersion: string,
-  onProgress?: OnProgress
+  files: BackupText[],
+  counts: Counts
 ): Promise<void> {
-  const files = await writeBackup(workspace, { exportedAt: session.now, appVersion }, onProgress);
-  await deleteCopy(session);
-  const counts = JSON.stringify(countsOf(workspace));
+  await clearCopy(session);
   const rows = files.flatMap(({ pieces, bytes }) =>
     chunk(pieces, PIECES_TO_A_ROW).map((ofRow, index) => ({
       ofRow,
@@ -96,7 +68,7 @@ export async function replaceCopy(
       session.now,
       position + 1,
       bytes,
-      counts,
+      JSON.stringify(counts),
       ofRow.join('')
     );
   }

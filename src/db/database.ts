@@ -2,6 +2,8 @@
 // middle of a transaction and every read is consistent.
 import { dayOf } from '@/lib/days';
 
+import { type RowChange, startChangeLog, takeChanges } from './changeLog';
+
 export type SqlValue = string | number | null;
 
 /** All that the app needs from SQLite. */
@@ -16,7 +18,13 @@ export interface Environment {
   newId(): string;
 }
 
-/** What a repository function works with during its turn. */
+/** Each rises whenever that part of what is stored changes. */
+export interface Revisions {
+  records: number;
+  copy: number;
+}
+
+/** What a query or an action works with during its turn. */
 export interface Session {
   all<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]>;
   first<Row>(sql: string, ...params: SqlValue[]): Promise<Row | null>;
@@ -26,8 +34,7 @@ export interface Session {
   now: string;
   today: string;
   newId(): string;
-  /** Rises with every committed write. */
-  revision: number;
+  revisions: Revisions;
 }
 
 export type Job<Result> = (session: Session) => Promise<Result>;
@@ -50,7 +57,7 @@ export async function inTransaction<Result>(
 
 export class Database {
   private queue: Promise<unknown> = Promise.resolve();
-  private revision = 0;
+  private readonly revisions: Revisions = { records: 0, copy: 0 };
 
   constructor(
     private readonly connection: Connection,
@@ -63,11 +70,23 @@ export class Database {
     return turn;
   }
 
-  /** All of the job is saved, or none of it. */
-  write<Result>(job: Job<Result>): Promise<Result> {
+  /** One transaction, which gives back every row that it changed. */
+  changeRecords<Result>(job: Job<Result>): Promise<Result & { changes: RowChange[] }> {
+    return this.read(async (session) => {
+      const done = await inTransaction(this.connection, async () => {
+        await startChangeLog(this.connection);
+        return { ...(await job(session)), changes: await takeChanges(this.connection) };
+      });
+      if (done.changes.length > 0) this.revisions.records += 1;
+      return done;
+    });
+  }
+
+  /** One transaction with no log of its rows: for a restore, and for what is not a record. */
+  write<Result>(revised: (keyof Revisions)[], job: Job<Result>): Promise<Result> {
     return this.read(async (session) => {
       const result = await inTransaction(this.connection, () => job(session));
-      this.revision += 1;
+      for (const part of revised) this.revisions[part] += 1;
       return result;
     });
   }
@@ -86,7 +105,7 @@ export class Database {
       now,
       today: dayOf(now),
       newId: this.environment.newId,
-      revision: this.revision,
+      revisions: { ...this.revisions },
     };
   }
 }

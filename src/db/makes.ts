@@ -5,7 +5,8 @@ import type { Make, MakeMilk, MilkLot, Wheel } from '@/lib/model';
 import { type Yield, yieldOf } from '@/lib/yield';
 
 import type { Session, SqlValue } from './database';
-import { columnsOf, findRecord, IN_LIST, type Owner, type Page, paged } from './records';
+import { limitedTo, type RowRange } from './paging';
+import { columnsOf, findRecord, IN_LIST, type Owner, selectRecords } from './records';
 
 export type MakeRow = Pick<Make, 'id' | 'date' | 'recipeName'> & { yield: Yield };
 export type MilkUsed = MilkLot & Pick<MakeMilk, 'makeId' | 'litresUsed'>;
@@ -26,28 +27,36 @@ const originalMasses = (session: Session, makeIds: string[]) =>
     JSON.stringify(makeIds)
   );
 
-async function selectRows(session: Session, clauses: string, ...params: SqlValue[]) {
-  const makes = await session.all<Omit<MakeRow, 'yield'>>(
-    `SELECT id, date, recipeName FROM makes ${clauses}`,
-    ...params
-  );
-  const ids = makes.map(({ id }) => id);
+/** Reads for all the makes at once, and gives a way to get each one's yield. */
+export async function yieldsOf(session: Session, ids: string[]): Promise<(id: string) => Yield> {
   const milk = await session.all<Pick<MakeMilk, 'makeId' | 'litresUsed'>>(
     `SELECT makeId, litresUsed FROM makeMilks WHERE makeId ${IN_LIST}`,
     JSON.stringify(ids)
   );
   const milkOf = groupedBy(milk, 'makeId');
   const wheelsOf = groupedBy(await originalMasses(session, ids), 'makeId');
-  return makes.map((make): MakeRow => ({
-    ...make,
-    yield: yieldOf(milkOf(make.id), wheelsOf(make.id)),
-  }));
+  return (id) => yieldOf(milkOf(id), wheelsOf(id));
 }
 
-export const listMakes = (session: Session, { search, oldestFirst }: MakeFilter, page: Page) =>
+async function selectRows(session: Session, clauses: string, ...params: SqlValue[]) {
+  const makes = await session.all<Omit<MakeRow, 'yield'>>(
+    `SELECT id, date, recipeName FROM makes ${clauses}`,
+    ...params
+  );
+  const yieldOfMake = await yieldsOf(
+    session,
+    makes.map(({ id }) => id)
+  );
+  return makes.map((make): MakeRow => ({ ...make, yield: yieldOfMake(make.id) }));
+}
+
+export const newestMake = async (session: Session) =>
+  (await selectRecords(session, 'makes', `${byDate('DESC')} LIMIT 1`))[0];
+
+export const listMakes = (session: Session, { search, oldestFirst }: MakeFilter, range: RowRange) =>
   selectRows(
     session,
-    `${MATCHING} ${byDate(oldestFirst ? 'ASC' : 'DESC')} ${paged(page)}`,
+    `${MATCHING} ${byDate(oldestFirst ? 'ASC' : 'DESC')} ${limitedTo(range)}`,
     fold(search)
   );
 
@@ -56,10 +65,10 @@ export const countMakes = (session: Session) => session.count('SELECT count(*) F
 export const countListedMakes = (session: Session, { search }: MakeFilter) =>
   session.count(`SELECT count(*) FROM makes ${MATCHING}`, fold(search));
 
-export const listMakesOfLot = (session: Session, lot: Owner, page: Page) =>
+export const listMakesOfLot = (session: Session, lot: Owner, range: RowRange) =>
   selectRows(
     session,
-    `WHERE id IN (SELECT makeId FROM makeMilks WHERE milkLotId = ?) ${byDate('DESC')} ${paged(page)}`,
+    `WHERE id IN (SELECT makeId FROM makeMilks WHERE milkLotId = ?) ${byDate('DESC')} ${limitedTo(range)}`,
     lot.id
   );
 

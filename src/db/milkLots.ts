@@ -1,24 +1,14 @@
-// Milk lots, and the rule that makes may not use more of a lot than it holds.
+// Milk lots, each with what the makes have left of it.
 import type { Big } from 'big.js';
 
-import { t } from '@/i18n';
-import { litres } from '@/lib/figures';
 import { fold } from '@/lib/fold';
 import { groupedBy } from '@/lib/grouped';
 import { litresLeft } from '@/lib/milkUse';
 import type { MakeMilk, MilkLot } from '@/lib/model';
-import { RuleError } from '@/lib/problems';
 
 import type { Session } from './database';
-import {
-  draftOf,
-  type DraftRequest,
-  IN_LIST,
-  type Page,
-  paged,
-  putRecord,
-  selectRecords,
-} from './records';
+import { limitedTo, type RowRange } from './paging';
+import { IN_LIST, recordsWith, selectRecords } from './records';
 
 export type LotRow = MilkLot & { left: Big };
 
@@ -39,23 +29,27 @@ async function withLitresLeft(session: Session, lots: MilkLot[], { makeId = '' }
   return lots.map((lot): LotRow => ({ ...lot, left: litresLeft(lot, usesOf(lot.id)) }));
 }
 
-export const listLots = async (session: Session, _: null, page: Page) =>
+export const listLots = async (session: Session, _: null, range: RowRange) =>
   withLitresLeft(
     session,
-    await selectRecords(session, 'milkLots', `${NEWEST_FIRST} ${paged(page)}`)
+    await selectRecords(session, 'milkLots', `${NEWEST_FIRST} ${limitedTo(range)}`)
   );
 
 export const countLots = (session: Session) => session.count('SELECT count(*) FROM milkLots');
 
-export async function findLot(session: Session, { id, ...editing }: { id: string } & Editing) {
-  const lots = await selectRecords(session, 'milkLots', 'WHERE id = ?', id);
-  return (await withLitresLeft(session, lots, editing))[0] ?? null;
-}
+export const findLots = async (session: Session, ids: string[], editing?: Editing) =>
+  withLitresLeft(session, await recordsWith(session, 'milkLots', 'id', ids), editing);
+
+export const findLot = async (session: Session, { id, ...editing }: { id: string } & Editing) =>
+  (await findLots(session, [id], editing))[0] ?? null;
+
+export const newestLot = async (session: Session) =>
+  (await selectRecords(session, 'milkLots', `${NEWEST_FIRST} LIMIT 1`))[0];
 
 export async function listLotsWithMilk(
   session: Session,
   { search, makeId = '' }: { search: string } & Editing,
-  page: Page
+  range: RowRange
 ): Promise<LotRow[]> {
   // SQL's float total only sifts out the empty lots. The litres shown and checked are exact.
   const lots = await selectRecords(
@@ -64,34 +58,9 @@ export async function listLotsWithMilk(
     `WHERE instr(search, ?) AND (
        volumeL - (SELECT total(litresUsed) FROM makeMilks WHERE milkLotId = milkLots.id) > 1e-9
        OR id IN (SELECT milkLotId FROM makeMilks WHERE makeId = ?)
-     ) ${NEWEST_FIRST} ${paged(page)}`,
+     ) ${NEWEST_FIRST} ${limitedTo(range)}`,
     fold(search),
     makeId
   );
   return withLitresLeft(session, lots, { makeId });
-}
-
-/** New milk most likely comes from where the last lot did. Its figures are never assumed. */
-export const draftLot = (session: Session, request: DraftRequest) =>
-  draftOf(session, 'milkLots', request, async () => {
-    const [last] = await selectRecords(session, 'milkLots', `${NEWEST_FIRST} LIMIT 1`);
-    return {
-      date: session.today,
-      source: last?.source ?? '',
-      animal: last?.animal ?? 'cow',
-      volumeL: null,
-      fatPct: null,
-      proteinPct: null,
-      treatment: last?.treatment ?? 'unknown',
-      notes: '',
-    };
-  });
-
-export async function saveLot(session: Session, lot: MilkLot): Promise<void> {
-  await putRecord(session, 'milkLots', lot);
-  const saved = await findLot(session, { id: lot.id });
-  if (saved?.left.lt(0)) {
-    const used = litres(saved.left.neg().plus(lot.volumeL));
-    throw new RuleError(t('milk.belowUse', { used }), 'volumeL');
-  }
 }

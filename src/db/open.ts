@@ -12,6 +12,24 @@ export const SETTINGS = [
   'PRAGMA cache_size = -16000',
 ];
 
+/**
+ * As https://sqlite.org/lang_altertable.html sets out. With foreign keys on, rebuilding a table would
+ * delete its children, and they can be turned off only outside a transaction.
+ */
+async function migrate(connection: Connection, steps: string[], version: number): Promise<void> {
+  await connection.exec('PRAGMA foreign_keys = OFF');
+  try {
+    await inTransaction(connection, async () => {
+      for (const step of steps) await connection.exec(step);
+      const [broken] = await connection.all<{ table: string }>('PRAGMA foreign_key_check', []);
+      if (broken) throw new Error(`foreign_key_check failed in ${broken.table}`);
+      await connection.exec(`PRAGMA user_version = ${version}`);
+    });
+  } finally {
+    await connection.exec('PRAGMA foreign_keys = ON');
+  }
+}
+
 export async function openDatabase(
   connection: Connection,
   environment: Environment,
@@ -23,10 +41,7 @@ export async function openDatabase(
   if (version > migrations.length) throw new NewerDatabaseError();
 
   if (version < migrations.length) {
-    await inTransaction(connection, async () => {
-      for (const migration of migrations.slice(version)) await connection.exec(migration);
-      await connection.exec(`PRAGMA user_version = ${migrations.length}`);
-    });
+    await migrate(connection, migrations.slice(version), migrations.length);
   }
   return new Database(connection, environment);
 }

@@ -1,27 +1,15 @@
 // Care tasks: what is open, what closing one sets off, and which dates want a reminder.
-import { t } from '@/i18n';
-import { type CareTask, isActive } from '@/lib/model';
-import { RuleError } from '@/lib/problems';
+import type { CareTask } from '@/lib/model';
 import {
   MOST_OVERDUE_REMINDERS,
   MOST_REMINDERS,
   TASKS_NAMED,
   type TasksDue,
 } from '@/lib/reminderPlan';
-import { nextDueOn } from '@/lib/schedule';
 
-import { likeliestCare } from './careEvents';
 import type { Session } from './database';
-import {
-  draftOf,
-  type DraftRequest,
-  findRecord,
-  fresh,
-  type Owner,
-  type Page,
-  paged,
-  putRecord,
-} from './records';
+import { limitedTo, type RowRange } from './paging';
+import { IN_LIST, type Owner, selectRecords } from './records';
 
 export type TaskRow = Pick<CareTask, 'id' | 'type' | 'dueOn' | 'repeatDays'> & {
   targetName: string;
@@ -39,11 +27,11 @@ const ownedBy = (owner: Owner | null) =>
     ? { condition: `${owner.kind}Id = ?`, params: [owner.id] }
     : { condition: 'true', params: [] };
 
-export function listOpenTasks(session: Session, owner: Owner | null, page: Page) {
+export function listOpenTasks(session: Session, owner: Owner | null, range: RowRange) {
   const { condition, params } = ownedBy(owner);
   return session.all<TaskRow>(
     `SELECT id, type, dueOn, repeatDays, ${TARGET_NAME} AS targetName FROM careTasks
-     WHERE state = 'open' AND ${condition} ORDER BY dueOn, createdAt, id ${paged(page)}`,
+     WHERE state = 'open' AND ${condition} ORDER BY dueOn, createdAt, id ${limitedTo(range)}`,
     ...params
   );
 }
@@ -80,49 +68,9 @@ export async function tasksToRemind(session: Session): Promise<TasksDue[]> {
   return groups.map((group) => ({ ...group, tasks: JSON.parse(group.tasks) as TasksDue['tasks'] }));
 }
 
-export const draftTask = (session: Session, request: DraftRequest) =>
-  draftOf(session, 'careTasks', request, async () => ({
-    targetType: request.caveId ? ('cave' as const) : ('wheel' as const),
-    targetId: request.caveId ?? request.wheelId ?? null,
-    type: likeliestCare(request),
-    dueOn: session.today,
-    repeatDays: null,
-    state: 'open' as const,
-    notify: false,
-  }));
-
-async function needsCare(session: Session, { targetType, targetId }: CareTask): Promise<boolean> {
-  if (targetType === 'cave') return true;
-  const wheel = await findRecord(session, 'wheels', targetId);
-  return wheel !== null && isActive(wheel.status);
-}
-
-export async function saveTask(session: Session, task: CareTask): Promise<void> {
-  const stored = await findRecord(session, 'careTasks', task.id);
-  if (stored?.targetId !== task.targetId && !(await needsCare(session, task))) {
-    throw new RuleError(t('tasks.finishedWheel'), 'targetId');
-  }
-  await putRecord(session, 'careTasks', task);
-}
-
-/** Gives null for a task that is already closed, so a double tap closes it once. */
-export async function closeTask(session: Session, id: string, state: 'done' | 'skipped') {
-  const task = await findRecord(session, 'careTasks', id);
-  if (task?.state !== 'open') return null;
-  await putRecord(session, 'careTasks', { ...task, state });
-
-  if (state === 'done') {
-    await putRecord(session, 'careEvents', {
-      ...fresh(session),
-      wheelId: task.targetType === 'wheel' ? task.targetId : null,
-      caveId: task.targetType === 'cave' ? task.targetId : null,
-      taskId: task.id,
-      type: task.type,
-      at: session.now,
-      note: '',
-    });
-  }
-  const dueOn = (await needsCare(session, task)) ? nextDueOn(task, session.today) : null;
-  if (dueOn) await putRecord(session, 'careTasks', { ...task, ...fresh(session), dueOn });
-  return { nextDueOn: dueOn };
+/** Earliest first. */
+export async function openTasksOf(session: Session, kind: CareTask['targetType'], ids: string[]) {
+  if (ids.length === 0) return [];
+  const clauses = `WHERE ${kind}Id ${IN_LIST} AND state = 'open' ORDER BY dueOn, createdAt, id`;
+  return selectRecords(session, 'careTasks', clauses, JSON.stringify(ids));
 }

@@ -1,20 +1,9 @@
 // A wheel's weight history.
-import { doubtWeighing } from '@/lib/doubts';
-import type { Wheel, WeightRecord } from '@/lib/model';
-import { requireWithinLife } from '@/lib/wheelDates';
+import type { WeightRecord, Wheel } from '@/lib/model';
 
 import type { Session } from './database';
-import {
-  columnsOf,
-  draftOf,
-  type DraftRequest,
-  findRecord,
-  type Owner,
-  type Page,
-  paged,
-  putRecord,
-  requireRecord,
-} from './records';
+import { limitedTo, type RowRange } from './paging';
+import { columnsOf, type Owner } from './records';
 
 export type WeighingRow = WeightRecord & Pick<Wheel, 'originalMassG' | 'formedOn'>;
 
@@ -22,31 +11,10 @@ export type WeighingRow = WeightRecord & Pick<Wheel, 'originalMassG' | 'formedOn
 export const weighingOrder = (direction: 'ASC' | 'DESC'): string =>
   `ORDER BY ${['at', 'createdAt', 'id'].map((column) => `weightRecords.${column} ${direction}`).join(', ')}`;
 
-export const listWeighings = (session: Session, wheel: Owner, page: Page) =>
+export const listWeighings = (session: Session, wheel: Owner, range: RowRange) =>
   session.all<WeighingRow>(
     `SELECT ${columnsOf('weightRecords')}, originalMassG, formedOn
      FROM weightRecords JOIN wheels ON wheels.id = wheelId
-     WHERE wheelId = ? ${weighingOrder('DESC')} ${paged(page)}`,
+     WHERE wheelId = ? ${weighingOrder('DESC')} ${limitedTo(range)}`,
     wheel.id
   );
-
-export const draftWeighing = (session: Session, request: DraftRequest) =>
-  draftOf(session, 'weightRecords', request, async () => ({
-    wheelId: request.wheelId ?? null,
-    at: request.day ?? session.today,
-    massG: null,
-  }));
-
-export async function questionWeighing(session: Session, weighing: WeightRecord) {
-  const stored = await findRecord(session, 'weightRecords', weighing.id);
-  if (stored?.massG === weighing.massG) return null;
-  const { originalMassG } = await requireRecord(session, 'wheels', weighing.wheelId);
-  return doubtWeighing({ originalMassG, massG: weighing.massG });
-}
-
-export async function saveWeighing(session: Session, weighing: WeightRecord): Promise<void> {
-  const wheel = await requireRecord(session, 'wheels', weighing.wheelId);
-  const stored = await findRecord(session, 'weightRecords', weighing.id);
-  if (stored?.at !== weighing.at) requireWithinLife(weighing.at, wheel, session.today);
-  await putRecord(session, 'weightRecords', weighing);
-}

@@ -4,7 +4,8 @@ import { ACTIVE_STATUSES, type Status, type Wheel } from '@/lib/model';
 import { changeOf, type WeightChange } from '@/lib/weightChange';
 
 import type { Session, SqlValue } from './database';
-import { columnsOf, type Owner, type Page, paged } from './records';
+import { limitedTo, type RowRange } from './paging';
+import { columnsOf, IN_LIST, type Owner, selectRecords } from './records';
 import { weighingOrder } from './weighings';
 
 export type WheelRow = Wheel & {
@@ -60,9 +61,9 @@ function matching({ search, status, makeId }: WheelFilter): [where: string, ...S
   return [`WHERE ${conditions.join(' AND ')}`, ...params];
 }
 
-export function listWheels(session: Session, filter: WheelFilter, page: Page) {
+export function listWheels(session: Session, filter: WheelFilter, range: RowRange) {
   const [where, ...params] = matching(filter);
-  return selectWheels(session, `${where} ${NEWEST_FIRST} ${paged(page)}`, ...params);
+  return selectWheels(session, `${where} ${NEWEST_FIRST} ${limitedTo(range)}`, ...params);
 }
 
 export const countWheels = (session: Session) => session.count('SELECT count(*) FROM wheels');
@@ -72,13 +73,38 @@ export function countListedWheels(session: Session, filter: WheelFilter) {
   return session.count(`SELECT count(*) FROM wheels ${where}`, ...params);
 }
 
-export function listWheelsOf(session: Session, owner: Owner, page: Page) {
+export function listWheelsOf(session: Session, owner: Owner, range: RowRange) {
   const clauses =
     owner.kind === 'cave'
       ? `WHERE caveId = ? AND ${IS_ACTIVE} ${NEWEST_FIRST}`
       : `WHERE makeId = ? ${AS_ADDED}`;
-  return selectWheels(session, `${clauses} ${paged(page)}`, owner.id);
+  return selectWheels(session, `${clauses} ${limitedTo(range)}`, owner.id);
 }
 
 export const findWheel = async (session: Session, id: string) =>
   (await selectWheels(session, 'WHERE id = ?', id))[0] ?? null;
+
+export async function countWheelsIn(session: Session, caveIds: string[]) {
+  const counts = await session.first<{ active: number; finished: number }>(
+    `SELECT total(${IS_ACTIVE}) AS active, total(NOT ${IS_ACTIVE}) AS finished
+     FROM wheels WHERE caveId ${IN_LIST}`,
+    JSON.stringify(caveIds)
+  );
+  return counts ?? { active: 0, finished: 0 };
+}
+
+export const newestWheel = async (session: Session) =>
+  (await selectRecords(session, 'wheels', 'ORDER BY formedOn DESC LIMIT 1'))[0];
+
+export async function lastAddedWheel(session: Session, makeId: string) {
+  const clauses = 'WHERE makeId = ? ORDER BY createdAt DESC, rowid DESC LIMIT 1';
+  return (await selectRecords(session, 'wheels', clauses, makeId))[0];
+}
+
+/** Among labels that have a digit after this initial. ":" sorts just after "9". */
+export const highestLabelNumber = (session: Session, initial: string) =>
+  session.count(
+    `SELECT max(CAST(substr(search, 2, 6) AS INTEGER)) FROM wheels WHERE search >= ? AND search < ?`,
+    `${initial}0`,
+    `${initial}:`
+  );

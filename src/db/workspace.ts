@@ -14,11 +14,12 @@ import {
 import { eachBatch, type OnProgress, pacer, within } from '@/lib/pace';
 
 import type { Session } from './database';
-import { asRecords, IN_LIST, writeRecords } from './records';
+import { asRecords, IN_LIST } from './records';
+import { writeRows } from './rowWrites';
 
 const BATCH = 2000;
 
-export const currentRevision = async (session: Session) => session.revision;
+export const recordsRevision = async (session: Session) => session.revisions.records;
 
 /** SQLite's own JSON keeps 15 digits, which changes some numbers. This is exact from 1e-80 to 1e80. */
 const inFull = (column: string) =>
@@ -73,7 +74,7 @@ export async function replaceWorkspace(
   // an index is built faster from a full table than kept up while the table fills.
   for (const entity of [...ENTITIES].reverse()) await session.run(`DROP TABLE ${entity}`);
   for (const { sql } of tables) await session.run(sql);
-  await eachBatch(workspace, (entity, records) => writeRecords(session, entity, records), {
+  await eachBatch(workspace, (entity, records) => writeRows(session, entity, records), {
     onProgress: within(onProgress, 0, 0.8),
     size: BATCH,
   });

@@ -3,6 +3,7 @@
 import mapValues from 'lodash/mapValues';
 import type { z } from 'zod';
 
+import { type FieldKinds, kindOf, type Unit } from './fieldTypes';
 import * as model from './model';
 
 const schemas = {
@@ -36,21 +37,63 @@ export const FIELDS: Record<Entity, string[]> = mapValues(schemas, (schema) =>
   Object.keys(schema.shape)
 );
 
-/** Each field that holds another record's id, and where that record lives. */
-export const REFERENCES: Record<Entity, Record<string, (record: Fields) => Entity>> = {
-  milkLots: {},
-  makes: {},
-  makeMilks: { makeId: () => 'makes', milkLotId: () => 'milkLots' },
-  caves: {},
-  climateReadings: { caveId: () => 'caves' },
-  wheels: { makeId: () => 'makes', caveId: () => 'caves' },
-  weightRecords: { wheelId: () => 'wheels' },
-  careTasks: { targetId: (task) => (task.targetType === 'cave' ? 'caves' : 'wheels') },
-  careEvents: { wheelId: () => 'wheels', caveId: () => 'caves', taskId: () => 'careTasks' },
-  saltCalcs: { makeId: () => 'makes', wheelId: () => 'wheels' },
-  observations: { makeId: () => 'makes', wheelId: () => 'wheels' },
-  tastingNotes: { wheelId: () => 'wheels' },
+/** How each field is typed and shown, where the model says. */
+export const FIELD_KINDS: Record<Entity, FieldKinds> = mapValues(schemas, ({ shape }) =>
+  mapValues(shape, kindOf)
+);
+
+type NumberFieldOf<Row> = Row extends unknown
+  ? { [Field in keyof Row]: number extends Row[Field] ? Field : never }[keyof Row]
+  : never;
+
+export type NumberName = NumberFieldOf<RecordOf<Entity>>;
+
+/** By name alone, since a name has the same unit wherever it is used. */
+export const UNITS = Object.fromEntries(
+  Object.values(FIELD_KINDS)
+    .flatMap((kinds) => Object.entries(kinds))
+    .flatMap(([name, field]) => (field?.kind === 'number' ? [[name, field.unit]] : []))
+) as Record<NumberName, Unit>;
+
+/** A field that holds another record's id. A test holds the schema's foreign keys to this list. */
+export interface Reference {
+  field: string;
+  to: Entity;
+  /** What becomes of this record when that one is deleted. */
+  onDelete: 'CASCADE' | 'SET NULL' | 'NO ACTION';
+  /** Set where it applies only to the tasks with this kind of target. */
+  targetType?: model.CareTask['targetType'];
+}
+
+const partOf = (to: Entity, field: string): Reference => ({ field, to, onDelete: 'CASCADE' });
+const mentions = (to: Entity, field: string): Reference => ({ field, to, onDelete: 'SET NULL' });
+const needs = (to: Entity, field: string): Reference => ({ field, to, onDelete: 'NO ACTION' });
+
+export const REFERENCES: Record<Entity, Reference[]> = {
+  milkLots: [],
+  makes: [],
+  makeMilks: [partOf('makes', 'makeId'), needs('milkLots', 'milkLotId')],
+  caves: [],
+  climateReadings: [partOf('caves', 'caveId')],
+  wheels: [partOf('makes', 'makeId'), mentions('caves', 'caveId')],
+  weightRecords: [partOf('wheels', 'wheelId')],
+  careTasks: [
+    { ...partOf('wheels', 'targetId'), targetType: 'wheel' },
+    { ...partOf('caves', 'targetId'), targetType: 'cave' },
+  ],
+  careEvents: [
+    partOf('wheels', 'wheelId'),
+    mentions('caves', 'caveId'),
+    mentions('careTasks', 'taskId'),
+  ],
+  saltCalcs: [partOf('makes', 'makeId'), partOf('wheels', 'wheelId')],
+  observations: [partOf('makes', 'makeId'), partOf('wheels', 'wheelId')],
+  tastingNotes: [partOf('wheels', 'wheelId')],
 };
+
+/** The id that a record holds through this reference, if it holds one. */
+export const idThrough = ({ field, targetType }: Reference, record: Fields): unknown =>
+  !targetType || record.targetType === targetType ? record[field] : null;
 
 export const byEntity = <Value>(valueOf: (entity: Entity) => Value) =>
   Object.fromEntries(ENTITIES.map((entity) => [entity, valueOf(entity)])) as Record<Entity, Value>;

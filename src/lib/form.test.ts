@@ -2,11 +2,11 @@ import { setRegion } from '@/i18n/region';
 import { ENGLISH, FRENCH, GERMAN } from '@test/regions';
 import { sample } from '@test/sample';
 
-import { ENTITIES, schemaOf } from './entities';
+import { ENTITIES } from './entities';
 import { readFormValues, toFormValues } from './form';
 
 const edit = (entity, typed, stored = sample()[entity][0]) =>
-  readFormValues(schemaOf(entity), { ...toFormValues(stored), ...typed }, stored);
+  readFormValues(entity, { ...toFormValues(entity, stored), ...typed }, stored);
 
 test.each([ENGLISH, GERMAN, FRENCH])('opening and saving changes no value (%#)', (region) => {
   setRegion({ ...region, timeZone: 'Pacific/Auckland' });

@@ -7,71 +7,42 @@ import { t } from '@/i18n';
 import { plainNumber } from '@/i18n/numbers';
 
 import { instantAt, wallTime } from './days';
-import type { Fields } from './entities';
+import { type Entity, FIELD_KINDS, type Fields, type RecordOf, schemaOf } from './entities';
+import type { FieldKind } from './fieldTypes';
 import { check, type Checked, type Problems } from './problems';
 import { readNumber } from './typedNumber';
 
-/** Every number that can be typed, with its unit. Only temperatures go below zero. */
-export const UNITS = {
-  volumeL: 'L',
-  litresUsed: 'L',
-  fatPct: '%',
-  proteinPct: '%',
-  rennetMl: 'mL',
-  setTempC: '°C',
-  cutMinutes: 'min',
-  cookTempC: '°C',
-  millingPh: '',
-  targetTempC: '°C',
-  targetHumidityMin: '%',
-  targetHumidityMax: '%',
-  tempC: '°C',
-  humidityPct: '%',
-  originalMassG: 'g',
-  massG: 'g',
-  repeatDays: '',
-  baseMassG: 'g',
-  pct: '%',
-  ph: '',
-  score: '',
-} as const;
-
-export type NumberName = keyof typeof UNITS;
-
-const isNumberField = (field: string): field is NumberName => field in UNITS;
-
-// A weighing's `at` is a day; every other `at` is an instant.
-const holdsInstant = (field: string, stored: unknown): stored is string =>
-  field === 'at' && typeof stored === 'string' && stored.includes('T');
-
-function toText(stored: unknown, field: string): unknown {
-  if (isNumberField(field)) return typeof stored === 'number' ? plainNumber(stored) : '';
-  return holdsInstant(field, stored) ? wallTime(stored) : stored;
+function toText(stored: unknown, field: FieldKind | undefined): unknown {
+  if (field?.kind === 'number') return typeof stored === 'number' ? plainNumber(stored) : '';
+  return field?.kind === 'instant' && typeof stored === 'string' ? wallTime(stored) : stored;
 }
 
-function fromText(typed: unknown, field: string, stored: unknown) {
+function fromText(typed: unknown, field: FieldKind | undefined, stored: unknown) {
   if (typed === toText(stored, field)) return { value: stored };
   if (typeof typed !== 'string') return { value: typed };
 
-  if (isNumberField(field)) {
-    const read = readNumber(typed, { grams: UNITS[field] === 'g' });
+  if (field?.kind === 'number') {
+    const read = readNumber(typed, { grams: field.unit === 'g' });
     const isNegative = read.problem === undefined && read.value !== null && read.value < 0;
-    return isNegative && UNITS[field] !== '°C' ? { problem: t('problems.negative') } : read;
+    return isNegative && field.unit !== '°C' ? { problem: t('problems.negative') } : read;
   }
-  if (holdsInstant(field, stored)) return { value: typed === '' ? null : instantAt(typed) };
+  if (field?.kind === 'instant') return { value: typed === '' ? null : instantAt(typed) };
   return { value: typed.trim() || null };
 }
 
-export const toFormValues = (record: Fields): Fields => mapValues(record, toText);
+export const toFormValues = (entity: Entity, record: Fields): Fields =>
+  mapValues(record, (stored, name) => toText(stored, FIELD_KINDS[entity][name]));
 
-export function readFormValues<Value>(
-  schema: z.ZodType<Value>,
+/** Checks against the entity's schema, unless the editor has a narrower one. */
+export function readFormValues<E extends Entity, Value = RecordOf<E>>(
+  entity: E,
   values: Fields,
-  stored: Fields
+  stored: Fields,
+  schema = schemaOf(entity) as z.ZodType<Value>
 ): Checked<Value> {
   const unreadable: Problems = {};
   const candidate = mapValues(values, (typed, field) => {
-    const read = fromText(typed, field, stored[field]);
+    const read = fromText(typed, FIELD_KINDS[entity][field], stored[field]);
     if ('value' in read) return read.value;
     unreadable[field] = read.problem;
     return NaN;

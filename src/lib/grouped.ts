@@ -11,3 +11,6 @@ export function groupedBy<Row, Key extends keyof Row>(
   }
   return (value) => groups.get(value) ?? [];
 }
+
+export const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> =>
+  new Map(rows.map((row) => [row.id, row]));

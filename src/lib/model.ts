@@ -1,8 +1,21 @@
-// The twelve kinds of record. Each type and range is written here once; editors, writes and the
-// importer all check against it. What may be left out of a file is filled in as null or "".
+// The twelve kinds of record. Each type, range and unit is written here once; editors, writes and
+// the importer all check against it. What may be left out of a file is filled in as null or "".
 import { z } from 'zod';
 
 import { t } from '@/i18n';
+
+import {
+  between,
+  day,
+  freeText,
+  id,
+  instant,
+  optional,
+  positive,
+  quantity,
+  text,
+  timestamp,
+} from './fieldTypes';
 
 export const ANIMALS = ['cow', 'goat', 'sheep', 'buffalo', 'mixed', 'other'] as const;
 export const TREATMENTS = ['raw', 'thermized', 'pasteurized', 'unknown'] as const;
@@ -12,47 +25,16 @@ export const CARE_TYPES = ['turn', 'brush', 'wash', 'wax', 'salt', 'inspect', 'o
 export const TARGET_TYPES = ['wheel', 'cave'] as const;
 export const SALT_MODES = ['dry', 'brine'] as const;
 
-export function between(min: number, max: number) {
-  const error = () => t('problems.between', { min, max });
-  return z.number().min(min, { error }).max(max, { error });
-}
-
-const optional = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);
-
-// SQLite would cut the text short at a NUL.
-const text = z.string().regex(/^[^\0]*$/, { error: () => t('problems.nul') });
-const freeText = (schema = text) => z.preprocess((value) => value ?? '', schema).default('');
-
-const id = z.string().regex(/^[\w-]{1,64}$/, { error: () => t('problems.id') });
-const day = z.iso.date();
-const positive = z.number().positive();
-
-// Instants are stored in one spelling, so that they sort as text.
-const STORED_LENGTH = '2027-01-06T08:00:00.000Z'.length;
-const isStored = (value: string) => value.length === STORED_LENGTH && value.endsWith('Z');
-
-export const instant = z
-  .string()
-  // Scripts and databases also write a space for the "T", and offsets without a colon.
-  .overwrite((value) =>
-    isStored(value) && value[10] === 'T'
-      ? value
-      : value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
-  )
-  .check(z.iso.datetime({ offset: true, abort: true }))
-  .overwrite((value) => (isStored(value) ? value : new Date(value).toISOString()))
-  .length(STORED_LENGTH, { error: () => t('problems.instant') });
-
 const record = <Shape extends z.ZodRawShape>(fields: Shape) =>
-  z.object({ id, ...fields, createdAt: instant, updatedAt: instant });
+  z.object({ id, ...fields, createdAt: timestamp, updatedAt: timestamp });
 
 export const milkLot = record({
   date: day,
   source: freeText(text.max(80)),
   animal: z.enum(ANIMALS),
-  volumeL: positive.max(10_000),
-  fatPct: optional(between(0, 20)),
-  proteinPct: optional(between(0, 20)),
+  volumeL: quantity('L', positive.max(10_000)),
+  fatPct: quantity('%', optional(between(0, 20))),
+  proteinPct: quantity('%', optional(between(0, 20))),
   treatment: z.enum(TREATMENTS),
   notes: freeText(text.max(2000)),
 });
@@ -61,21 +43,21 @@ export const make = record({
   date: day,
   recipeName: text.min(1).max(80),
   cultureNotes: freeText(),
-  rennetMl: optional(z.number()),
-  setTempC: optional(z.number()),
-  cutMinutes: optional(z.number()),
-  cookTempC: optional(z.number()),
-  millingPh: optional(between(3, 8)),
+  rennetMl: quantity('mL', optional(z.number())),
+  setTempC: quantity('°C', optional(z.number())),
+  cutMinutes: quantity('min', optional(z.number())),
+  cookTempC: quantity('°C', optional(z.number())),
+  millingPh: quantity('', optional(between(3, 8))),
   notes: freeText(text.max(4000)),
 });
 
-export const makeMilk = record({ makeId: id, milkLotId: id, litresUsed: positive });
+export const makeMilk = record({ makeId: id, milkLotId: id, litresUsed: quantity('L', positive) });
 
 export const cave = record({
   name: text.min(1).max(60),
-  targetTempC: optional(z.number()),
-  targetHumidityMin: optional(between(0, 100)),
-  targetHumidityMax: optional(between(0, 100)),
+  targetTempC: quantity('°C', optional(z.number())),
+  targetHumidityMin: quantity('%', optional(between(0, 100))),
+  targetHumidityMax: quantity('%', optional(between(0, 100))),
   notes: freeText(),
 }).refine((row) => (row.targetHumidityMin ?? 0) <= (row.targetHumidityMax ?? 100), {
   path: ['targetHumidityMin'],
@@ -85,8 +67,8 @@ export const cave = record({
 export const climateReading = record({
   caveId: id,
   at: instant,
-  tempC: optional(between(-10, 40)),
-  humidityPct: optional(between(0, 100)),
+  tempC: quantity('°C', optional(between(-10, 40))),
+  humidityPct: quantity('%', optional(between(0, 100))),
 }).refine((row) => row.tempC !== null || row.humidityPct !== null, {
   path: ['tempC'],
   error: () => t('problems.emptyReading'),
@@ -97,19 +79,19 @@ export const wheel = record({
   caveId: optional(id),
   label: text.min(1).max(40),
   shape: optional(text),
-  originalMassG: positive.max(200_000),
+  originalMassG: quantity('g', positive.max(200_000)),
   formedOn: day,
   status: z.enum(STATUSES),
 });
 
-export const weightRecord = record({ wheelId: id, at: day, massG: positive });
+export const weightRecord = record({ wheelId: id, at: day, massG: quantity('g', positive) });
 
 export const careTask = record({
   targetType: z.enum(TARGET_TYPES),
   targetId: id,
   type: z.enum(CARE_TYPES),
   dueOn: day,
-  repeatDays: optional(between(1, 365).int()),
+  repeatDays: quantity('', optional(between(1, 365).int())),
   state: z.enum(['open', 'done', 'skipped']),
   notify: z.boolean(),
 });
@@ -127,9 +109,9 @@ export const saltCalc = record({
   makeId: optional(id),
   wheelId: optional(id),
   mode: z.enum(SALT_MODES),
-  baseMassG: z.number(),
-  pct: z.number(),
-  resultG: z.number(),
+  baseMassG: quantity('g', z.number()),
+  pct: quantity('%', z.number()),
+  resultG: quantity('g', z.number()),
 });
 
 export const observation = record({
@@ -137,18 +119,18 @@ export const observation = record({
   wheelId: optional(id),
   at: instant,
   text: freeText(text.max(4000)),
-  ph: optional(z.number()),
-  tempC: optional(z.number()),
+  ph: quantity('', optional(z.number())),
+  tempC: quantity('°C', optional(z.number())),
 });
 
 export const tastingNote = record({
   wheelId: id,
   at: instant,
-  ageDays: z.number().int(),
+  ageDays: quantity('', z.number().int()),
   texture: freeText(),
   flavour: freeText(),
   aroma: freeText(),
-  score: optional(between(1, 10).int()),
+  score: quantity('', optional(between(1, 10).int())),
 });
 
 export type MilkLot = z.infer<typeof milkLot>;

@@ -2,7 +2,8 @@
 import { Big } from 'big.js';
 import { z } from 'zod';
 
-import { between, type SaltCalc } from './model';
+import { between } from './fieldTypes';
+import type { SaltCalc } from './model';
 
 type SaltInput = Pick<SaltCalc, 'mode' | 'baseMassG' | 'pct'>;
 

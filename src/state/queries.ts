@@ -1,5 +1,5 @@
-// How screens read and change the workspace. A screen passes a repository function and its
-// arguments; after any write, whatever is on screen is read again and the rest waits its turn.
+// How screens read the workspace. A screen passes a query and its arguments;
+// after any write, whatever is on screen is read again and the rest waits its turn.
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -14,8 +14,8 @@ import memoize from 'lodash/memoize';
 import uniqueId from 'lodash/uniqueId';
 import { useEffect, useMemo } from 'react';
 
-import type { Database, Job, Session } from '@/db/database';
-import { type PagedQuery, readPage } from '@/db/records';
+import type { Database, Session } from '@/db/database';
+import { type PagedQuery, readRange } from '@/db/paging';
 
 import { useDatabase } from './WorkspaceProvider';
 
@@ -106,7 +106,7 @@ export function usePages<Args, Row>(query: PagedQuery<Args, Row>, args: Args, in
       database.read(async (session) => {
         // Pages double, so that a list scrolled a long way is soon read again after a save.
         const limit = clamp(offset, size, LARGEST_PAGE);
-        const { rows, hasMore } = await readPage(session, query, args, { offset, limit });
+        const { rows, hasMore } = await readRange(session, query, args, { offset, limit });
         return { rows, next: hasMore ? offset + limit : null };
       }),
     meta: { isList: !inCard },
@@ -129,15 +129,12 @@ export function usePages<Args, Row>(query: PagedQuery<Args, Row>, args: Args, in
   };
 }
 
-/** Runs a job as one transaction. */
-export function useWrite() {
-  const database = useDatabase();
+/** Call what it gives after any write. */
+export function useRefresh(): () => void {
   const cache = useQueryClient();
-  return async <Result>(job: Job<Result>): Promise<Result> => {
-    const result = await database.write(job);
+  return () => {
     // What no screen holds is dropped, so that it cannot flash up out of date later.
     cache.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
     void cache.invalidateQueries();
-    return result;
   };
 }

@@ -3,8 +3,8 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useState, useSyncExternalStore } from 'react';
 
+import { previewRestore, restore, type RestorePreview, StalePreviewError } from '@/actions/restore';
 import type { Database } from '@/db/database';
-import { previewRestore, restore, type RestorePreview, StalePreviewError } from '@/db/restore';
 import { reminders } from '@/device/reminders';
 import { appVersion } from '@/device/system';
 import type { Difference } from '@/lib/backup/difference';
@@ -80,9 +80,7 @@ class RestoreFlow {
     if (!show) return;
     try {
       const options = { appVersion: appVersion(), discardCopy };
-      await this.database.write((session) =>
-        restore(session, preview, options, (done) => show({ step: 'restoring', done }))
-      );
+      await restore(this.database, preview, options, (done) => show({ step: 'restoring', done }));
     } catch (error) {
       if (error instanceof StalePreviewError) {
         return this.preview(preview.isCopy ? 'copy' : preview.backup, show, true);

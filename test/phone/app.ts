@@ -35,7 +35,7 @@ export async function launch(
   jest.mocked(AppState.addEventListener).mockClear();
   openOnce.cache.clear();
   resize(window);
-  if (data) await (await stored()).write((session) => replaceWorkspace(session, data));
+  if (data) await (await stored()).write([], (session) => replaceWorkspace(session, data));
   const app = renderRouter('./app', { initialUrl: url });
   await settle();
   return app;

@@ -2,10 +2,10 @@
 // handles each outcome; they cannot show that a real phone behaves this way.
 import { Platform } from 'react-native';
 
-import { memoryConnection } from '../database';
+import { sqliteConnection } from '../database';
 
 const fresh = () => ({
-  connection: memoryConnection(),
+  connection: sqliteConnection(),
   locale: { decimalSeparator: '.', digitGroupingSeparator: ',' },
   timeZone: 'UTC',
   disk: new Map<string, Buffer>(),

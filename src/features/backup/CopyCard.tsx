@@ -2,10 +2,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { deleteCopy, describeCopy } from '@/db/copy';
+import { deleteCopy } from '@/actions/copy';
+import { describeCopy } from '@/db/copy';
 import { formatInstant } from '@/lib/days';
 import { countedRecords, dotted, fileSize } from '@/lib/figures';
-import { useRead, useWrite } from '@/state/queries';
+import { useRead, useRefresh } from '@/state/queries';
+import { useDatabase } from '@/state/WorkspaceProvider';
 import { ButtonRow } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { useConfirm } from '@/ui/Dialogs';
@@ -22,7 +24,8 @@ export function CopyCard() {
   const query = useRead(describeCopy, null);
   const copy = query.data;
   const { restoreCopyButton } = useStartRestore();
-  const write = useWrite();
+  const database = useDatabase();
+  const refresh = useRefresh();
   const confirm = useConfirm();
   const guarded = useGuarded();
   const contents = (copy && countedRecords(copy.counts)) || t('backup.noRecords');
@@ -35,7 +38,8 @@ export function CopyCard() {
       isDestructive: true,
     });
     if (!agreed) return;
-    await write(deleteCopy);
+    await deleteCopy(database);
+    refresh();
     toast(t('common.deleted'));
   };
 

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { browseCopy, type CopiedMake } from '@/db/copyBrowsing';
+import { browseCopy, type CopiedMake } from '@/actions/copyBrowsing';
 import { formatDay, formatInstant } from '@/lib/days';
 import { dotted, fileSize, firstOf, grams, litres, yieldWithUnit } from '@/lib/figures';
 import { fold } from '@/lib/fold';

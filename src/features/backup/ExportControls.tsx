@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { currentRevision } from '@/db/workspace';
+import { recordsRevision } from '@/db/workspace';
 import { files } from '@/device/files';
 import type { OutgoingFile } from '@/device/files.types';
 import { useRead } from '@/state/queries';
@@ -29,7 +29,7 @@ interface PartsProps extends WrittenSet {
 /** Withdrawn at the next change, so that an old set cannot pass for a backup of today's records. */
 function SetParts({ parts, revision, pressed }: PartsProps) {
   const { t } = useTranslation();
-  const { data: latest = revision } = useRead(currentRevision, null);
+  const { data: latest = revision } = useRead(recordsRevision, null);
   const [opened, setOpened] = useState<OutgoingFile[]>([]);
   const share = async (part: OutgoingFile) => {
     await files.share(part);
@@ -68,7 +68,7 @@ export function ExportControls({ exporter, folderLabel, ...button }: Props) {
     return exporter(database, setDone).finally(() => setDone(null));
   };
   const share = async () => {
-    const revision = await database.read(currentRevision);
+    const revision = await database.read(recordsRevision);
     const parts = await write();
     if (parts.length > 1) setOffered({ parts, revision });
     else if (parts[0]) await files.share(parts[0]);

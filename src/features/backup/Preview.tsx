@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RestorePreview } from '@/db/restore';
+import type { RestorePreview } from '@/actions/restore';
 import { SCHEMA } from '@/lib/backup/format';
 import { formatInstant } from '@/lib/days';
 import { countedRecords, dotted, fileSize, firstOf } from '@/lib/figures';

@@ -1,5 +1,4 @@
-import { draftCave } from '@/db/caves';
-import { useDraftRequest } from '@/state/useDraft';
+import { useEditorRequest } from '@/state/useEditorStart';
 import { FieldRow } from '@/ui/form/Labelled';
 
 import { NumberField, TextField } from '../editing/fields';
@@ -7,11 +6,10 @@ import { RecordEditor } from '../editing/RecordEditor';
 import { openFromList } from '../shell/navigation';
 
 export function CaveEditor() {
-  const isNew = !useDraftRequest().id;
+  const isNew = !useEditorRequest().id;
   return (
     <RecordEditor
       entity="caves"
-      load={draftCave}
       afterSave={isNew ? ({ id }) => openFromList('/caves', id) : undefined}
     >
       <FieldRow least={240}>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { type ClimatePoint, climateSeries } from '@/db/climate';
 import { DAY_MS, dayOf, formatDay, formatDayOfYear, wallTime } from '@/lib/days';
+import { UNITS } from '@/lib/entities';
 import { measure } from '@/lib/figures';
-import { UNITS } from '@/lib/form';
 import type { Cave } from '@/lib/model';
 import { useRead } from '@/state/queries';
 import { Card } from '@/ui/Card';

@@ -1,5 +1,3 @@
-import { draftReading } from '@/db/climate';
-import { questionTime } from '@/db/records';
 import { FieldRow } from '@/ui/form/Labelled';
 
 import { DateField, NumberField } from '../editing/fields';
@@ -7,12 +5,12 @@ import { RecordEditor } from '../editing/RecordEditor';
 
 export function ReadingEditor() {
   return (
-    <RecordEditor entity="climateReadings" load={draftReading} question={questionTime}>
+    <RecordEditor entity="climateReadings">
       <FieldRow>
         <NumberField name="tempC" autoFocus />
         <NumberField name="humidityPct" />
       </FieldRow>
-      <DateField name="at" hasTime />
+      <DateField name="at" />
     </RecordEditor>
   );
 }

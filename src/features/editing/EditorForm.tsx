@@ -5,13 +5,12 @@ import noop from 'lodash/noop';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Outcome } from '@/actions/action';
 import type { Session } from '@/db/database';
-import type { Fields } from '@/lib/entities';
+import type { Entity, Fields } from '@/lib/entities';
 import { type Checked, explainFailure, type Problems, RuleError } from '@/lib/problems';
-import { useWrite } from '@/state/queries';
-import { useDatabase } from '@/state/WorkspaceProvider';
+import { useChange } from '@/state/useChange';
 import { ButtonRow } from '@/ui/Button';
-import { useConfirm } from '@/ui/Dialogs';
 import { Notice } from '@/ui/Notice';
 import { SheetBody } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -19,20 +18,16 @@ import { toast } from '@/ui/Toasts';
 import { announce } from '@/ui/useAnnouncement';
 
 import { DeleteButton, type Deletion } from '../records/DeleteButton';
-import { FieldOrder, FieldOrderContext } from './fieldOrder';
+import { EditorContext, FieldOrder } from './fieldOrder';
 import { useLeaveGuard } from './useLeaveGuard';
 
-export interface Saving<Data> {
-  /** A question to ask first about a legal but unlikely value, if there is one. */
-  question?(session: Session, data: Data): Promise<string | null>;
-  save(session: Session, data: Data): Promise<void>;
+interface Props<Values, Data> {
+  entity: Entity;
+  save(session: Session, data: Data): Promise<Outcome>;
   /** Awaited after a save, before the editor closes. */
   beforeClosing?(data: Data): Promise<void>;
   /** Runs once the editor has closed. */
   afterSave?(data: Data): void;
-}
-
-interface Props<Values, Data> extends Saving<Data> {
   initialValues: Values;
   read(values: Values): Checked<Data>;
   /** Offers "Save and add another", and is called in place of closing. */
@@ -44,16 +39,13 @@ interface Props<Values, Data> extends Saving<Data> {
 }
 
 export function EditorForm<Values extends Fields, Data>(props: Props<Values, Data>) {
-  const { initialValues, read, question, save, afterSave, onAnother, savedNote, deletion } = props;
+  const { entity, initialValues, read, save, afterSave, onAnother, savedNote, deletion } = props;
   const { t } = useTranslation();
-  const database = useDatabase();
-  const write = useWrite();
-  const confirm = useConfirm();
+  const change = useChange();
   const [failure, setFailure] = useState<string>();
   const [hasTried, setHasTried] = useState(false);
   const [order] = useState(() => new FieldOrder());
   const isSaving = useRef(false);
-  const agreedTo = useRef<string | null>(null);
 
   const form = useFormik<Values>({
     initialValues,
@@ -72,22 +64,12 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
     return null;
   };
 
-  async function isMeant(data: Data): Promise<boolean> {
-    const message = question && (await database.read((session) => question(session, data)));
-    if (!message || message === agreedTo.current) return true;
-    const agreed = await confirm({ ...t('editor.unlikely', { returnObjects: true }), message });
-    if (agreed) agreedTo.current = message;
-    return agreed;
-  }
-
   /** Resolves to the saved data, or to null if the editor must stay as it is. */
   async function attempt(): Promise<Data | null> {
     const checked = read(form.values);
     if (checked.problems) return show(checked.problems);
     try {
-      if (!(await isMeant(checked.value))) return null;
-      await write((session) => save(session, checked.value));
-      return checked.value;
+      return (await change((session) => save(session, checked.value))) && checked.value;
     } catch (error) {
       if (error instanceof RuleError && error.field) return show({ [error.field]: error.message });
       setFailure(t('editor.notSaved', { reason: explainFailure(error) }));
@@ -130,13 +112,13 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
 
   return (
     <FormikProvider value={form}>
-      <FieldOrderContext value={{ order, submit: () => void submit() }}>
+      <EditorContext value={{ entity, order, submit: () => void submit() }}>
         <SheetBody footer={footer}>
           {savedNote && <Notice kind="success" message={savedNote} />}
           {props.children}
           {deletion && <DeleteButton {...deletion} onDeleted={() => leave()} />}
         </SheetBody>
-      </FieldOrderContext>
+      </EditorContext>
     </FormikProvider>
   );
 }

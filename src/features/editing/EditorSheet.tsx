@@ -2,28 +2,28 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DraftRequest } from '@/db/records';
+import type { EditorRequest } from '@/actions/blank';
 import { explainFailure } from '@/lib/problems';
-import { type DraftLoader, useDraft } from '@/state/useDraft';
+import { type StartLoader, useEditorStart } from '@/state/useEditorStart';
 import { Notice } from '@/ui/Notice';
 import { Sheet, SheetBody } from '@/ui/Sheet';
 
 import { goBack } from '../shell/navigation';
 
-interface Props<Draft> {
+interface Props<Start> {
   title: string;
-  load: DraftLoader<Draft>;
-  children(draft: Draft, startAgain: (request: DraftRequest) => void): ReactNode;
+  load: StartLoader<Start>;
+  children(start: Start, startAgain: (request: EditorRequest) => void): ReactNode;
 }
 
-export function EditorSheet<Draft>({ title, load, children }: Props<Draft>) {
+export function EditorSheet<Start>({ title, load, children }: Props<Start>) {
   const { t } = useTranslation();
-  const { loaded, startAgain } = useDraft(load);
+  const { loaded, startAgain } = useEditorStart(load);
   if (!loaded) return null;
   return (
     <Sheet title={title} onClose={goBack}>
-      {loaded.draft ? (
-        children(loaded.draft, startAgain)
+      {loaded.start ? (
+        children(loaded.start, startAgain)
       ) : (
         <SheetBody>
           <Notice

@@ -2,45 +2,44 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type DraftRequest, putRecord } from '@/db/records';
-import { type Entity, type Fields, type RecordOf, schemaOf } from '@/lib/entities';
+import type { EditorRequest } from '@/actions/blank';
+import { type Editable, recordToEdit, saveRecords } from '@/actions/editable';
+import type { Entity, Fields, RecordOf } from '@/lib/entities';
 import { readFormValues, toFormValues } from '@/lib/form';
-import { type DraftLoader, useDraftRequest } from '@/state/useDraft';
+import { useEditorRequest } from '@/state/useEditorStart';
 
-import { EditorForm, type Saving } from './EditorForm';
+import { EditorForm } from './EditorForm';
 import { EditorSheet } from './EditorSheet';
 
 /** These have a screen of their own, and are deleted from there. */
 const HAS_DETAIL: Entity[] = ['milkLots', 'wheels', 'caves'];
 
-interface Props<E extends Entity> extends Partial<Saving<RecordOf<E>>> {
+interface Props<E extends Editable> {
   entity: E;
-  load: DraftLoader<RecordOf<E>>;
+  afterSave?(saved: RecordOf<E>): void;
   title?: string;
   /** For a new record: what to say it saved, and what to start the next one on. */
-  another?(saved: RecordOf<E>): { note: string; request: DraftRequest };
+  another?(saved: RecordOf<E>): { note: string; request: EditorRequest };
   children: ReactNode;
 }
 
-export function RecordEditor<E extends Entity>({
-  entity,
-  load,
-  title,
-  another,
-  ...form
-}: Props<E>) {
+export function RecordEditor<E extends Editable>({ entity, title, another, ...form }: Props<E>) {
   const { t } = useTranslation();
-  const { id } = useDraftRequest();
+  const { id } = useEditorRequest();
   const [savedNote, setSavedNote] = useState<string>();
   const kind = t(`singular.${entity as Entity}`);
   return (
-    <EditorSheet title={title ?? t(id ? 'editor.edit' : 'editor.new', { kind })} load={load}>
-      {(draft, startAgain) => (
+    <EditorSheet
+      title={title ?? t(id ? 'editor.edit' : 'editor.new', { kind })}
+      load={(session, request) => recordToEdit(session, entity, request)}
+    >
+      {(start, startAgain) => (
         <EditorForm<Fields, RecordOf<E>>
-          key={draft.id}
-          initialValues={toFormValues(draft)}
-          read={(values) => readFormValues(schemaOf(entity), values, draft)}
-          save={(session, record) => putRecord(session, entity, record)}
+          key={start.id}
+          entity={entity}
+          initialValues={toFormValues(entity, start)}
+          read={(values) => readFormValues(entity, values, start)}
+          save={(session, record) => saveRecords(session, entity, [record])}
           deletion={id && !HAS_DETAIL.includes(entity) ? { entity, id } : undefined}
           savedNote={savedNote}
           onAnother={

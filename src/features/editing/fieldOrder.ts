@@ -2,6 +2,7 @@
 import { createContext, use, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, Platform, type TextInput } from 'react-native';
 
+import type { Entity } from '@/lib/entities';
 import type { Problems } from '@/lib/problems';
 
 export class FieldOrder {
@@ -22,10 +23,14 @@ export class FieldOrder {
   }
 }
 
-export const FieldOrderContext = createContext({ order: new FieldOrder(), submit: () => {} });
+export const EditorContext = createContext({
+  entity: 'makes' as Entity,
+  order: new FieldOrder(),
+  submit: () => {},
+});
 
 export function useFieldOrder(name: string) {
-  const { order, submit } = use(FieldOrderContext);
+  const { order, submit } = use(EditorContext);
   const ref = useRef<TextInput>(null);
   // All fields render together, so registering on every render keeps them in screen order.
   useLayoutEffect(() => order.add(name, ref.current));

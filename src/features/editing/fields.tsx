@@ -4,8 +4,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { en } from '@/i18n/en';
-import type { Fields } from '@/lib/entities';
-import { type NumberName, UNITS } from '@/lib/form';
+import { FIELD_KINDS, type Fields, type NumberName, UNITS } from '@/lib/entities';
 import type { Problems } from '@/lib/problems';
 import { sizes, spacing } from '@/theme';
 import { Choices } from '@/ui/Chip';
@@ -15,7 +14,7 @@ import { TextBox, type TextBoxProps } from '@/ui/form/TextBox';
 import { Text } from '@/ui/Text';
 import { Touch } from '@/ui/Touch';
 
-import { FieldOrderContext, useFieldOrder } from './fieldOrder';
+import { EditorContext, useFieldOrder } from './fieldOrder';
 
 export type FieldName = keyof typeof en.fields;
 
@@ -89,7 +88,9 @@ function SignKey(props: FieldProps) {
   );
 }
 
-export function NumberField(props: FieldProps<NumberName> & Pick<InputOptions, 'autoFocus'>) {
+export function NumberField(
+  props: FieldProps<NumberName & FieldName> & Pick<InputOptions, 'autoFocus'>
+) {
   const unit = UNITS[props.name];
   const trailing = (
     <>
@@ -102,15 +103,15 @@ export function NumberField(props: FieldProps<NumberName> & Pick<InputOptions, '
   return <TextField {...props} unit={unit} inputMode="decimal" trailing={trailing} />;
 }
 
-export function DateField({ hasTime = false, ...props }: FieldProps & { hasTime?: boolean }) {
+export function DateField(props: FieldProps) {
   const { value, label, error, setValue } = useFormField(props);
-  const { submit } = use(FieldOrderContext);
+  const { entity, submit } = use(EditorContext);
   return (
     <Labelled label={label} error={error}>
       <DateBox
         label={label}
         value={value}
-        hasTime={hasTime}
+        hasTime={FIELD_KINDS[entity][props.name]?.kind === 'instant'}
         isInvalid={error !== undefined}
         onChange={setValue}
         onSubmit={submit}

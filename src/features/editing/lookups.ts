@@ -3,7 +3,7 @@ import { findCave, listCaves } from '@/db/caves';
 import type { Session } from '@/db/database';
 import { findMakeRows, listMakes } from '@/db/makes';
 import { findLot, listLotsWithMilk } from '@/db/milkLots';
-import { type PagedQuery, readPage } from '@/db/records';
+import { type PagedQuery, readRange } from '@/db/paging';
 import { findWheel, listWheels } from '@/db/wheels';
 import { t } from '@/i18n';
 import { formatDay } from '@/lib/days';
@@ -26,7 +26,7 @@ function lookup<Row extends { id: string }>(
 ): Lookup {
   return {
     async options(session, { limit, ...search }) {
-      const { rows, hasMore } = await readPage(session, list, search, { offset: 0, limit });
+      const { rows, hasMore } = await readRange(session, list, search, { offset: 0, limit });
       return { options: rows.map((row) => ({ id: row.id, name: name(row) })), hasMore };
     },
     async nameOf(session, { id, makeId }) {

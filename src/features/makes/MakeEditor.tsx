@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { draftMake, type MakeDraft, saveMake } from '@/db/makeEditing';
+import { type MakeToEdit, makeToEdit, saveMakes } from '@/actions/makes';
 import { findMake, suggestRecipes } from '@/db/makes';
 import { useRead, useReadAhead } from '@/state/queries';
-import { useDraftRequest } from '@/state/useDraft';
+import { useEditorRequest } from '@/state/useEditorStart';
 import { Chip, ChipStrip } from '@/ui/Chip';
 import { FieldRow } from '@/ui/form/Labelled';
 
@@ -30,14 +30,15 @@ function RecipeSuggestions() {
   );
 }
 
-function MakeForm({ draft, isNew }: { draft: MakeDraft; isNew: boolean }) {
+function MakeForm({ start, isNew }: { start: MakeToEdit; isNew: boolean }) {
   const readAhead = useReadAhead();
-  const [initialValues] = useState(() => toMakeValues(draft, isNew));
+  const [initialValues] = useState(() => toMakeValues(start, isNew));
   return (
     <EditorForm
       initialValues={initialValues}
-      read={(values) => readMakeValues(values, draft)}
-      save={saveMake}
+      read={(values) => readMakeValues(values, start)}
+      entity="makes"
+      save={(session, entry) => saveMakes(session, [entry])}
       beforeClosing={({ make }) => readAhead(findMake, make.id)}
       afterSave={isNew ? ({ make }) => openFromList('/makes', make.id) : undefined}
     >
@@ -48,7 +49,7 @@ function MakeForm({ draft, isNew }: { draft: MakeDraft; isNew: boolean }) {
         </>
         <DateField name="date" />
       </FieldRow>
-      <MilkRows draft={draft} />
+      <MilkRows start={start} />
       <FieldRow>
         <TextField name="cultureNotes" />
         <NumberField name="rennetMl" />
@@ -68,13 +69,13 @@ function MakeForm({ draft, isNew }: { draft: MakeDraft; isNew: boolean }) {
 
 export function MakeEditor() {
   const { t } = useTranslation();
-  const isNew = !useDraftRequest().id;
+  const isNew = !useEditorRequest().id;
   return (
     <EditorSheet
       title={t(isNew ? 'editor.new' : 'editor.edit', { kind: t('singular.makes') })}
-      load={draftMake}
+      load={makeToEdit}
     >
-      {(draft) => <MakeForm draft={draft} isNew={isNew} />}
+      {(start) => <MakeForm start={start} isNew={isNew} />}
     </EditorSheet>
   );
 }

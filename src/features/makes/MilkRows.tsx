@@ -2,7 +2,7 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import type { MakeDraft } from '@/db/makeEditing';
+import type { MakeToEdit } from '@/actions/makes';
 import { Card } from '@/ui/Card';
 import { Chip, ChipRow } from '@/ui/Chip';
 
@@ -12,10 +12,10 @@ import { lotLookup } from '../editing/lookups';
 import { LotFields } from '../milk/LotFields';
 import { type MakeValues, newMilkRow } from './makeForm';
 
-export function MilkRows({ draft }: { draft: MakeDraft }) {
+export function MilkRows({ start }: { start: MakeToEdit }) {
   const { t } = useTranslation();
   const { values, setFieldValue } = useFormikContext<MakeValues>();
-  const hasLotsToOffer = draft.suggestedLotId !== null || draft.uses.length > 0;
+  const hasLotsToOffer = start.suggestedLotId !== null || start.uses.length > 0;
   const setRows = (rows: MakeValues['milk']) => void setFieldValue('milk', rows);
 
   return (
@@ -34,7 +34,7 @@ export function MilkRows({ draft }: { draft: MakeDraft }) {
                 name="milkLotId"
                 group={group}
                 lookup={lotLookup}
-                makeId={draft.make.id}
+                makeId={start.make.id}
                 none={t('makes.newMilk')}
               />
             )}
@@ -56,7 +56,7 @@ export function MilkRows({ draft }: { draft: MakeDraft }) {
         <Chip
           label={t('makes.addMilk')}
           icon="plus"
-          onPress={() => setRows([...values.milk, newMilkRow(draft, null)])}
+          onPress={() => setRows([...values.milk, newMilkRow(start, null)])}
         />
       </ChipRow>
     </>

@@ -2,46 +2,52 @@
 // which are used only while no existing lot is chosen.
 import mapKeys from 'lodash/mapKeys';
 
-import type { MakeDraft, MakeWithMilk } from '@/db/makeEditing';
+import { unsaved } from '@/actions/blank';
+import type { MakeToEdit, MakeWithMilk } from '@/actions/makes';
 import { newId } from '@/device/ids';
+import { plainNumber } from '@/i18n/numbers';
 import type { Fields } from '@/lib/entities';
 import { readFormValues, toFormValues } from '@/lib/form';
-import { make, makeMilk, milkLot } from '@/lib/model';
 import type { Checked, Problems } from '@/lib/problems';
 
 export type MilkRow = Fields & { id: string; milkLotId: string | null; newLotId: string };
 export type MakeValues = Fields & { milk: MilkRow[] };
 
-export const newMilkRow = ({ blankLot }: MakeDraft, milkLotId: string | null): MilkRow => ({
-  ...toFormValues(blankLot),
+export const newMilkRow = ({ blankLot }: MakeToEdit, milkLotId: string | null): MilkRow => ({
+  ...toFormValues('milkLots', blankLot),
   id: newId(),
   newLotId: newId(),
   milkLotId,
   litresUsed: '',
 });
 
-export function toMakeValues(draft: MakeDraft, isNew: boolean): MakeValues {
+export function toMakeValues(start: MakeToEdit, isNew: boolean): MakeValues {
   const milk = isNew
-    ? [newMilkRow(draft, draft.suggestedLotId)]
-    : draft.uses.map((use) => ({
-        ...newMilkRow(draft, null),
+    ? [newMilkRow(start, start.suggestedLotId)]
+    : start.uses.map((use) => ({
+        ...newMilkRow(start, null),
         // Should the row be switched to new milk, that lot starts as large as the litres used.
-        ...toFormValues({ ...use, volumeL: use.litresUsed }),
+        volumeL: plainNumber(use.litresUsed),
+        ...toFormValues('makeMilks', use),
       }));
-  return { ...toFormValues(draft.make), milk };
+  return { ...toFormValues('makes', start.make), milk };
 }
 
 function readMilkRow(
   row: MilkRow,
   date: unknown,
-  draft: MakeDraft
+  start: MakeToEdit
 ): Checked<MakeWithMilk['milk'][number]> {
-  const stored = draft.uses.find(({ id }) => id === row.id) ?? {};
-  const links = { makeId: draft.make.id, milkLotId: row.milkLotId ?? row.newLotId };
-  const use = readFormValues(makeMilk, { ...row, ...links }, stored);
+  const stored = start.uses.find(({ id }) => id === row.id) ?? {};
+  const links = { makeId: start.make.id, milkLotId: row.milkLotId ?? row.newLotId };
+  const use = readFormValues('makeMilks', { ...row, ...links }, stored);
   if (row.milkLotId !== null) return use.problems ? use : { value: { use: use.value } };
 
-  const lot = readFormValues(milkLot, { ...row, id: row.newLotId, date }, draft.blankLot);
+  const lot = readFormValues(
+    'milkLots',
+    { ...row, ...unsaved({ newId: () => row.newLotId }), date },
+    start.blankLot
+  );
   if (!use.problems && !lot.problems) return { value: { use: use.value, newLot: lot.value } };
 
   const problems = { ...lot.problems, ...use.problems };
@@ -52,12 +58,12 @@ function readMilkRow(
 
 export function readMakeValues(
   { milk, ...values }: MakeValues,
-  draft: MakeDraft
+  start: MakeToEdit
 ): Checked<MakeWithMilk> {
-  const checked = readFormValues(make, values, draft.make);
+  const checked = readFormValues('makes', values, start.make);
   const problems: Problems = { ...checked.problems };
   const rows = milk.flatMap((row, index) => {
-    const read = readMilkRow(row, values.date, draft);
+    const read = readMilkRow(row, values.date, start);
     Object.assign(
       problems,
       mapKeys(read.problems, (_, field) => `milk.${index}.${field}`)

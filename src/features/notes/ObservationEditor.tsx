@@ -1,5 +1,3 @@
-import { draftObservation, saveObservation } from '@/db/observations';
-import { questionTime } from '@/db/records';
 import { FieldRow } from '@/ui/form/Labelled';
 
 import { DateField, NumberField, TextField } from '../editing/fields';
@@ -7,18 +5,13 @@ import { RecordEditor } from '../editing/RecordEditor';
 
 export function ObservationEditor() {
   return (
-    <RecordEditor
-      entity="observations"
-      load={draftObservation}
-      question={questionTime}
-      save={saveObservation}
-    >
+    <RecordEditor entity="observations">
       <TextField name="text" multiline autoFocus />
       <FieldRow>
         <NumberField name="ph" />
         <NumberField name="tempC" />
       </FieldRow>
-      <DateField name="at" hasTime />
+      <DateField name="at" />
     </RecordEditor>
   );
 }

@@ -1,9 +1,8 @@
 import { useFormikContext } from 'formik';
 
-import { draftTasting, saveTasting } from '@/db/tastings';
 import { findWheel } from '@/db/wheels';
 import { useRead } from '@/state/queries';
-import { useDraftRequest } from '@/state/useDraft';
+import { useEditorRequest } from '@/state/useEditorStart';
 import { FieldRow } from '@/ui/form/Labelled';
 
 import { DateField, NumberField, TextField } from '../editing/fields';
@@ -19,9 +18,9 @@ function SavedWheelField() {
 }
 
 export function TastingEditor() {
-  const { id, makeId, wheelId } = useDraftRequest();
+  const { id, makeId, wheelId } = useEditorRequest();
   return (
-    <RecordEditor entity="tastingNotes" load={draftTasting} save={saveTasting}>
+    <RecordEditor entity="tastingNotes">
       {id && <SavedWheelField />}
       {!id && !wheelId && <LookupField name="wheelId" lookup={wheelLookup} makeId={makeId} />}
       <FieldRow least={240}>
@@ -32,7 +31,7 @@ export function TastingEditor() {
         <TextField name="aroma" />
         <NumberField name="score" />
       </FieldRow>
-      <DateField name="at" hasTime />
+      <DateField name="at" />
     </RecordEditor>
   );
 }

@@ -1,10 +1,10 @@
 // Every delete goes through here: it says what goes with the record, and asks.
 import { useTranslation } from 'react-i18next';
 
-import { deleteRecord, planDelete } from '@/db/deletes';
+import { deleteRecords, planDelete } from '@/actions/deletes';
 import type { Entity } from '@/lib/entities';
 import { countedRecords } from '@/lib/figures';
-import { useWrite } from '@/state/queries';
+import { useChange } from '@/state/useChange';
 import { useDatabase } from '@/state/WorkspaceProvider';
 import { Button } from '@/ui/Button';
 import { useConfirm } from '@/ui/Dialogs';
@@ -21,14 +21,14 @@ export interface Deletion {
 export function useDelete() {
   const { t } = useTranslation();
   const database = useDatabase();
-  const write = useWrite();
+  const change = useChange();
   const confirm = useConfirm();
   const guarded = useGuarded();
 
   return ({ entity, id, onDeleted }: Deletion) =>
     guarded(async () => {
       const others = countedRecords(
-        await database.read((session) => planDelete(session, entity, id))
+        await database.read((session) => planDelete(session, entity, [id]))
       );
       const agreed = await confirm({
         title: t('records.deleteTitle', { kind: t(`singular.${entity}`) }),
@@ -37,7 +37,7 @@ export function useDelete() {
         isDestructive: true,
       });
       if (!agreed) return;
-      await write((session) => deleteRecord(session, entity, id));
+      await change((session) => deleteRecords(session, entity, [id]));
       onDeleted?.();
       toast(t('common.deleted'));
     }, t('records.notDeleted'));

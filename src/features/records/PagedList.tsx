@@ -1,7 +1,7 @@
 // A list screen fed from the database. Only the pages that have been reached are read.
 import { useTranslation } from 'react-i18next';
 
-import type { PagedQuery } from '@/db/records';
+import type { PagedQuery } from '@/db/paging';
 import { usePages } from '@/state/queries';
 import { EmptyState } from '@/ui/EmptyState';
 

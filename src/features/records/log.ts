@@ -1,5 +1,6 @@
 // A log is a run of entries that belong to one record: a wheel's weighings, a cave's readings.
-import type { Owner, PagedQuery } from '@/db/records';
+import type { PagedQuery } from '@/db/paging';
+import type { Owner } from '@/db/records';
 import type { en } from '@/i18n/en';
 import type { FactProps } from '@/ui/Fact';
 

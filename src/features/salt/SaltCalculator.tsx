@@ -2,8 +2,7 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { putRecord } from '@/db/records';
-import { draftSaltCalc } from '@/db/saltCalcs';
+import { recordToEdit, saveRecords } from '@/actions/editable';
 import { formatNumber, rounded } from '@/i18n/numbers';
 import type { Fields } from '@/lib/entities';
 import { PLACES } from '@/lib/figures';
@@ -11,7 +10,7 @@ import { readFormValues, toFormValues } from '@/lib/form';
 import { SALT_MODES, type SaltCalc } from '@/lib/model';
 import type { Checked } from '@/lib/problems';
 import { saltFor, saltInput } from '@/lib/salt';
-import { useDraftRequest } from '@/state/useDraft';
+import { useEditorRequest } from '@/state/useEditorStart';
 import { FigureCard } from '@/ui/FigureCard';
 import { FieldRow } from '@/ui/form/Labelled';
 
@@ -19,27 +18,27 @@ import { EditorForm } from '../editing/EditorForm';
 import { EditorSheet } from '../editing/EditorSheet';
 import { ChoiceField, NumberField } from '../editing/fields';
 
-function calculate(values: Fields, draft: SaltCalc): Checked<SaltCalc> {
-  const input = readFormValues(saltInput, values, draft);
+function calculate(values: Fields, start: SaltCalc): Checked<SaltCalc> {
+  const input = readFormValues('saltCalcs', values, start, saltInput);
   if (input.problems) return input;
   const { mode, baseMassG, pct } = input.value;
-  const isAsStored = mode === draft.mode && baseMassG === draft.baseMassG && pct === draft.pct;
+  const isAsStored = mode === start.mode && baseMassG === start.baseMassG && pct === start.pct;
   return {
     value: isAsStored
-      ? draft
-      : { ...draft, ...input.value, resultG: saltFor(input.value).toNumber() },
+      ? start
+      : { ...start, ...input.value, resultG: saltFor(input.value).toNumber() },
   };
 }
 
-function SaltFields({ draft }: { draft: SaltCalc }) {
+function SaltFields({ start }: { start: SaltCalc }) {
   const { t } = useTranslation();
   const { values, initialValues, errors, setValues } = useFormikContext<Fields>();
   const mode = values.mode as SaltCalc['mode'];
-  const result = calculate(values, draft);
+  const result = calculate(values, start);
 
   // The filled-in mass is of cheese, and must not pass for water, or the other way round.
   const swapMass = (next: string) => {
-    const filledIn = (of: unknown) => (of === draft.mode ? initialValues.baseMassG : '');
+    const filledIn = (of: unknown) => (of === start.mode ? initialValues.baseMassG : '');
     if (values.baseMassG === filledIn(mode))
       void setValues({ ...values, mode: next, baseMassG: filledIn(next) });
   };
@@ -73,17 +72,21 @@ function SaltFields({ draft }: { draft: SaltCalc }) {
 
 export function SaltCalculator() {
   const { t } = useTranslation();
-  const { id } = useDraftRequest();
+  const { id } = useEditorRequest();
   return (
-    <EditorSheet title={t('salt.title')} load={draftSaltCalc}>
-      {(draft) => (
+    <EditorSheet
+      title={t('salt.title')}
+      load={(session, request) => recordToEdit(session, 'saltCalcs', request)}
+    >
+      {(start) => (
         <EditorForm
-          initialValues={toFormValues(draft)}
-          read={(values) => calculate(values, draft)}
-          save={(session, calculation) => putRecord(session, 'saltCalcs', calculation)}
+          entity="saltCalcs"
+          initialValues={toFormValues('saltCalcs', start)}
+          read={(values) => calculate(values, start)}
+          save={(session, calculation) => saveRecords(session, 'saltCalcs', [calculation])}
           deletion={id ? { entity: 'saltCalcs', id } : undefined}
         >
-          <SaltFields draft={draft} />
+          <SaltFields start={start} />
         </EditorForm>
       )}
     </EditorSheet>

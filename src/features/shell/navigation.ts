@@ -5,7 +5,7 @@ import { CommonActions, useNavigation } from 'expo-router/react-navigation';
 import { createContext, use } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { DraftRequest } from '@/db/records';
+import type { EditorRequest } from '@/actions/blank';
 import { useLayout } from '@/ui/useLayout';
 
 export type ListPath = '/makes' | '/wheels' | '/caves' | '/more/milk';
@@ -33,7 +33,7 @@ function open(go: () => void): void {
   go();
 }
 
-export const openEditor = (editor: EditorName, request: DraftRequest = {}): void =>
+export const openEditor = (editor: EditorName, request: EditorRequest = {}): void =>
   open(() => router.navigate({ pathname: `/edit/${editor}`, params: { ...request } }));
 
 /** Shows a list's row in place of whatever its stack held, so that history does not pile up. */

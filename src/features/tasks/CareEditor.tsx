@@ -1,8 +1,6 @@
 // Care that was given without a task, or a correction to any that was logged.
 import { useTranslation } from 'react-i18next';
 
-import { draftCareEvent } from '@/db/careEvents';
-import { questionTime } from '@/db/records';
 import { CARE_TYPES } from '@/lib/model';
 
 import { ChoiceField, DateField, TextField } from '../editing/fields';
@@ -17,9 +15,9 @@ export function CareTypeField() {
 
 export function CareEditor() {
   return (
-    <RecordEditor entity="careEvents" load={draftCareEvent} question={questionTime}>
+    <RecordEditor entity="careEvents">
       <CareTypeField />
-      <DateField name="at" hasTime />
+      <DateField name="at" />
       <TextField name="note" multiline />
     </RecordEditor>
   );

@@ -1,7 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { draftTask, saveTask } from '@/db/tasks';
 import { type CareTask, TARGET_TYPES } from '@/lib/model';
 import { useReminderPermission } from '@/state/reminders';
 import { Checkbox } from '@/ui/Checkbox';
@@ -49,8 +48,6 @@ export function TaskEditor() {
   return (
     <RecordEditor
       entity="careTasks"
-      load={draftTask}
-      save={saveTask}
       afterSave={(task) => task.notify && permission === 'askable' && void ask()}
     >
       <CareTypeField />

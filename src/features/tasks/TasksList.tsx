@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { closeTask, countDueTasks, listOpenTasks } from '@/db/tasks';
+import { closeTasks } from '@/actions/tasks';
+import { countDueTasks, listOpenTasks } from '@/db/tasks';
 import { pulseSuccess } from '@/device/haptics';
 import { formatDay } from '@/lib/days';
 import { dotted } from '@/lib/figures';
 import { dueGroup } from '@/lib/schedule';
-import { useRead, useWrite } from '@/state/queries';
+import { useRead } from '@/state/queries';
 import { useToday } from '@/state/today';
+import { useChange } from '@/state/useChange';
 import { spacing } from '@/theme';
 import { EmptyState } from '@/ui/EmptyState';
 import { Text } from '@/ui/Text';
@@ -28,7 +30,7 @@ const DOUBLE_TAP_MS = 400;
 
 function useCloseTask() {
   const { t } = useTranslation();
-  const write = useWrite();
+  const change = useChange();
   const guarded = useGuarded();
   const isSettling = useRef(false);
 
@@ -38,10 +40,10 @@ function useCloseTask() {
       isSettling.current = true;
       setTimeout(() => (isSettling.current = false), DOUBLE_TAP_MS);
 
-      const closed = await write((session) => closeTask(session, id, state));
+      const closed = await change((session) => closeTasks(session, [id], state));
       if (!closed) return;
       if (state === 'done') pulseSuccess();
-      const next = closed.nextDueOn && t('tasks.next', { day: formatDay(closed.nextDueOn) });
+      const next = closed.next[0] && t('tasks.next', { day: formatDay(closed.next[0].dueOn) });
       toast(dotted(t(`tasks.closed.${state}`), next));
     });
 }

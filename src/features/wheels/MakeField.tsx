@@ -4,7 +4,7 @@ import { useFormikContext } from 'formik';
 import pickBy from 'lodash/pickBy';
 import { useRef } from 'react';
 
-import { draftWheel } from '@/db/wheelEditing';
+import { recordToEdit } from '@/actions/editable';
 import type { Fields } from '@/lib/entities';
 import { useDatabase } from '@/state/WorkspaceProvider';
 
@@ -22,7 +22,7 @@ export function MakeField() {
 
   const followMake = async (makeId: string) => {
     const before = defaults.current;
-    const after = await database.read((session) => draftWheel(session, { makeId }));
+    const after = await database.read((session) => recordToEdit(session, 'wheels', { makeId }));
     if (!after) return;
     defaults.current = after;
     await setValues((values) => ({

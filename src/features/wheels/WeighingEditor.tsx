@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { draftWeighing, questionWeighing, saveWeighing } from '@/db/weighings';
 import { formatDay } from '@/lib/days';
 import { grams } from '@/lib/figures';
 import { FieldRow } from '@/ui/form/Labelled';
@@ -13,9 +12,6 @@ export function WeighingEditor() {
   return (
     <RecordEditor
       entity="weightRecords"
-      load={draftWeighing}
-      question={questionWeighing}
-      save={saveWeighing}
       another={({ massG, at, wheelId }) => ({
         note: t('wheels.savedOne', { label: formatDay(at), mass: grams(massG) }),
         request: { wheelId, day: at },

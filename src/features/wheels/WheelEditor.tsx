@@ -1,10 +1,9 @@
 // The mass comes first and takes the focus: everything else has a default.
 import { useTranslation } from 'react-i18next';
 
-import { draftWheel, questionWheel, saveWheel } from '@/db/wheelEditing';
 import { grams } from '@/lib/figures';
 import { STATUSES } from '@/lib/model';
-import { useDraftRequest } from '@/state/useDraft';
+import { useEditorRequest } from '@/state/useEditorStart';
 import { FieldRow } from '@/ui/form/Labelled';
 
 import { ChoiceField, DateField, NumberField, TextField } from '../editing/fields';
@@ -15,13 +14,10 @@ import { MakeField } from './MakeField';
 
 export function WheelEditor() {
   const { t } = useTranslation();
-  const isNew = !useDraftRequest().id;
+  const isNew = !useEditorRequest().id;
   return (
     <RecordEditor
       entity="wheels"
-      load={draftWheel}
-      question={questionWheel}
-      save={saveWheel}
       another={({ label, originalMassG, makeId }) => ({
         note: t('wheels.savedOne', { label, mass: grams(originalMassG) }),
         request: { makeId },
@@ -47,7 +43,7 @@ export function WheelEditor() {
 export function MoveEditor() {
   const { t } = useTranslation();
   return (
-    <RecordEditor entity="wheels" title={t('wheels.move')} load={draftWheel} save={saveWheel}>
+    <RecordEditor entity="wheels" title={t('wheels.move')}>
       <LookupField name="caveId" lookup={caveLookup} none={t('wheels.noCave')} startsOpen />
     </RecordEditor>
   );

@@ -72,7 +72,7 @@ export const cheese = {
     inFuture: 'This date is in the future. Choose today or earlier.',
     beforeFormed: 'The wheel was formed on {{day}}. Choose that day or later.',
     afterRecords: 'This wheel was weighed or tasted on {{day}}. Choose that day or earlier.',
-    doubts: {
+    questions: {
       tiny: 'That was read as {{mass}}, which is very small for a wheel. Mass is in grams.',
       highYield: 'That was read as {{mass}}, which lifts this make’s yield to {{figure}} kg/10 L.',
       weighing: 'That was read as {{mass}}. The wheel weighed {{original}} when it was formed.',

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { t } from '@/i18n';
 
 import { ENTITIES, type Entity, type Fields, totalOf } from '../entities';
-import { instant } from '../model';
+import { timestamp } from '../fieldTypes';
 import { pacer } from '../pace';
 import { check } from '../problems';
 import { APP, MOST_BYTES, MOST_RECORDS, type Part, Refusal, SCHEMA } from './format';
@@ -32,7 +32,7 @@ const MOST_BRACKETS = totalOf(MOST_RECORDS) + 100_000;
 const ENVELOPE_KEYS = ['schema', 'exportedAt', 'app', 'appVersion', 'part', 'data'];
 
 const envelope = z.object({
-  exportedAt: instant,
+  exportedAt: timestamp,
   part: z
     .object({ index: z.number().int().positive(), of: z.number().int().positive().max(9999) })
     .refine(({ index, of }) => index <= of)

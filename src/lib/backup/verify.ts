@@ -9,6 +9,7 @@ import {
   type Entity,
   type Fields,
   FIELDS,
+  idThrough,
   REFERENCES,
   schemaOf,
   type Workspace,
@@ -33,7 +34,6 @@ export interface Backup {
 }
 
 const KNOWN_FIELDS = byEntity((entity) => new Set(FIELDS[entity]));
-const LINKS = byEntity((entity) => Object.entries(REFERENCES[entity]));
 
 function idShown(record: unknown, position: number): string {
   const { id, label } = isObject(record) ? record : ({} as Fields);
@@ -82,10 +82,11 @@ export async function verifyBackup(files: BackupFile[], onProgress?: OnProgress)
     ids[entity].add(record.id);
 
     // Parents come first, so every id that may be referred to has been seen by now.
-    for (const [field, targetOf] of LINKS[entity]) {
-      const id = record[field];
-      if (id == null || checked.problems?.[field] || ids[targetOf(record)].has(id)) continue;
-      report(field, t('problems.reference', { entity: targetOf(record), id: String(id) }));
+    for (const reference of REFERENCES[entity]) {
+      const { field, to } = reference;
+      const id = idThrough(reference, record);
+      if (id == null || checked.problems?.[field] || ids[to].has(id)) continue;
+      report(field, t('problems.reference', { entity: to, id: String(id) }));
     }
     for (const field in record) {
       if (!KNOWN_FIELDS[entity].has(field)) unknown.add(`${entity}.${field}`);

@@ -10,7 +10,7 @@ export interface Stamp {
   appVersion: string;
 }
 
-interface BackupText {
+export interface BackupText {
   /** Joined, they are the file. Left apart, they keep a large set from being in memory twice. */
   pieces: string[];
   bytes: number;

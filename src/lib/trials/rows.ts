@@ -6,8 +6,8 @@ import type { en } from '@/i18n/en';
 import { type Amount, formatNumber, rounded } from '@/i18n/numbers';
 
 import { formatDay } from '../days';
+import { UNITS } from '../entities';
 import { litres, measure, percent, percentChange, PLACES, yieldFigure } from '../figures';
-import { UNITS } from '../form';
 import { CARE_TYPES, STATUSES } from '../model';
 import type { AgedChange, ComparedMake, Comparison, Composition, Span } from './comparison';
 import { toleranceAt } from './sameAge';

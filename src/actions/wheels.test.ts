@@ -1,14 +1,13 @@
 import * as fc from 'fast-check';
 
+import { findMake, listMakes } from '@/db/makes';
+import { findWheel, listWheels } from '@/db/wheels';
 import { changeFigure, yieldFigure } from '@/lib/figures';
 import { ALL, testDatabase } from '@test/database';
 import { editTasting, editWeighing, editWheel } from '@test/edits';
 import { IDS, sample } from '@test/sample';
 
-import { findMake, listMakes } from './makes';
-import { questionWeighing } from './weighings';
-import { draftWheel, questionWheel } from './wheelEditing';
-import { findWheel, listWheels } from './wheels';
+import { recordToEdit } from './editable';
 
 const onWheel = { wheelId: IDS.wheel };
 
@@ -74,16 +73,16 @@ test('a tasting’s age follows either date', async () => {
 
 test('a new wheel follows its siblings, or starts its make’s own run of labels', async () => {
   const { read } = await testDatabase(sample());
-  expect(await read(draftWheel, { makeId: IDS.tomme })).toMatchObject({
+  expect(await read(recordToEdit, 'wheels', { makeId: IDS.tomme })).toMatchObject({
     label: 'T1-3',
     caveId: IDS.cave,
     shape: 'Round',
   });
-  expect(await read(draftWheel, { makeId: IDS.chevre })).toMatchObject({
+  expect(await read(recordToEdit, 'wheels', { makeId: IDS.chevre })).toMatchObject({
     label: 'C1-3',
     status: 'aging',
   });
-  expect(await read(draftWheel, { makeId: IDS.gouda })).toMatchObject({
+  expect(await read(recordToEdit, 'wheels', { makeId: IDS.gouda })).toMatchObject({
     label: 'G1-1',
     formedOn: '2026-12-19',
   });
@@ -95,9 +94,9 @@ test.each([
   [7800, null],
   [12_000, 'yield to 7.10'],
 ])('a new wheel of %d g raises the question %p', async (originalMassG, words) => {
-  const { read } = await testDatabase(sample());
-  const wheel = { ...(await read(draftWheel, { makeId: IDS.tomme })), originalMassG };
-  expect(await read(questionWheel, wheel)).toEqual(words && expect.stringContaining(words));
+  const { questionsOf } = await testDatabase(sample());
+  const [question = null] = await questionsOf(editWheel, { makeId: IDS.tomme }, { originalMassG });
+  expect(question).toEqual(words && expect.stringContaining(words));
 });
 
 test.each([
@@ -106,10 +105,8 @@ test.each([
   [1200, false],
   [1201, true],
 ])('a weighing of %d g on a 1,000 g wheel is questioned: %p', async (massG, isQuestioned) => {
-  const { read } = await testDatabase(sample());
-  expect((await read(questionWeighing, { id: 'new', ...onWheel, massG })) !== null).toBe(
-    isQuestioned
-  );
+  const { questionsOf } = await testDatabase(sample());
+  expect(await questionsOf(editWeighing, onWheel, { massG })).toHaveLength(Number(isQuestioned));
 });
 
 test('the list filters by status and searches labels and recipes', async () => {

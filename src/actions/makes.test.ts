@@ -1,12 +1,12 @@
+import { listMakes, suggestRecipes } from '@/db/makes';
+import { listLotsWithMilk } from '@/db/milkLots';
 import { setRegion } from '@/i18n/region';
 import { yieldFigure } from '@/lib/figures';
 import { ALL, testDatabase } from '@test/database';
 import { editLot, editMake } from '@test/edits';
 import { IDS, sample } from '@test/sample';
 
-import { draftMake } from './makeEditing';
-import { listMakes, suggestRecipes } from './makes';
-import { listLotsWithMilk } from './milkLots';
+import { makeToEdit } from './makes';
 
 describe('milk use', () => {
   async function withLot(volumeL) {
@@ -56,7 +56,7 @@ test.each([
 ])('a make logged around midnight in %s keeps the local date', async (timeZone, now) => {
   setRegion({ timeZone });
   const { read } = await testDatabase(undefined, now);
-  expect((await read(draftMake, {})).make.date).toBe('2027-01-06');
+  expect((await read(makeToEdit, {})).make.date).toBe('2027-01-06');
 });
 
 test('the list is sorted by date and searched without case or accents', async () => {

@@ -8,7 +8,7 @@ import { anyEdits, applyEdits } from '@test/edits';
 import { IDS, sample } from '@test/sample';
 import { backupText } from '@test/synthetic';
 
-import { deleteRecord, planDelete } from './deletes';
+import { deleteRecords, planDelete } from './deletes';
 
 function withEmptiedCave() {
   const data = sample();
@@ -23,8 +23,8 @@ test.each([
   ['caves', IDS.cave],
 ])('deleting from %s takes exactly what the confirmation counts', async (entity, id) => {
   const { read, write, dump } = await testDatabase(withEmptiedCave());
-  const planned = await read(planDelete, entity, id);
-  await write(deleteRecord, entity, id);
+  const planned = await read(planDelete, entity, [id]);
+  await write(deleteRecords, entity, [id]);
 
   const left = await dump();
   const gone = mapValues(countsOf(sample()), (count, name) => count - left[name].length);
@@ -33,8 +33,8 @@ test.each([
 
 test('care on a wheel outlives its cave and its task', async () => {
   const { write, dump } = await testDatabase(withEmptiedCave());
-  await write(deleteRecord, 'caves', IDS.cave);
-  await write(deleteRecord, 'careTasks', sample().careTasks[0].id);
+  await write(deleteRecords, 'caves', [IDS.cave]);
+  await write(deleteRecords, 'careTasks', [sample().careTasks[0].id]);
   const { careEvents, wheels } = await dump();
   expect(careEvents).toHaveLength(29);
   expect([...careEvents, ...wheels].filter((record) => record.caveId || record.taskId)).toEqual([]);
@@ -45,7 +45,7 @@ test.each([
   ['caves', IDS.cave, 'This cave holds 6 wheels'],
 ])('a record of %s that is in use stays', async (entity, id, reason) => {
   const { write, dump } = await testDatabase(sample());
-  await expect(write(deleteRecord, entity, id)).rejects.toThrow(reason);
+  await expect(write(deleteRecords, entity, [id])).rejects.toThrow(reason);
   expect(await dump()).toEqual(sample());
 });
 

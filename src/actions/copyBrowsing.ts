@@ -1,14 +1,14 @@
 // The previous workspace, set beside the current one, for looking through.
 import orderBy from 'lodash/orderBy';
 
+import type { Session } from '@/db/database';
+import { readWorkspace } from '@/db/workspace';
 import { differenceBetween } from '@/lib/backup/difference';
 import { fold } from '@/lib/fold';
 import { groupedBy } from '@/lib/grouped';
 import type { Make, MakeMilk, Wheel } from '@/lib/model';
 
 import { readCopy } from './copy';
-import type { Session } from './database';
-import { readWorkspace } from './workspace';
 
 export interface CopiedMake {
   id: string;

@@ -1,5 +1,9 @@
 // A restore has two steps. The preview finds everything that it would cost; the restore then runs
 // only if that preview still holds, so nothing can be lost that the person was not told of.
+import isEqual from 'lodash/isEqual';
+
+import { Database, type Revisions, type Session } from '@/db/database';
+import { readWorkspace, replaceWorkspace } from '@/db/workspace';
 import { t } from '@/i18n';
 import { type Difference, differenceBetween, foundOnlyIn } from '@/lib/backup/difference';
 import { Refusal } from '@/lib/backup/format';
@@ -9,14 +13,12 @@ import { type OnProgress, within } from '@/lib/pace';
 import { RuleError } from '@/lib/problems';
 
 import { readCopy, replaceCopy } from './copy';
-import type { Session } from './database';
-import { readWorkspace, replaceWorkspace } from './workspace';
 
 export interface RestorePreview {
   backup: Backup;
   isCopy: boolean;
   current: Workspace;
-  revision: number;
+  revisions: Revisions;
   difference: Difference;
   /** What would go for good with the copy that this restore drops; null if nothing would. */
   lostWithCopy: Counts | 'unreadable' | null;
@@ -50,7 +52,7 @@ export async function previewRestore(
     backup,
     isCopy,
     current,
-    revision: session.revision,
+    revisions: session.revisions,
     difference: await differenceBetween(current, backup.workspace),
     lostWithCopy: isCopy
       ? null
@@ -58,16 +60,17 @@ export async function previewRestore(
   };
 }
 
-/** Run it as one write: it saves the copy, deletes all and inserts all. */
-export async function restore(
-  session: Session,
+/** One transaction: it saves the copy, deletes all and inserts all. */
+export const restore = (
+  database: Database,
   preview: RestorePreview,
   { appVersion, discardCopy }: { appVersion: string; discardCopy: boolean },
   onProgress?: OnProgress
-): Promise<void> {
-  if (session.revision !== preview.revision) throw new StalePreviewError();
-  if (preview.lostWithCopy && !discardCopy) throw new RuleError(t('backup.drop.required'));
+) =>
+  database.write(['records', 'copy'], async (session) => {
+    if (!isEqual(session.revisions, preview.revisions)) throw new StalePreviewError();
+    if (preview.lostWithCopy && !discardCopy) throw new RuleError(t('backup.drop.required'));
 
-  await replaceCopy(session, preview.current, appVersion, within(onProgress, 0, 0.2));
-  await replaceWorkspace(session, preview.backup.workspace, within(onProgress, 0.2, 1));
-}
+    await replaceCopy(session, preview.current, appVersion, within(onProgress, 0, 0.2));
+    await replaceWorkspace(session, preview.backup.workspace, within(onProgress, 0.2, 1));
+  });
