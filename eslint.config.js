@@ -2,12 +2,19 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-plugin-prettier/recommended');
 
-// Top to bottom. A layer may import only from those after it.
-const layers = [
+// Top to bottom. A layer may import only from those after it, so features cannot form a cycle.
+const features = ['backup', 'trials', 'caves', 'makes', 'milk', 'wheels', 'notes', 'salt', 'tasks'];
+const screens = [
   'app',
-  'src/features',
+  'src/shell',
+  ...features.map((name) => `src/features/${name}`),
+  'src/frames',
+];
+const layers = [
+  ...screens,
   'src/state',
   'src/ui',
+  'src/actions',
   'src/db',
   'src/device',
   'src/lib',
@@ -19,7 +26,32 @@ const upwardImports = layers.slice(1).map((layer, above) => ({
   message: 'Imports run only downward: see docs/architecture.md.',
 }));
 
+const pastTheRules = 'Change records through an entity’s save or delete, with useChange.';
+const boundaries = [
+  {
+    target: 'src/ui',
+    from: ['src/actions', 'src/db'],
+    message: 'The design system has no storage.',
+  },
+  { target: 'src/db', from: 'src/i18n', message: 'Wording belongs in src/actions or src/lib.' },
+  {
+    target: [...screens, 'src/state'],
+    from: ['src/actions/put.ts', 'src/db/rowWrites.ts'],
+    message: pastTheRules,
+  },
+];
+
 const missingOnPhones = 'Hermes lacks this on at least one phone platform.';
+
+const signDisplay = { selector: 'Property[key.name="signDisplay"]', message: missingOnPhones };
+const sql = {
+  selector: 'MemberExpression[object.name="session"][property.name=/^(all|first|count|run)$/]',
+  message: 'SQL belongs in src/db.',
+};
+const transaction = {
+  selector: 'MemberExpression[object.name="database"][property.name=/^(write|changeRecords)$/]',
+  message: pastTheRules,
+};
 
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'ios', 'android', 'test-results', 'expo-env.d.ts'] },
@@ -31,15 +63,6 @@ module.exports = defineConfig([
     rules: {
       'no-console': ['error', { allow: ['warn', 'error'] }],
       '@typescript-eslint/no-explicit-any': 'error',
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: [
-            ...upwardImports,
-            { target: 'src/ui', from: 'src/db', message: 'The design system has no storage.' },
-          ],
-        },
-      ],
       'no-restricted-globals': ['error', { name: 'crypto', message: missingOnPhones }],
       'no-restricted-properties': [
         'error',
@@ -55,10 +78,23 @@ module.exports = defineConfig([
         { property: 'localeCompare', message: 'Too slow for long lists on Hermes.' },
         { object: 'Alert', property: 'alert', message: 'Does nothing on web. Use useConfirm.' },
       ],
-      'no-restricted-syntax': [
-        'error',
-        { selector: 'Property[key.name="signDisplay"]', message: missingOnPhones },
-      ],
+      'no-restricted-syntax': ['error', signDisplay],
     },
+  },
+  {
+    files: ['app/**', 'src/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [...upwardImports, ...boundaries] }],
+    },
+  },
+  {
+    files: ['src/actions/**'],
+    ignores: ['**/*.test.*'],
+    rules: { 'no-restricted-syntax': ['error', signDisplay, sql] },
+  },
+  {
+    files: [...screens, 'src/state'].map((layer) => `${layer}/**`),
+    rules: { 'no-restricted-syntax': ['error', signDisplay, sql, transaction] },
   },
 ]);

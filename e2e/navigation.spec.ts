@@ -34,7 +34,7 @@ for (const { way, back, more } of BACKS) {
       [/^Tomme 5 Sep/, `/makes/${IDS.tomme}`],
       [/^T1-1 · 1,000/, `/makes/wheel/${IDS.wheel}`],
       [/^Make Tomme/, `/makes/make/${IDS.tomme}`],
-      ['Compare', /\/more\/trials\?makes=/],
+      ['Compare', /\/makes\/trials\?makes=/],
     ];
     for (const [name, url] of trail) {
       await press(page, name);
@@ -195,14 +195,15 @@ test('lists that are covered, or behind another tab, mount no more rows', async 
   expect(await page.locator('button').count()).toBeLessThan(100);
 });
 
-test('More leads to its menu after a comparison was the first thing in it', async ({ page }) => {
+test('a comparison stays on its tab, and More still leads to its menu', async ({ page }) => {
   await restore(page, sampleText);
   await page.goto(`/makes/${IDS.tomme}`);
   await press(page, 'Compare');
   await button(page, 'Export report').waitFor();
-  await press(page, 'Back');
   await openTab(page, 'More');
   await expect(button(page, /^Backup/)).toBeVisible();
+  await openTab(page, 'Makes');
+  await expect(button(page, 'Export report')).toBeVisible();
 });
 
 test('the browser’s Back closes a dialog, then leads from a new make to the list', async ({

@@ -1,7 +1,6 @@
 // Opens every route, empty and full, at every size of window and text, in light and dark.
-import { readdirSync } from 'node:fs';
-
 import { AxeBuilder } from '@axe-core/playwright';
+import { readdirSync } from 'node:fs';
 
 import { IDS, sample, sampleText } from '../test/sample';
 import { backupText, synthetic } from '../test/synthetic';
@@ -58,6 +57,11 @@ const ROUTES = {
   '(tabs)/more/milk/index': ['/more/milk'],
   '(tabs)/more/milk/[id]': [`/more/milk/${lot}`],
   '(tabs)/more/milk/[kind]/[id]': [`/more/milk/make/${IDS.chevre}`],
+  '(tabs)/makes/trials': [`/makes/trials?makes=${IDS.tommes}`],
+  // The same screen, in the same kind of stack.
+  '(tabs)/wheels/trials': [],
+  '(tabs)/caves/trials': [],
+  '(tabs)/more/milk/trials': [],
   '(tabs)/more/trials': [
     `/more/trials?makes=${tomme}`,
     `/more/trials?makes=${[...IDS.tommes, IDS.gouda]}`,

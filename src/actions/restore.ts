@@ -9,7 +9,7 @@ import { type Difference, differenceBetween, foundOnlyIn } from '@/lib/backup/di
 import { Refusal } from '@/lib/backup/format';
 import type { Backup } from '@/lib/backup/verify';
 import { type Counts, totalOf, type Workspace } from '@/lib/entities';
-import { type OnProgress, within } from '@/lib/pace';
+import { type OnProgress, progressBetween } from '@/lib/pace';
 import { RuleError } from '@/lib/problems';
 
 import { readCopy, replaceCopy } from './copy';
@@ -43,8 +43,8 @@ export async function previewRestore(
   onProgress?: OnProgress
 ): Promise<RestorePreview> {
   const isCopy = source === 'copy';
-  const readingCopy = within(onProgress, 0.6, 1);
-  const current = await readWorkspace(session, within(onProgress, 0, 0.6));
+  const readingCopy = progressBetween(onProgress, 0.6, 1);
+  const current = await readWorkspace(session, progressBetween(onProgress, 0, 0.6));
   const backup = isCopy ? await readCopy(session, readingCopy) : source;
   if (!backup) throw new Refusal(t('backup.copy.none'));
 
@@ -71,6 +71,6 @@ export const restore = (
     if (!isEqual(session.revisions, preview.revisions)) throw new StalePreviewError();
     if (preview.lostWithCopy && !discardCopy) throw new RuleError(t('backup.drop.required'));
 
-    await replaceCopy(session, preview.current, appVersion, within(onProgress, 0, 0.2));
-    await replaceWorkspace(session, preview.backup.workspace, within(onProgress, 0.2, 1));
+    await replaceCopy(session, preview.current, appVersion, progressBetween(onProgress, 0, 0.2));
+    await replaceWorkspace(session, preview.backup.workspace, progressBetween(onProgress, 0.2, 1));
   });

@@ -11,7 +11,7 @@ import {
   type Workspace,
   workspaceOf,
 } from '@/lib/entities';
-import { eachBatch, type OnProgress, pacer, within } from '@/lib/pace';
+import { eachBatch, type OnProgress, pacer, progressBetween } from '@/lib/pace';
 
 import type { Session } from './database';
 import { asRecords, IN_LIST } from './records';
@@ -75,10 +75,10 @@ export async function replaceWorkspace(
   for (const entity of [...ENTITIES].reverse()) await session.run(`DROP TABLE ${entity}`);
   for (const { sql } of tables) await session.run(sql);
   await eachBatch(workspace, (entity, records) => writeRows(session, entity, records), {
-    onProgress: within(onProgress, 0, 0.8),
+    onProgress: progressBetween(onProgress, 0, 0.8),
     size: BATCH,
   });
-  const advance = pacer(indexes.length, within(onProgress, 0.8, 1));
+  const advance = pacer(indexes.length, progressBetween(onProgress, 0.8, 1));
   for (const { sql } of indexes) {
     await session.run(sql);
     await advance(1);

@@ -44,7 +44,7 @@ export async function eachBatch(
 }
 
 /** Progress for the stretch of a larger job that runs from `start` to `end`. */
-export const within =
+export const progressBetween =
   (onProgress: OnProgress | undefined, start: number, end: number): OnProgress =>
   (done) =>
     onProgress?.(start + done * (end - start));

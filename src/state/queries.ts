@@ -14,7 +14,7 @@ import memoize from 'lodash/memoize';
 import uniqueId from 'lodash/uniqueId';
 import { useEffect, useMemo } from 'react';
 
-import type { Database, Session } from '@/db/database';
+import type { Session } from '@/db/database';
 import { type PagedQuery, readRange } from '@/db/paging';
 
 import { useDatabase } from './WorkspaceProvider';
@@ -38,19 +38,12 @@ export function useCatchUp(): void {
   const navigator = useNavigationContainerRef();
   useEffect(
     () =>
-      navigator.addListener('state', async () => {
-        // A list may lie beneath the record that was saved, so it waits for that record's screen.
-        for (const isList of [false, true]) {
-          await cache.refetchQueries(
-            {
-              type: 'active',
-              predicate: ({ state, meta }) =>
-                state.isInvalidated && Boolean(meta?.isList) === isList,
-            },
-            { cancelRefetch: false }
-          );
-        }
-      }),
+      navigator.addListener('state', () =>
+        cache.refetchQueries(
+          { type: 'active', predicate: ({ state }) => state.isInvalidated },
+          { cancelRefetch: false }
+        )
+      ),
     [cache, navigator]
   );
 }
@@ -65,37 +58,26 @@ interface ReadOptions {
 /** It must be defined at module level, since it is part of the cache key. */
 type Query<Args, Result> = (session: Session, args: Args) => Promise<Result>;
 
-const reading = <Args, Result>(database: Database, query: Query<Args, Result>, args: Args) => ({
-  queryKey: [keyOf(query), args],
-  queryFn: () => database.read((session) => query(session, args)),
-});
-
 export function useRead<Args, Result>(
   query: Query<Args, Result>,
   args: Args,
   { keepPrevious, once }: ReadOptions = {}
 ): UseQueryResult<Result> {
+  const database = useDatabase();
   return useQuery({
-    ...reading(useDatabase(), query, args),
+    queryKey: [keyOf(query), args],
+    queryFn: () => database.read((session) => query(session, args)),
     enabled: useWhileShown({ once }),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...(once && { gcTime: 0 }),
   });
 }
 
-/** Reads for a screen that is about to open, so that it opens filled. It never fails. */
-export function useReadAhead() {
-  const database = useDatabase();
-  const cache = useQueryClient();
-  return <Args, Result>(query: Query<Args, Result>, args: Args) =>
-    cache.prefetchQuery(reading(database, query, args));
-}
-
 /**
  * A long list, read a page at a time, or just the few rows that fit `inCard`. `rows` is undefined
  * until the first page has come.
  */
-export function usePages<Args, Row>(query: PagedQuery<Args, Row>, args: Args, inCard?: number) {
+export function usePagedRows<Args, Row>(query: PagedQuery<Args, Row>, args: Args, inCard?: number) {
   const size = inCard ?? FIRST_PAGE;
   const database = useDatabase();
   const cache = useQueryClient();
@@ -109,7 +91,6 @@ export function usePages<Args, Row>(query: PagedQuery<Args, Row>, args: Args, in
         const { rows, hasMore } = await readRange(session, query, args, { offset, limit });
         return { rows, next: hasMore ? offset + limit : null };
       }),
-    meta: { isList: !inCard },
     initialPageParam: 0,
     getNextPageParam: (page) => page.next,
     enabled: useWhileShown(),

@@ -1,4 +1,4 @@
-import { Overview } from '@/features/shell/Overview';
+import { Overview } from '@/shell/Overview';
 
 export default function NoMakeChosen() {
   return <Overview of="makes" />;

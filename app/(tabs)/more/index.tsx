@@ -1,1 +1,1 @@
-export { MoreMenu as default } from '@/features/more/MoreMenu';
+export { MoreMenu as default } from '@/shell/MoreMenu';

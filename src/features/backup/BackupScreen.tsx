@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { goBack } from '@/frames/navigation';
 import { ButtonRow } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Page } from '@/ui/Page';
 import { Text } from '@/ui/Text';
 
-import { goBack } from '../shell/navigation';
 import { CopyCard } from './CopyCard';
 import { ExportControls } from './ExportControls';
 import { exportWorkspace } from './exports';

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteCopy } from '@/actions/copy';
 import { describeCopy } from '@/db/copy';
+import { ReadFailure } from '@/frames/ReadFailure';
+import { useRunOnce } from '@/frames/useRunOnce';
 import { formatInstant } from '@/lib/days';
 import { countedRecords, dotted, fileSize } from '@/lib/figures';
 import { useRead, useRefresh } from '@/state/queries';
@@ -14,8 +16,6 @@ import { useConfirm } from '@/ui/Dialogs';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/Toasts';
 
-import { ReadFailure } from '../records/ReadFailure';
-import { useGuarded } from '../shell/useGuarded';
 import { ExportCopy } from './ExportCopy';
 import { useStartRestore } from './useStartRestore';
 
@@ -27,7 +27,7 @@ export function CopyCard() {
   const database = useDatabase();
   const refresh = useRefresh();
   const confirm = useConfirm();
-  const guarded = useGuarded();
+  const runOnce = useRunOnce();
   const contents = (copy && countedRecords(copy.counts)) || t('backup.noRecords');
 
   const remove = async () => {
@@ -68,7 +68,7 @@ export function CopyCard() {
                 label: t('backup.copy.delete'),
                 icon: 'trash-2',
                 look: 'caution',
-                onPress: () => guarded(remove),
+                onPress: () => runOnce(remove),
               },
             ]}
           />

@@ -3,6 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { browseCopy, type CopiedMake } from '@/actions/copyBrowsing';
+import { Loaded } from '@/frames/detail/Loaded';
+import { ListScreen } from '@/frames/list/ListScreen';
+import { goBack } from '@/frames/navigation';
 import { formatDay, formatInstant } from '@/lib/days';
 import { dotted, fileSize, firstOf, grams, litres, yieldWithUnit } from '@/lib/figures';
 import { fold } from '@/lib/fold';
@@ -16,9 +19,6 @@ import { Page } from '@/ui/Page';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 
-import { ListScreen } from '../records/ListScreen';
-import { Loaded } from '../records/Loaded';
-import { goBack } from '../shell/navigation';
 import { DifferenceTable } from './DifferenceTable';
 import { useStartRestore } from './useStartRestore';
 

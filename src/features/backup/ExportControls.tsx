@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { recordsRevision } from '@/db/workspace';
 import { files } from '@/device/files';
 import type { OutgoingFile } from '@/device/files.types';
+import { useRunOnce } from '@/frames/useRunOnce';
 import { useRead } from '@/state/queries';
 import { useDatabase } from '@/state/WorkspaceProvider';
 import { type ButtonProps, ButtonRow } from '@/ui/Button';
@@ -13,7 +14,6 @@ import { Notice } from '@/ui/Notice';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { toast } from '@/ui/Toasts';
 
-import { useGuarded } from '../shell/useGuarded';
 import type { Exporter } from './exports';
 
 interface WrittenSet {
@@ -58,7 +58,7 @@ interface Props extends Pick<ButtonProps, 'label' | 'look'> {
 export function ExportControls({ exporter, folderLabel, ...button }: Props) {
   const { t } = useTranslation();
   const database = useDatabase();
-  const guarded = useGuarded();
+  const runOnce = useRunOnce();
   const [done, setDone] = useState<number | null>(null);
   const [offered, setOffered] = useState<WrittenSet | null>(null);
 
@@ -77,7 +77,7 @@ export function ExportControls({ exporter, folderLabel, ...button }: Props) {
     const written = await write();
     if (await files.saveToFolder?.(written)) toast(t('backup.inFolder', { count: written.length }));
   };
-  const pressed = (work: () => Promise<void>) => () => guarded(work, t('backup.notExported'));
+  const pressed = (work: () => Promise<void>) => () => runOnce(work, t('backup.notExported'));
 
   return (
     <>

@@ -2,6 +2,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { goBack } from '@/frames/navigation';
 import type { Difference } from '@/lib/backup/difference';
 import type { Refusal } from '@/lib/backup/format';
 import { describeMissing, missingParts } from '@/lib/backup/parts';
@@ -18,7 +19,6 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/Toasts';
 
-import { goBack } from '../shell/navigation';
 import { Preview, ReplaceButton } from './Preview';
 import { useStartRestore } from './useStartRestore';
 

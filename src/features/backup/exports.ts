@@ -8,7 +8,7 @@ import type { OutgoingFile } from '@/device/files.types';
 import { appVersion } from '@/device/system';
 import { t } from '@/i18n';
 import { backupFileName, writeBackup } from '@/lib/backup/write';
-import { type OnProgress, pacer, within } from '@/lib/pace';
+import { type OnProgress, pacer, progressBetween } from '@/lib/pace';
 import { RuleError } from '@/lib/problems';
 
 export type Exporter = (database: Database, onProgress: OnProgress) => Promise<OutgoingFile[]>;
@@ -16,13 +16,13 @@ export type Exporter = (database: Database, onProgress: OnProgress) => Promise<O
 export const exportWorkspace: Exporter = async (database, onProgress) => {
   const { workspace, exportedAt } = await database.read(async (session) => ({
     exportedAt: session.now,
-    workspace: await readWorkspace(session, within(onProgress, 0, 0.7)),
+    workspace: await readWorkspace(session, progressBetween(onProgress, 0, 0.7)),
   }));
   const stamp = { exportedAt, appVersion: appVersion() };
-  const parts = await writeBackup(workspace, stamp, within(onProgress, 0.7, 0.9));
+  const parts = await writeBackup(workspace, stamp, progressBetween(onProgress, 0.7, 0.9));
 
   const written: OutgoingFile[] = [];
-  const advance = pacer(parts.length, within(onProgress, 0.9, 1));
+  const advance = pacer(parts.length, progressBetween(onProgress, 0.9, 1));
   for (const [position, { pieces }] of parts.entries()) {
     const name = backupFileName(exportedAt, { index: position + 1, of: parts.length });
     written.push(files.write(name, 'json', pieces.join('')));

@@ -3,15 +3,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { files } from '@/device/files';
+import { useRunOnce } from '@/frames/useRunOnce';
 import { useRestoreFlow } from '@/state/restoreFlow';
 import type { ButtonProps } from '@/ui/Button';
-
-import { useGuarded } from '../shell/useGuarded';
 
 export function useStartRestore() {
   const { t } = useTranslation();
   const flow = useRestoreFlow();
-  const guarded = useGuarded();
+  const runOnce = useRunOnce();
   const watch = (checking: Promise<void>) => {
     router.navigate('/more/backup/restore');
     return checking;
@@ -19,10 +18,10 @@ export function useStartRestore() {
   const restoreCopyButton: ButtonProps = {
     label: t('backup.copy.restore'),
     icon: 'rotate-ccw',
-    onPress: () => guarded(() => watch(flow.openCopy())),
+    onPress: () => runOnce(() => watch(flow.openCopy())),
   };
   return {
-    chooseFile: () => guarded(() => files.pick((file) => watch(flow.addFile(file)))),
+    chooseFile: () => runOnce(() => files.pick((file) => watch(flow.addFile(file)))),
     restoreCopyButton,
   };
 }

@@ -2,16 +2,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { findCave } from '@/db/caves';
+import { DetailPage } from '@/frames/detail/DetailPage';
+import { Loaded } from '@/frames/detail/Loaded';
+import { LogCard } from '@/frames/detail/LogCard';
+import { openEditor } from '@/frames/navigation';
 import { formatInstant } from '@/lib/days';
 import { useRead } from '@/state/queries';
 import { ButtonRow } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 
-import { DetailPage } from '../records/DetailPage';
-import { Loaded } from '../records/Loaded';
-import { LogCard } from '../records/LogCard';
-import { openEditor } from '../shell/navigation';
 import { CareCards } from '../tasks/CareCards';
 import { wheelLog } from '../wheels/logs';
 import { ClimateCharts } from './ClimateCharts';

@@ -1,9 +1,8 @@
+import { NumberField, TextField } from '@/frames/editor/fields';
+import { RecordEditor } from '@/frames/editor/RecordEditor';
+import { openFromList } from '@/frames/navigation';
 import { useEditorRequest } from '@/state/useEditorStart';
 import { FieldRow } from '@/ui/form/Labelled';
-
-import { NumberField, TextField } from '../editing/fields';
-import { RecordEditor } from '../editing/RecordEditor';
-import { openFromList } from '../shell/navigation';
 
 export function CaveEditor() {
   const isNew = !useEditorRequest().id;

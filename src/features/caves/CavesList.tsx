@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { countCaves, listCaves } from '@/db/caves';
+import type { ListProps } from '@/frames/list/ListScreen';
+import { PagedList } from '@/frames/list/PagedList';
+import { openEditor, openFromList } from '@/frames/navigation';
 import { formatInstant } from '@/lib/days';
 import { dotted } from '@/lib/figures';
 import { useRead } from '@/state/queries';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 
-import { PagedList } from '../records/PagedList';
-import { openEditor, openFromList } from '../shell/navigation';
-import type { ListProps } from '../shell/Stacks';
 import { describeReading, describeTarget } from './describeClimate';
 
 export function CavesList({ openId }: ListProps) {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ClimatePoint, climateSeries } from '@/db/climate';
+import { ReadFailure } from '@/frames/ReadFailure';
 import { DAY_MS, dayOf, formatDay, formatDayOfYear, wallTime } from '@/lib/days';
 import { UNITS } from '@/lib/entities';
 import { measure } from '@/lib/figures';
@@ -13,8 +14,6 @@ import { LineChart } from '@/ui/chart/LineChart';
 import { extentOf } from '@/ui/chart/scale';
 import { Choices } from '@/ui/Chip';
 import { Text } from '@/ui/Text';
-
-import { ReadFailure } from '../records/ReadFailure';
 
 const RANGES = [7, 30, null] as const;
 

@@ -1,7 +1,7 @@
 import { listReadings } from '@/db/climate';
+import { entriesOf, type Log } from '@/frames/detail/log';
 import { formatInstant } from '@/lib/days';
 
-import { entriesOf, type Log } from '../records/log';
 import { describeReading } from './describeClimate';
 
 export const readingLog: Log = {

@@ -3,6 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { findMake, type MakeDetails } from '@/db/makes';
 import { withSameRecipe } from '@/db/trials';
+import { DetailPage } from '@/frames/detail/DetailPage';
+import { Loaded } from '@/frames/detail/Loaded';
+import { LogCard } from '@/frames/detail/LogCard';
+import { useOpenInStack, useOpenTrials } from '@/frames/navigation';
+import { useRunOnce } from '@/frames/useRunOnce';
 import { formatDay } from '@/lib/days';
 import { UNITS } from '@/lib/entities';
 import { dotted, kilograms, litres, lotName, measure, yieldFigure } from '@/lib/figures';
@@ -15,11 +20,6 @@ import { Text } from '@/ui/Text';
 
 import { describeMilk } from '../milk/describeMilk';
 import { NotesCards } from '../notes/NotesCards';
-import { DetailPage } from '../records/DetailPage';
-import { Loaded } from '../records/Loaded';
-import { LogCard } from '../records/LogCard';
-import { useOpenLinked, useOpenTrials } from '../shell/navigation';
-import { useGuarded } from '../shell/useGuarded';
 import { wheelLog } from '../wheels/logs';
 
 const PROCESS_FIGURES = ['rennetMl', 'setTempC', 'cutMinutes', 'cookTempC', 'millingPh'] as const;
@@ -47,7 +47,7 @@ function YieldCard({ make }: { make: MakeDetails }) {
 
 function MilkCard({ make }: { make: MakeDetails }) {
   const { t } = useTranslation();
-  const openLinked = useOpenLinked();
+  const openInStack = useOpenInStack();
   return (
     <Card title={t('milk.title')}>
       {make.milk.length === 0 && <Text tone="muted">{t('makes.noMilk')}</Text>}
@@ -56,7 +56,7 @@ function MilkCard({ make }: { make: MakeDetails }) {
           label: lotName(lot),
           detail: dotted(formatDay(lot.date), describeMilk(lot)),
           figure: litres(lot.litresUsed),
-          onPress: () => openLinked({ kind: 'lot', id: lot.id }),
+          onPress: () => openInStack({ kind: 'lot', id: lot.id }),
         }))}
       />
     </Card>
@@ -89,11 +89,11 @@ function ProcessCard({ make }: { make: MakeDetails }) {
 export function MakeDetail({ id }: { id: string }) {
   const { t } = useTranslation();
   const database = useDatabase();
-  const guarded = useGuarded();
+  const runOnce = useRunOnce();
   const openTrials = useOpenTrials();
   const record = { kind: 'make', id } as const;
   const compare = () =>
-    guarded(async () => openTrials(await database.read((session) => withSameRecipe(session, id))));
+    runOnce(async () => openTrials(await database.read((session) => withSameRecipe(session, id))));
   return (
     <Loaded query={useRead(findMake, id)} what="make">
       {(make) => (

@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type MakeToEdit, makeToEdit, saveMakes } from '@/actions/makes';
-import { findMake, suggestRecipes } from '@/db/makes';
-import { useRead, useReadAhead } from '@/state/queries';
+import { suggestRecipes } from '@/db/makes';
+import { EditorForm } from '@/frames/editor/EditorForm';
+import { EditorSheet } from '@/frames/editor/EditorSheet';
+import { DateField, NumberField, TextField, useFormField } from '@/frames/editor/fields';
+import { openFromList } from '@/frames/navigation';
+import { useRead } from '@/state/queries';
 import { useEditorRequest } from '@/state/useEditorStart';
 import { Chip, ChipStrip } from '@/ui/Chip';
 import { FieldRow } from '@/ui/form/Labelled';
 
-import { EditorForm } from '../editing/EditorForm';
-import { EditorSheet } from '../editing/EditorSheet';
-import { DateField, NumberField, TextField, useFormField } from '../editing/fields';
-import { openFromList } from '../shell/navigation';
 import { readMakeValues, toMakeValues } from './makeForm';
 import { MilkRows } from './MilkRows';
 
@@ -31,7 +31,6 @@ function RecipeSuggestions() {
 }
 
 function MakeForm({ start, isNew }: { start: MakeToEdit; isNew: boolean }) {
-  const readAhead = useReadAhead();
   const [initialValues] = useState(() => toMakeValues(start, isNew));
   return (
     <EditorForm
@@ -39,7 +38,6 @@ function MakeForm({ start, isNew }: { start: MakeToEdit; isNew: boolean }) {
       read={(values) => readMakeValues(values, start)}
       entity="makes"
       save={(session, entry) => saveMakes(session, [entry])}
-      beforeClosing={({ make }) => readAhead(findMake, make.id)}
       afterSave={isNew ? ({ make }) => openFromList('/makes', make.id) : undefined}
     >
       <FieldRow least={240}>

@@ -4,15 +4,15 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countListedMakes, countMakes, listMakes, type MakeRow } from '@/db/makes';
+import type { ListProps } from '@/frames/list/ListScreen';
+import { NoMatches, PagedList } from '@/frames/list/PagedList';
+import { openEditor, openFromList } from '@/frames/navigation';
 import { useRemembered } from '@/state/memory';
 import { useRead } from '@/state/queries';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
 import { SearchBox } from '@/ui/form/SearchBox';
 
-import { NoMatches, PagedList } from '../records/PagedList';
-import { openEditor, openFromList } from '../shell/navigation';
-import type { ListProps } from '../shell/Stacks';
 import { MakeListRow } from './MakeListRow';
 
 export function MakesList({ openId }: ListProps) {

@@ -3,12 +3,12 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import type { MakeToEdit } from '@/actions/makes';
+import { NumberField } from '@/frames/editor/fields';
+import { LookupField } from '@/frames/editor/LookupField';
+import { lotLookup } from '@/frames/editor/lookups';
 import { Card } from '@/ui/Card';
 import { Chip, ChipRow } from '@/ui/Chip';
 
-import { NumberField } from '../editing/fields';
-import { LookupField } from '../editing/LookupField';
-import { lotLookup } from '../editing/lookups';
 import { LotFields } from '../milk/LotFields';
 import { type MakeValues, newMilkRow } from './makeForm';
 

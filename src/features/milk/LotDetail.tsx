@@ -2,6 +2,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { findLot } from '@/db/milkLots';
+import { DetailPage } from '@/frames/detail/DetailPage';
+import { Loaded } from '@/frames/detail/Loaded';
+import { LogCard } from '@/frames/detail/LogCard';
 import { formatNumber } from '@/i18n/numbers';
 import { formatDay } from '@/lib/days';
 import { litres, lotName, measure } from '@/lib/figures';
@@ -10,10 +13,7 @@ import { Card } from '@/ui/Card';
 import { Facts } from '@/ui/Fact';
 import { FigureCard } from '@/ui/FigureCard';
 
-import { makeLog } from '../makes/makeLog';
-import { DetailPage } from '../records/DetailPage';
-import { Loaded } from '../records/Loaded';
-import { LogCard } from '../records/LogCard';
+import { makeLog } from './makeLog';
 
 export function LotDetail({ id }: { id: string }) {
   const { t } = useTranslation();

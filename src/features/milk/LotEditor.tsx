@@ -1,5 +1,6 @@
-import { DateField, TextField } from '../editing/fields';
-import { RecordEditor } from '../editing/RecordEditor';
+import { DateField, TextField } from '@/frames/editor/fields';
+import { RecordEditor } from '@/frames/editor/RecordEditor';
+
 import { LotFields } from './LotFields';
 
 export function LotEditor() {

@@ -1,10 +1,9 @@
 // What describes a milk lot, in its own editor and inside a make's.
 import { useTranslation } from 'react-i18next';
 
+import { ChoiceField, NumberField, TextField } from '@/frames/editor/fields';
 import { ANIMALS, TREATMENTS } from '@/lib/model';
 import { FieldRow } from '@/ui/form/Labelled';
-
-import { ChoiceField, NumberField, TextField } from '../editing/fields';
 
 export function LotFields({ group }: { group?: string }) {
   const { t } = useTranslation();

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { countLots, listLots } from '@/db/milkLots';
+import type { ListProps } from '@/frames/list/ListScreen';
+import { PagedList } from '@/frames/list/PagedList';
+import { openEditor, openFromList } from '@/frames/navigation';
 import { formatDay } from '@/lib/days';
 import { dotted, litres, lotName } from '@/lib/figures';
 import { useRead } from '@/state/queries';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 
-import { PagedList } from '../records/PagedList';
-import { openEditor, openFromList } from '../shell/navigation';
-import type { ListProps } from '../shell/Stacks';
 import { describeMilk } from './describeMilk';
 
 export function LotsList({ openId }: ListProps) {

@@ -1,7 +1,6 @@
+import { DateField, NumberField, TextField } from '@/frames/editor/fields';
+import { RecordEditor } from '@/frames/editor/RecordEditor';
 import { FieldRow } from '@/ui/form/Labelled';
-
-import { DateField, NumberField, TextField } from '../editing/fields';
-import { RecordEditor } from '../editing/RecordEditor';
 
 export function ObservationEditor() {
   return (

@@ -1,14 +1,13 @@
 import { useFormikContext } from 'formik';
 
 import { findWheel } from '@/db/wheels';
+import { DateField, NumberField, TextField } from '@/frames/editor/fields';
+import { LookupField } from '@/frames/editor/LookupField';
+import { wheelLookup } from '@/frames/editor/lookups';
+import { RecordEditor } from '@/frames/editor/RecordEditor';
 import { useRead } from '@/state/queries';
 import { useEditorRequest } from '@/state/useEditorStart';
 import { FieldRow } from '@/ui/form/Labelled';
-
-import { DateField, NumberField, TextField } from '../editing/fields';
-import { LookupField } from '../editing/LookupField';
-import { wheelLookup } from '../editing/lookups';
-import { RecordEditor } from '../editing/RecordEditor';
 
 /** A saved tasting can move to another wheel of the same make. */
 function SavedWheelField() {

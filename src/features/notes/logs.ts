@@ -1,11 +1,10 @@
 // Observations and tastings. On a make, each says which wheel it is about.
 import { listObservations } from '@/db/observations';
 import { listTastings } from '@/db/tastings';
+import { entriesOf, type Log } from '@/frames/detail/log';
 import { t } from '@/i18n';
 import { dayOf, formatDay, formatInstant } from '@/lib/days';
 import { celsius, dotted } from '@/lib/figures';
-
-import { entriesOf, type Log } from '../records/log';
 
 export const observationLog: Log = {
   name: 'observations',

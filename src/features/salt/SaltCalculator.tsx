@@ -3,6 +3,9 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { recordToEdit, saveRecords } from '@/actions/editable';
+import { EditorForm } from '@/frames/editor/EditorForm';
+import { EditorSheet } from '@/frames/editor/EditorSheet';
+import { ChoiceField, NumberField } from '@/frames/editor/fields';
 import { formatNumber, rounded } from '@/i18n/numbers';
 import type { Fields } from '@/lib/entities';
 import { PLACES } from '@/lib/figures';
@@ -13,10 +16,6 @@ import { saltFor, saltInput } from '@/lib/salt';
 import { useEditorRequest } from '@/state/useEditorStart';
 import { FigureCard } from '@/ui/FigureCard';
 import { FieldRow } from '@/ui/form/Labelled';
-
-import { EditorForm } from '../editing/EditorForm';
-import { EditorSheet } from '../editing/EditorSheet';
-import { ChoiceField, NumberField } from '../editing/fields';
 
 function calculate(values: Fields, start: SaltCalc): Checked<SaltCalc> {
   const input = readFormValues('saltCalcs', values, start, saltInput);

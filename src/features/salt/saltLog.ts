@@ -1,8 +1,7 @@
 import { listSaltCalcs } from '@/db/saltCalcs';
+import { entriesOf, type Log } from '@/frames/detail/log';
 import { t } from '@/i18n';
 import { grams, measure, saltGrams } from '@/lib/figures';
-
-import { entriesOf, type Log } from '../records/log';
 
 export const saltLog: Log = {
   name: 'salt',

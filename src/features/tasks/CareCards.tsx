@@ -2,8 +2,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Owner } from '@/db/records';
+import { LogCard } from '@/frames/detail/LogCard';
 
-import { LogCard } from '../records/LogCard';
 import { careLog, taskLog } from './logs';
 import { RemindersOff } from './RemindersOff';
 

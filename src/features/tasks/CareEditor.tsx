@@ -1,10 +1,9 @@
 // Care that was given without a task, or a correction to any that was logged.
 import { useTranslation } from 'react-i18next';
 
+import { ChoiceField, DateField, TextField } from '@/frames/editor/fields';
+import { RecordEditor } from '@/frames/editor/RecordEditor';
 import { CARE_TYPES } from '@/lib/model';
-
-import { ChoiceField, DateField, TextField } from '../editing/fields';
-import { RecordEditor } from '../editing/RecordEditor';
 
 export function CareTypeField() {
   const { t } = useTranslation();

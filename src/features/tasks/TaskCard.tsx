@@ -1,9 +1,9 @@
 // One open task. Every action has a button; a swipe is only a shortcut to the same ones.
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TaskRow } from '@/db/tasks';
+import { openEditor } from '@/frames/navigation';
 import { taskName } from '@/lib/schedule';
 import { spacing } from '@/theme';
 import { ButtonRow } from '@/ui/Button';
@@ -13,7 +13,6 @@ import { SwipeRow } from '@/ui/SwipeRow';
 import { Text } from '@/ui/Text';
 import { Touch } from '@/ui/Touch';
 
-import { openEditor } from '../shell/navigation';
 import { describeDue } from './logs';
 
 interface Props {
@@ -76,9 +75,6 @@ function Face({
 
 export function TaskCard(props: Props) {
   const { onDelete, onSkip, onDone } = props;
-  // The gestures cost more to load and set up than the card does to draw, so they follow it.
-  const canSwipe = useDeferredValue(true, false);
-  if (!canSwipe) return <Face {...props} isSwiping={false} />;
 
   return (
     <SwipeRow shortcuts={{ 'trash-2': onDelete, 'skip-forward': onSkip, check: onDone }}>

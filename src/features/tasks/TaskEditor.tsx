@@ -1,15 +1,15 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
+import { ChoiceField, DateField, NumberField, useFormField } from '@/frames/editor/fields';
+import { LookupField } from '@/frames/editor/LookupField';
+import { caveLookup, wheelLookup } from '@/frames/editor/lookups';
+import { RecordEditor } from '@/frames/editor/RecordEditor';
 import { type CareTask, TARGET_TYPES } from '@/lib/model';
 import { useReminderPermission } from '@/state/reminders';
 import { Checkbox } from '@/ui/Checkbox';
 import { FieldRow } from '@/ui/form/Labelled';
 
-import { ChoiceField, DateField, NumberField, useFormField } from '../editing/fields';
-import { LookupField } from '../editing/LookupField';
-import { caveLookup, wheelLookup } from '../editing/lookups';
-import { RecordEditor } from '../editing/RecordEditor';
 import { CareTypeField } from './CareEditor';
 
 function TargetFields() {

@@ -7,6 +7,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { closeTasks } from '@/actions/tasks';
 import { countDueTasks, listOpenTasks } from '@/db/tasks';
 import { pulseSuccess } from '@/device/haptics';
+import { useDelete } from '@/frames/DeleteButton';
+import { PagedList } from '@/frames/list/PagedList';
+import { openEditor } from '@/frames/navigation';
+import { useRunOnce } from '@/frames/useRunOnce';
 import { formatDay } from '@/lib/days';
 import { dotted } from '@/lib/figures';
 import { dueGroup } from '@/lib/schedule';
@@ -18,10 +22,6 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/Toasts';
 
-import { useDelete } from '../records/DeleteButton';
-import { PagedList } from '../records/PagedList';
-import { openEditor } from '../shell/navigation';
-import { useGuarded } from '../shell/useGuarded';
 import { RemindersOff } from './RemindersOff';
 import { TaskCard } from './TaskCard';
 
@@ -31,11 +31,11 @@ const DOUBLE_TAP_MS = 400;
 function useCloseTask() {
   const { t } = useTranslation();
   const change = useChange();
-  const guarded = useGuarded();
+  const runOnce = useRunOnce();
   const isSettling = useRef(false);
 
   return (id: string, state: 'done' | 'skipped') =>
-    guarded(async () => {
+    runOnce(async () => {
       if (isSettling.current) return;
       isSettling.current = true;
       setTimeout(() => (isSettling.current = false), DOUBLE_TAP_MS);

@@ -1,11 +1,10 @@
 // A wheel's or a cave's care: what is planned, and what has been done.
 import { listCareEvents } from '@/db/careEvents';
 import { listOpenTasks, type TaskRow } from '@/db/tasks';
+import { entriesOf, type Log } from '@/frames/detail/log';
 import { t } from '@/i18n';
 import { formatDay, formatInstant } from '@/lib/days';
 import { dotted } from '@/lib/figures';
-
-import { entriesOf, type Log } from '../records/log';
 
 export const describeDue = ({ dueOn, repeatDays }: TaskRow): string =>
   dotted(

@@ -4,6 +4,7 @@ import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { goBack } from '@/frames/navigation';
 import type { Comparison } from '@/lib/trials/comparison';
 import { differingInputs, tableOf, withoutAgreement } from '@/lib/trials/table';
 import { spacing } from '@/theme';
@@ -16,7 +17,6 @@ import { themed } from '@/ui/styles';
 import { Text } from '@/ui/Text';
 import { useLayout } from '@/ui/useLayout';
 
-import { goBack } from '../shell/navigation';
 import { ChangeChart } from './ChangeChart';
 import { TableBody } from './TableBody';
 import { TableHeadings } from './TableHeadings';

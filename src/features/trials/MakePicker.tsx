@@ -5,6 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listMakes } from '@/db/makes';
+import { NoMatches, PagedList } from '@/frames/list/PagedList';
+import { goBack } from '@/frames/navigation';
 import { TRIAL_SIZE } from '@/lib/trials/comparison';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { useConfirm } from '@/ui/Dialogs';
@@ -13,8 +15,6 @@ import { SearchBox } from '@/ui/form/SearchBox';
 import { Notice } from '@/ui/Notice';
 
 import { MakeListRow } from '../makes/MakeListRow';
-import { NoMatches, PagedList } from '../records/PagedList';
-import { goBack } from '../shell/navigation';
 
 interface Props {
   ids: string[];

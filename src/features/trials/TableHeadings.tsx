@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View, type ViewStyle } from 'react-native';
 
+import { useOpenInStack } from '@/frames/navigation';
 import { formatDay } from '@/lib/days';
 import { dotted } from '@/lib/figures';
 import type { Comparison } from '@/lib/trials/comparison';
@@ -13,7 +14,6 @@ import { themed } from '@/ui/styles';
 import { Text } from '@/ui/Text';
 import { Touch } from '@/ui/Touch';
 
-import { useOpenLinked } from '../shell/navigation';
 import type { TableFrame } from './useTableFrame';
 
 const MARKER_WIDTH = 18;
@@ -30,7 +30,7 @@ export function TableHeadings({
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const openLinked = useOpenLinked();
+  const openInStack = useOpenInStack();
   const { scrollX, body, label, column } = frame;
   const room = column - 2 * spacing.sm;
   const translateX = useMemo(() => Animated.multiply(scrollX, -1), [scrollX]);
@@ -50,7 +50,7 @@ export function TableHeadings({
                 key={make.id}
                 role="link"
                 aria-label={makeName(make)}
-                onPress={() => openLinked({ kind: 'make', id: make.id })}
+                onPress={() => openInStack({ kind: 'make', id: make.id })}
                 onFocus={({ target }) =>
                   isKeyboardFocus(target) && body.current?.scrollTo({ x: index * column })
                 }

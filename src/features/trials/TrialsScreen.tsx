@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Session } from '@/db/database';
 import { makeHistories } from '@/db/trials';
+import { Loaded } from '@/frames/detail/Loaded';
 import { compareMakes, type MakeHistory, TRIAL_SIZE, withBaseline } from '@/lib/trials/comparison';
 import { useRead } from '@/state/queries';
 import { EmptyState } from '@/ui/EmptyState';
@@ -12,7 +13,6 @@ import { Page } from '@/ui/Page';
 import { Panes } from '@/ui/Panes';
 import { useLayout } from '@/ui/useLayout';
 
-import { Loaded } from '../records/Loaded';
 import { ComparisonView } from './ComparisonView';
 import { MakePicker } from './MakePicker';
 import { type TrialChoice, useTrialChoice } from './useTrialChoice';

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { files } from '@/device/files';
 import { now } from '@/device/system';
+import { useRunOnce } from '@/frames/useRunOnce';
 import { fileTime } from '@/lib/backup/write';
 import { dayOf } from '@/lib/days';
 import type { Comparison } from '@/lib/trials/comparison';
 import { comparisonCsv } from '@/lib/trials/csv';
 import { comparisonSummary } from '@/lib/trials/summary';
 import type { ButtonProps } from '@/ui/Button';
-
-import { useGuarded } from '../shell/useGuarded';
 
 function writeReport(comparison: Comparison) {
   const time = now();
@@ -23,9 +22,9 @@ function writeReport(comparison: Comparison) {
 
 export function useReportButtons(comparison: Comparison): ButtonProps[] {
   const { t } = useTranslation();
-  const guarded = useGuarded();
+  const runOnce = useRunOnce();
   const share = (file: 'csv' | 'summary') =>
-    guarded(() => files.share(writeReport(comparison)[file]));
+    runOnce(() => files.share(writeReport(comparison)[file]));
   return [
     { label: t('trials.shareSummary'), onPress: () => share('summary') },
     { label: t('trials.export'), look: 'main', onPress: () => share('csv') },

@@ -5,19 +5,18 @@ import pickBy from 'lodash/pickBy';
 import { useRef } from 'react';
 
 import { recordToEdit } from '@/actions/editable';
+import { LookupField } from '@/frames/editor/LookupField';
+import { makeLookup } from '@/frames/editor/lookups';
+import { useRunOnce } from '@/frames/useRunOnce';
 import type { Fields } from '@/lib/entities';
 import { useDatabase } from '@/state/WorkspaceProvider';
-
-import { LookupField } from '../editing/LookupField';
-import { makeLookup } from '../editing/lookups';
-import { useGuarded } from '../shell/useGuarded';
 
 const FROM_MAKE = ['label', 'formedOn', 'shape', 'status', 'caveId'];
 
 export function MakeField() {
   const { initialValues, setValues } = useFormikContext<Fields>();
   const database = useDatabase();
-  const guarded = useGuarded();
+  const runOnce = useRunOnce();
   const defaults = useRef(initialValues);
 
   const followMake = async (makeId: string) => {
@@ -34,7 +33,7 @@ export function MakeField() {
     <LookupField
       name="makeId"
       lookup={makeLookup}
-      onChanged={(makeId) => guarded(() => followMake(makeId))}
+      onChanged={(makeId) => runOnce(() => followMake(makeId))}
     />
   );
 }

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { DateField, NumberField } from '@/frames/editor/fields';
+import { RecordEditor } from '@/frames/editor/RecordEditor';
 import { formatDay } from '@/lib/days';
 import { grams } from '@/lib/figures';
 import { FieldRow } from '@/ui/form/Labelled';
-
-import { DateField, NumberField } from '../editing/fields';
-import { RecordEditor } from '../editing/RecordEditor';
 
 export function WeighingEditor() {
   const { t } = useTranslation();

@@ -2,6 +2,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { findWheel, type WheelRow } from '@/db/wheels';
+import { DetailPage } from '@/frames/detail/DetailPage';
+import { Loaded } from '@/frames/detail/Loaded';
+import { LogCard } from '@/frames/detail/LogCard';
+import { openEditor, useOpenInStack } from '@/frames/navigation';
 import { formatSigned } from '@/i18n/numbers';
 import { formatDay } from '@/lib/days';
 import { dotted, grams, PLACES } from '@/lib/figures';
@@ -14,10 +18,6 @@ import { Facts } from '@/ui/Fact';
 import { FigureCard } from '@/ui/FigureCard';
 
 import { NotesCards } from '../notes/NotesCards';
-import { DetailPage } from '../records/DetailPage';
-import { Loaded } from '../records/Loaded';
-import { LogCard } from '../records/LogCard';
-import { openEditor, useOpenLinked } from '../shell/navigation';
 import { CareCards } from '../tasks/CareCards';
 import { weighingLog } from './logs';
 import { wheelAge } from './wheelAge';
@@ -42,7 +42,7 @@ function ChangeCard({ wheel: { change, originalMassG } }: { wheel: WheelRow }) {
 
 function AboutCard({ wheel }: { wheel: WheelRow }) {
   const { t } = useTranslation();
-  const openLinked = useOpenLinked();
+  const openInStack = useOpenInStack();
   const { caveId } = wheel;
   return (
     <Card title={t('records.details')}>
@@ -51,12 +51,12 @@ function AboutCard({ wheel }: { wheel: WheelRow }) {
           {
             label: t('fields.makeId'),
             detail: dotted(wheel.recipeName, formatDay(wheel.makeDate)),
-            onPress: () => openLinked({ kind: 'make', id: wheel.makeId }),
+            onPress: () => openInStack({ kind: 'make', id: wheel.makeId }),
           },
           {
             label: t('fields.caveId'),
             detail: wheel.caveName ?? t('wheels.noCave'),
-            onPress: caveId ? () => openLinked({ kind: 'cave', id: caveId }) : undefined,
+            onPress: caveId ? () => openInStack({ kind: 'cave', id: caveId }) : undefined,
           },
           { label: t('fields.originalMassG'), figure: grams(wheel.originalMassG) },
           { label: t('fields.formedOn'), figure: formatDay(wheel.formedOn) },

@@ -1,15 +1,15 @@
 // The mass comes first and takes the focus: everything else has a default.
 import { useTranslation } from 'react-i18next';
 
+import { ChoiceField, DateField, NumberField, TextField } from '@/frames/editor/fields';
+import { LookupField } from '@/frames/editor/LookupField';
+import { caveLookup, makeLookup } from '@/frames/editor/lookups';
+import { RecordEditor } from '@/frames/editor/RecordEditor';
 import { grams } from '@/lib/figures';
 import { STATUSES } from '@/lib/model';
 import { useEditorRequest } from '@/state/useEditorStart';
 import { FieldRow } from '@/ui/form/Labelled';
 
-import { ChoiceField, DateField, NumberField, TextField } from '../editing/fields';
-import { LookupField } from '../editing/LookupField';
-import { caveLookup, makeLookup } from '../editing/lookups';
-import { RecordEditor } from '../editing/RecordEditor';
 import { MakeField } from './MakeField';
 
 export function WheelEditor() {

@@ -11,6 +11,9 @@ import {
   type WheelFilter,
   type WheelRow,
 } from '@/db/wheels';
+import type { ListProps } from '@/frames/list/ListScreen';
+import { NoMatches, PagedList } from '@/frames/list/PagedList';
+import { openEditor, openFromList } from '@/frames/navigation';
 import { dotted, gramsChange, percentChange } from '@/lib/figures';
 import { STATUSES } from '@/lib/model';
 import { useRemembered } from '@/state/memory';
@@ -21,9 +24,6 @@ import { EmptyState } from '@/ui/EmptyState';
 import { SearchBox } from '@/ui/form/SearchBox';
 import { ListRow } from '@/ui/ListRow';
 
-import { NoMatches, PagedList } from '../records/PagedList';
-import { openEditor, openFromList } from '../shell/navigation';
-import type { ListProps } from '../shell/Stacks';
 import { wheelAge } from './wheelAge';
 
 const FILTERS = ['active', 'all', ...STATUSES] as const;

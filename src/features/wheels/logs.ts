@@ -1,12 +1,11 @@
 // The wheels of a make or a cave, and a wheel's weighings.
 import { listWeighings } from '@/db/weighings';
 import { listWheelsOf } from '@/db/wheels';
+import { entriesOf, type Log } from '@/frames/detail/log';
 import { t } from '@/i18n';
 import { daysBetween, formatDay } from '@/lib/days';
 import { changeFigure, dotted, grams } from '@/lib/figures';
 import { changeOf } from '@/lib/weightChange';
-
-import { entriesOf, type Log } from '../records/log';
 
 export const wheelLog: Log = {
   name: 'wheels',

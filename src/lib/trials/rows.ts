@@ -12,7 +12,7 @@ import { CARE_TYPES, STATUSES } from '../model';
 import type { AgedChange, ComparedMake, Comparison, Composition, Span } from './comparison';
 import { toleranceAt } from './sameAge';
 
-export interface Reading {
+export interface CellValue {
   text: string;
   /** Set where there is nothing to compare: the text then says why. */
   isMissing?: boolean;
@@ -24,7 +24,7 @@ export interface Reading {
 export interface RowSpec {
   key: string;
   label: string;
-  read(make: ComparedMake): Reading;
+  read(make: ComparedMake): CellValue;
   /** A choice of milk or process, marked where it is not the baseline's. */
   isInput?: boolean;
 }
@@ -35,12 +35,12 @@ export interface SectionSpec {
   rows: RowSpec[];
 }
 
-const missing = (text: string = t('trials.notRecorded')): Reading => ({ text, isMissing: true });
+const missing = (text: string = t('trials.notRecorded')): CellValue => ({ text, isMissing: true });
 
-const words = (...texts: string[]): Reading =>
+const words = (...texts: string[]): CellValue =>
   texts.some(Boolean) ? { text: texts.join(', ') } : missing();
 
-function figure(amount: Amount | null, unit: string, places?: number): Reading {
+function figure(amount: Amount | null, unit: string, places?: number): CellValue {
   if (amount === null) return missing();
   const value = places === undefined ? new Big(amount) : rounded(amount, places);
   return { text: measure(value, unit, places), shown: { value, places, unit } };
@@ -49,7 +49,7 @@ function figure(amount: Amount | null, unit: string, places?: number): Reading {
 export const agesText = ({ from, to }: Span): string =>
   from === to ? t('trials.day', { from }) : t('trials.days', { from, to });
 
-function change(aged: AgedChange | null, make: ComparedMake, whenNone: string): Reading {
+function change(aged: AgedChange | null, make: ComparedMake, whenNone: string): CellValue {
   if (!aged) return missing(whenNone);
   const coverage = t('trials.coverage', { weighed: aged.weighed, count: make.wheels.length });
   return {
@@ -59,7 +59,7 @@ function change(aged: AgedChange | null, make: ComparedMake, whenNone: string): 
   };
 }
 
-function share(part: Composition | null, make: ComparedMake): Reading {
+function share(part: Composition | null, make: ComparedMake): CellValue {
   if (!part) return missing();
   const whole = make.yield.litres;
   const note = t('trials.partOfMilk', { part: litres(part.litres), whole: litres(whole) });
@@ -113,9 +113,9 @@ const inputRows = (): RowSpec[] => [
   input('animal', (make) => words(...make.animals.map((animal) => t(`animals.${animal}`)))),
   input('treatment', ({ treatments }) => {
     const known = treatments.filter((treatment) => treatment !== 'unknown');
-    const reading = words(...known.map((treatment) => t(`treatments.${treatment}`)));
+    const value = words(...known.map((treatment) => t(`treatments.${treatment}`)));
     const isPartial = known.length > 0 && known.length < treatments.length;
-    return { ...reading, note: isPartial ? t('trials.partUnknown') : undefined };
+    return { ...value, note: isPartial ? t('trials.partUnknown') : undefined };
   }),
   input('fat', (make) => share(make.fat, make)),
   input('protein', (make) => share(make.protein, make)),

@@ -7,9 +7,9 @@ import { formatSigned } from '@/i18n/numbers';
 import { formatDay } from '../days';
 import { withUnit } from '../figures';
 import type { Comparison } from './comparison';
-import { type Reading, type RowSpec, type SectionSpec, sectionsOf } from './rows';
+import { type CellValue, type RowSpec, sectionsOf, type SectionSpec } from './rows';
 
-export interface Cell extends Reading {
+export interface Cell extends CellValue {
   /** From the baseline's figure, where both have one and they are not equal. */
   delta?: string;
   /** A choice of milk or process that is not the baseline's. */
@@ -27,20 +27,20 @@ export interface TableRow {
 
 export type TableSection = Omit<SectionSpec, 'rows'> & { rows: TableRow[] };
 
-function deltaFrom(base: Reading | undefined, { shown }: Reading): string | undefined {
+function deltaFrom(base: CellValue | undefined, { shown }: CellValue): string | undefined {
   if (!shown || !base?.shown || shown.value.eq(base.shown.value)) return undefined;
   return withUnit(formatSigned(shown.value.minus(base.shown.value), shown.places), shown.unit);
 }
 
 function fillRow({ key, label, read, isInput = false }: RowSpec, comparison: Comparison): TableRow {
-  const readings = comparison.makes.map(read);
-  const base = readings[comparison.baseline];
-  const cells = readings.map((reading) => ({
-    ...reading,
-    delta: deltaFrom(base, reading),
-    isMarked: isInput && !reading.isMissing && !base?.isMissing && reading.text !== base?.text,
+  const values = comparison.makes.map(read);
+  const base = values[comparison.baseline];
+  const cells = values.map((value) => ({
+    ...value,
+    delta: deltaFrom(base, value),
+    isMarked: isInput && !value.isMissing && !base?.isMissing && value.text !== base?.text,
   }));
-  const recorded = readings.filter((reading) => !reading.isMissing);
+  const recorded = values.filter((value) => !value.isMissing);
   return { key, label, cells, isInput, differs: uniq(recorded.map(({ text }) => text)).length > 1 };
 }
 

@@ -1,1 +1,1 @@
-export { Linked as default } from '@/features/records/Linked';
+export { RecordOrLogScreen as default } from '@/shell/RecordOrLogScreen';

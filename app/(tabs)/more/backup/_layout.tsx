@@ -1,4 +1,4 @@
-import { TabStack } from '@/features/shell/Stacks';
+import { TabStack } from '@/shell/Stacks';
 
 // A screen reached by a link has Backup beneath it, for Back to return to.
 export const unstable_settings = { anchor: 'index' };

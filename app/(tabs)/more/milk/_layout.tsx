@@ -1,7 +1,7 @@
 import { LotsList } from '@/features/milk/LotsList';
-import { ListStack } from '@/features/shell/Stacks';
+import { ListStack } from '@/shell/Stacks';
 
-export { Crashed as ErrorBoundary } from '@/features/shell/Crashed';
+export { Crashed as ErrorBoundary } from '@/shell/Crashed';
 
 // A screen reached by a link has the list beneath it, for Back to return to.
 export const unstable_settings = { anchor: 'index' };

@@ -31,11 +31,6 @@ const Bar = memo(function Bar({ navigation, active }: BarProps) {
   const open = (name: TabName) => {
     const route = navigation.getState().routes.find((each) => each.name === name);
     if (!route) return;
-    // A comparison opened from a make stands alone in More; the tab itself leads to the menu.
-    const stack = route.state ?? (route.params as Pick<typeof route, 'state'> | undefined)?.state;
-    if (stack?.routes[0]?.name === 'trials') {
-      return navigation.navigate(route.name, { state: { routes: [{ name: 'index' }] } });
-    }
     // The tab's stack hears this, and returns to its list if it was already showing.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (name !== active) navigation.navigate(route.name);

@@ -1,7 +1,6 @@
 // Where taps lead. A link between records stays on the current tab's stack, so that Back retraces
 // it step by step.
 import { router, useRoute } from 'expo-router';
-import { CommonActions, useNavigation } from 'expo-router/react-navigation';
 import { createContext, use } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -54,7 +53,7 @@ export function useBack(): (() => void) | undefined {
 }
 
 /** `kind` is a kind of record, or the name of a log together with the kind that it is `of`. */
-export function useOpenLinked() {
+export function useOpenInStack() {
   const stack = use(StackContext);
   return (params: { kind: string; id: string; of?: string }) =>
     open(() => router.push({ pathname: `${stack}/[kind]/[id]`, params }));
@@ -62,13 +61,6 @@ export function useOpenLinked() {
 
 export function useOpenTrials() {
   const stack = use(StackContext);
-  const navigation = useNavigation();
-  return (makeIds: string[]) => {
-    const params = { makes: makeIds.join(',') };
-    if (stack.startsWith('/more')) return router.push({ pathname: '/more/trials', params });
-    // With nothing beneath it in More, Back returns to the make that it was opened from.
-    navigation.dispatch(
-      CommonActions.navigate('more', { state: { routes: [{ name: 'trials', params }] } })
-    );
-  };
+  return (makeIds: string[]) =>
+    open(() => router.push({ pathname: `${stack}/trials`, params: { makes: makeIds.join(',') } }));
 }

@@ -2,11 +2,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PagedQuery } from '@/db/paging';
-import { usePages } from '@/state/queries';
+import { usePagedRows } from '@/state/queries';
 import { EmptyState } from '@/ui/EmptyState';
 
+import { ReadFailure } from '../ReadFailure';
 import { ListScreen, type ListScreenProps } from './ListScreen';
-import { ReadFailure } from './ReadFailure';
 
 interface Props<Args, Row> extends Omit<ListScreenProps<Row>, 'rows' | 'onEndReached'> {
   query: PagedQuery<Args, Row>;
@@ -19,7 +19,7 @@ export function PagedList<Args, Row extends { id: string }>({
   controls,
   ...list
 }: Props<Args, Row>) {
-  const pages = usePages(query, args);
+  const pages = usePagedRows(query, args);
   return (
     <ListScreen
       {...list}

@@ -3,11 +3,11 @@ import { Stack } from 'expo-router';
 import isEmpty from 'lodash/isEmpty';
 import { type ComponentProps, type ComponentType, memo } from 'react';
 
+import type { ListProps } from '@/frames/list/ListScreen';
+import { type ListPath, StackContext, type StackPath } from '@/frames/navigation';
 import { Panes } from '@/ui/Panes';
 import { useLayout } from '@/ui/useLayout';
 import { useReducedMotion } from '@/ui/useReducedMotion';
-
-import { type ListPath, StackContext, type StackPath } from './navigation';
 
 interface StackProps {
   path: StackPath;
@@ -32,11 +32,6 @@ export function TabStack({ path, layout }: StackProps) {
   );
 }
 
-export interface ListProps {
-  /** The record whose detail is showing beside the list. */
-  openId?: string;
-}
-
 type WithList = { List: ComponentType<ListProps> };
 
 /** The stack's layout runs on every step in the stack, and most leave the list as it is. */
@@ -51,10 +46,14 @@ export function ListStack({ path, List }: WithList & { path: ListPath }) {
       path={path}
       layout={({ state, children }) => {
         const opened = isWide ? state.routes.find((route) => route.name === '[id]') : undefined;
-        const front = state.routes[state.index]?.name === 'index' ? 'list' : 'detail';
+        const top = state.routes[state.index]?.name;
         const openId = (opened?.params as { id?: string } | undefined)?.id;
         return (
-          <Panes front={front} list={<SteadyList List={List} openId={openId} />}>
+          <Panes
+            front={top === 'index' ? 'list' : 'detail'}
+            isListFolded={top === 'trials'}
+            list={<SteadyList List={List} openId={openId} />}
+          >
             {children}
           </Panes>
         );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { explainFailure } from '@/lib/problems';
 import { useConfirm } from '@/ui/Dialogs';
 
-export function useGuarded() {
+export function useRunOnce() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const isRunning = useRef(false);

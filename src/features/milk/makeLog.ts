@@ -1,9 +1,8 @@
 // The makes that drew on a milk lot.
 import { listMakesOfLot } from '@/db/makes';
+import { entriesOf, type Log } from '@/frames/detail/log';
 import { formatDay } from '@/lib/days';
 import { dotted, litres, yieldWithUnit } from '@/lib/figures';
-
-import { entriesOf, type Log } from '../records/log';
 
 export const makeLog: Log = {
   name: 'makes',

@@ -3,23 +3,23 @@ import isEqual from 'lodash/isEqual';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePages } from '@/state/queries';
+import { usePagedRows } from '@/state/queries';
 import { type ButtonProps, ButtonRow } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Facts } from '@/ui/Fact';
 import { Text } from '@/ui/Text';
 
-import { type EditorName, openEditor, useOpenLinked } from '../shell/navigation';
+import { type EditorName, openEditor, useOpenInStack } from '../navigation';
+import { ReadFailure } from '../ReadFailure';
 import { type OwnedLog, useOpenEntry } from './log';
-import { ReadFailure } from './ReadFailure';
 
 /** Redrawn when its own entries change, and not whenever its owner does. */
 const Entries = memo(function Entries({ log, owner, shown }: OwnedLog & { shown: number }) {
   const { t } = useTranslation();
-  const { rows, hasMore, query } = usePages(log.entries, owner, shown);
+  const { rows, hasMore, query } = usePagedRows(log.entries, owner, shown);
   const openEntry = useOpenEntry(log);
-  const openLinked = useOpenLinked();
-  const showAll = () => openLinked({ kind: log.name, id: owner.id, of: owner.kind });
+  const openInStack = useOpenInStack();
+  const showAll = () => openInStack({ kind: log.name, id: owner.id, of: owner.kind });
 
   return (
     <>

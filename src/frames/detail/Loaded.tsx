@@ -9,8 +9,8 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Page } from '@/ui/Page';
 import { useColours } from '@/ui/styles';
 
-import { goBack, useBack } from '../shell/navigation';
-import { ReadFailure } from './ReadFailure';
+import { goBack, useBack } from '../navigation';
+import { ReadFailure } from '../ReadFailure';
 
 function Blank() {
   return <View style={{ flex: 1, backgroundColor: useColours().page }} />;

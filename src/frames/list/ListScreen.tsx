@@ -1,7 +1,7 @@
 // A screen that is one long list. Only the rows in view are mounted.
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import isEqual from 'lodash/isEqual';
-import { type ReactElement, type ReactNode, memo, useCallback, useRef } from 'react';
+import { memo, type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { View } from 'react-native';
 
 import { useMemorySlot } from '@/state/memory';
@@ -9,11 +9,17 @@ import { sizes, spacing } from '@/theme';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { FloatingButton, useFloatingClearance } from '@/ui/FloatingButton';
 import { Header, type HeaderProps } from '@/ui/Header';
+import { DISMISS_ON_DRAG } from '@/ui/KeyboardScroll';
 import { themed } from '@/ui/styles';
 import { useLayout } from '@/ui/useLayout';
 
-import { Room } from './Room';
+import { MountedWhileSized } from './MountedWhileSized';
 import { RowFrame } from './RowFrame';
+
+export interface ListProps {
+  /** The record whose detail is showing beside the list. */
+  openId?: string;
+}
 
 export interface ListScreenProps<Row> {
   /** Under which its scroll position is remembered. */
@@ -69,7 +75,7 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
   return (
     <View style={styles.page}>
       <View style={styles.column}>
-        <Room>
+        <MountedWhileSized>
           <FlashList
             ref={list}
             tabIndex={0}
@@ -90,13 +96,14 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
             contentContainerStyle={{ paddingBottom: floats ? clearance : spacing.sm }}
             maintainVisibleContentPosition={UNANCHORED}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode={DISMISS_ON_DRAG}
             onEndReached={onEndReached}
             onEndReachedThreshold={1}
             onLoad={returnToPlace}
             onScroll={({ nativeEvent }) => place.remember(nativeEvent.contentOffset.y)}
             drawDistance={DRAW_DISTANCE}
           />
-        </Room>
+        </MountedWhileSized>
         {action && floats && <FloatingButton {...action} />}
       </View>
     </View>

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { afterGoingBack, holdPage } from '@/device/browserHistory';
 import { useConfirm } from '@/ui/Dialogs';
 
-import { goBack } from '../shell/navigation';
+import { goBack } from '../navigation';
 
 /** Gives the way to leave without being asked. `next` runs once the editor has gone. */
 export function useLeaveGuard(hasChanges: boolean): (next?: () => void) => void {

@@ -5,9 +5,9 @@ import { dotted } from '@/lib/figures';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 
-import { goBack } from '../shell/navigation';
+import { PagedList } from '../list/PagedList';
+import { goBack } from '../navigation';
 import { type OwnedLog, useOpenEntry } from './log';
-import { PagedList } from './PagedList';
 
 export function LogScreen({ log, owner }: OwnedLog) {
   const { t } = useTranslation();

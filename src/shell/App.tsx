@@ -8,8 +8,8 @@ import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RestoreInProgress } from '@/features/backup/RestoreInProgress';
 import { i18n } from '@/i18n';
-import { ENTITIES } from '@/lib/entities';
 import { MemoryProvider } from '@/state/memory';
 import { useCatchUp } from '@/state/queries';
 import { ReminderKeeper } from '@/state/reminders';
@@ -21,7 +21,6 @@ import { ColoursProvider, useColours } from '@/ui/styles';
 import { Toasts } from '@/ui/Toasts';
 import { useAppFonts } from '@/ui/useAppFonts';
 
-import { RestoreInProgress } from '../backup/RestoreInProgress';
 import { CannotOpen } from './CannotOpen';
 
 void preventAutoHideAsync();
@@ -34,16 +33,7 @@ const seeThrough = {
 
 const sheetOptions = { presentation: 'transparentModal', animation: 'none' } as const;
 
-/** Under Metro's inlineRequires, naming an import runs its module. Nearly any tap needs this one. */
-function useModelWarmUp(): void {
-  useEffect(() => {
-    const afterFirstScreen = setTimeout(() => ENTITIES, 300);
-    return () => clearTimeout(afterFirstScreen);
-  }, []);
-}
-
 function Screens() {
-  useModelWarmUp();
   useCatchUp();
   return (
     <ThemeProvider value={seeThrough}>

@@ -4,7 +4,7 @@ import type { Owner } from '@/db/records';
 import type { en } from '@/i18n/en';
 import type { FactProps } from '@/ui/Fact';
 
-import { type EditorName, openEditor, useOpenLinked } from '../shell/navigation';
+import { type EditorName, openEditor, useOpenInStack } from '../navigation';
 
 type Entry = Omit<FactProps, 'onPress'> & { id: string };
 
@@ -25,12 +25,12 @@ export function entriesOf<Row extends { id: string }>(
   query: PagedQuery<Owner, Row>,
   describe: (row: Row, owner: Owner) => Omit<Entry, 'id'>
 ): Log['entries'] {
-  return async (session, owner, page) =>
-    (await query(session, owner, page)).map((row) => ({ id: row.id, ...describe(row, owner) }));
+  return async (session, owner, range) =>
+    (await query(session, owner, range)).map((row) => ({ id: row.id, ...describe(row, owner) }));
 }
 
 export function useOpenEntry({ opens }: Log) {
-  const openLinked = useOpenLinked();
+  const openInStack = useOpenInStack();
   return (id: string) =>
-    'editor' in opens ? openEditor(opens.editor, { id }) : openLinked({ ...opens, id });
+    'editor' in opens ? openEditor(opens.editor, { id }) : openInStack({ ...opens, id });
 }

@@ -8,7 +8,7 @@ import { type StartLoader, useEditorStart } from '@/state/useEditorStart';
 import { Notice } from '@/ui/Notice';
 import { Sheet, SheetBody } from '@/ui/Sheet';
 
-import { goBack } from '../shell/navigation';
+import { goBack } from '../navigation';
 
 interface Props<Start> {
   title: string;

@@ -17,15 +17,13 @@ import { Text } from '@/ui/Text';
 import { toast } from '@/ui/Toasts';
 import { announce } from '@/ui/useAnnouncement';
 
-import { DeleteButton, type Deletion } from '../records/DeleteButton';
+import { DeleteButton, type Deletion } from '../DeleteButton';
 import { EditorContext, FieldOrder } from './fieldOrder';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface Props<Values, Data> {
   entity: Entity;
   save(session: Session, data: Data): Promise<Outcome>;
-  /** Awaited after a save, before the editor closes. */
-  beforeClosing?(data: Data): Promise<void>;
   /** Runs once the editor has closed. */
   afterSave?(data: Data): void;
   initialValues: Values;
@@ -86,7 +84,6 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
     if (!saved) isSaving.current = false;
     else if (instead) instead(saved);
     else {
-      await props.beforeClosing?.(saved);
       leave(afterSave && (() => afterSave(saved)));
       toast(t('common.saved'));
     }

@@ -2,8 +2,9 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { goBack } from '@/frames/navigation';
+
 import { DeadEnd } from './DeadEnd';
-import { goBack } from './navigation';
 
 export function Crashed({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { Button } from '@/ui/Button';
 import { useConfirm } from '@/ui/Dialogs';
 import { toast } from '@/ui/Toasts';
 
-import { useGuarded } from '../shell/useGuarded';
+import { useRunOnce } from './useRunOnce';
 
 export interface Deletion {
   entity: Entity;
@@ -23,10 +23,10 @@ export function useDelete() {
   const database = useDatabase();
   const change = useChange();
   const confirm = useConfirm();
-  const guarded = useGuarded();
+  const runOnce = useRunOnce();
 
   return ({ entity, id, onDeleted }: Deletion) =>
-    guarded(async () => {
+    runOnce(async () => {
       const others = countedRecords(
         await database.read((session) => planDelete(session, entity, [id]))
       );

@@ -7,8 +7,8 @@ import type { Entity } from '@/lib/entities';
 import { Button } from '@/ui/Button';
 import { Page } from '@/ui/Page';
 
-import { openEditor, useBack } from '../shell/navigation';
-import { DeleteButton } from './DeleteButton';
+import { DeleteButton } from '../DeleteButton';
+import { openEditor, useBack } from '../navigation';
 
 const ENTITY_OF: Record<Owner['kind'], Entity> = {
   make: 'makes',

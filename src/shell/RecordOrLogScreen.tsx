@@ -2,18 +2,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ComponentType, createElement } from 'react';
 
-import { CaveDetail } from '../caves/CaveDetail';
-import { readingLog } from '../caves/readingLog';
-import { MakeDetail } from '../makes/MakeDetail';
-import { makeLog } from '../makes/makeLog';
-import { LotDetail } from '../milk/LotDetail';
-import { observationLog, tastingLog } from '../notes/logs';
-import { saltLog } from '../salt/saltLog';
-import { NotFound } from '../shell/NotFound';
-import { careLog, taskLog } from '../tasks/logs';
-import { weighingLog, wheelLog } from '../wheels/logs';
-import { WheelDetail } from '../wheels/WheelDetail';
-import { LogScreen } from './LogScreen';
+import { CaveDetail } from '@/features/caves/CaveDetail';
+import { readingLog } from '@/features/caves/readingLog';
+import { MakeDetail } from '@/features/makes/MakeDetail';
+import { LotDetail } from '@/features/milk/LotDetail';
+import { makeLog } from '@/features/milk/makeLog';
+import { observationLog, tastingLog } from '@/features/notes/logs';
+import { saltLog } from '@/features/salt/saltLog';
+import { careLog, taskLog } from '@/features/tasks/logs';
+import { weighingLog, wheelLog } from '@/features/wheels/logs';
+import { WheelDetail } from '@/features/wheels/WheelDetail';
+import { LogScreen } from '@/frames/detail/LogScreen';
+
+import { NotFound } from './NotFound';
 
 const DETAILS = new Map<string, ComponentType<{ id: string }>>([
   ['make', MakeDetail],
@@ -34,7 +35,7 @@ const LOGS = [
   tastingLog,
 ];
 
-export function Linked() {
+export function RecordOrLogScreen() {
   const { kind, id, of } = useLocalSearchParams<{ kind: string; id: string; of?: string }>();
   const detail = DETAILS.get(kind);
   if (detail) return createElement(detail, { id });

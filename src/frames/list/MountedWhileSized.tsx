@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-export function Room({ children }: { children: ReactNode }) {
+export function MountedWhileSized({ children }: { children: ReactNode }) {
   const frame = useRef<View>(null);
   const isFocused = useIsFocused();
   const [hasSize, setHasSize] = useState(isFocused);
