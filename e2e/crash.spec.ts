@@ -11,24 +11,39 @@ import { expect, test } from './test';
 const large = (seed) =>
   synthetic({ seed, makes: 500, wheels: 2000, weighings: 10_000, readings: 55_000 });
 
+/**
+ * Runs in the page. Once a transaction has begun, it keeps a statement that starts with `sql` from
+ * reaching SQLite's worker, so that the kill is known to land before the commit.
+ */
+function stallAt(sql) {
+  const post = Worker.prototype.postMessage;
+  let hasBegun = false;
+  Worker.prototype.postMessage = function (message) {
+    const source = message.data?.source ?? '';
+    hasBegun ||= source === 'BEGIN IMMEDIATE';
+    if (hasBegun && source.startsWith(sql)) window.isStalled = true;
+    else post.call(this, message);
+  };
+}
+
+const stalled = (page) => page.waitForFunction('window.isStalled');
+const nearlyDone = (page) =>
+  page.waitForFunction(() => {
+    const bar = document.querySelector('[role=progressbar]');
+    return !bar || Number(bar.getAttribute('aria-valuenow')) >= 96;
+  });
+
+const [OLD, NEW] = ['current over earlier', 'incoming over current'];
 const MOMENTS = {
-  'as it starts': (page) => page.getByRole('progressbar').waitFor(),
-  'a third of the way': (page) => reaches(page, 33),
-  'two thirds of the way': (page) => reaches(page, 66),
-  'as it commits': (page) => reaches(page, 96),
-  'once it has finished': restored,
+  'with the copy replaced': { before: 'DROP TABLE' },
+  'with some tables refilled': { before: 'INSERT INTO weightRecords' },
+  'with all but the commit done': { before: 'COMMIT' },
+  'while it writes its last pages': { waitFor: nearlyDone, allowed: [OLD, NEW] },
+  'once it has finished': { waitFor: restored, allowed: [NEW] },
 };
 
-const reaches = (page, percent) =>
-  page.waitForFunction((least) => {
-    const bar = document.querySelector('[role=progressbar]');
-    return !bar || Number(bar.getAttribute('aria-valuenow')) >= least;
-  }, percent);
-
-for (const [moment, waitFor] of Object.entries(MOMENTS)) {
-  test(`killed ${moment}, the workspace and copy are both old or both new`, async ({
-    origin,
-  }, info) => {
+for (const [moment, { before, waitFor = stalled, allowed = [OLD] }] of Object.entries(MOMENTS)) {
+  test(`killed ${moment}, a restore leaves ${allowed.join(' or ')}`, async ({ origin }, info) => {
     test.slow();
     const start = () =>
       chromium.launchPersistentContext(info.outputPath('profile'), {
@@ -46,6 +61,7 @@ for (const [moment, waitFor] of Object.entries(MOMENTS)) {
     const devtools = await doomed.browser().newBrowserCDPSession();
     const { processInfo } = await devtools.send('SystemInfo.getProcessInfo');
     const closed = doomed.waitForEvent('close');
+    if (before) await page.evaluate(stallAt, before);
     await confirmReplace(page);
     await waitFor(page);
     // Playwright starts the browser as the leader of its own process group.
@@ -63,7 +79,6 @@ for (const [moment, waitFor] of Object.entries(MOMENTS)) {
       Object.entries({ earlier, current, incoming }).find(([, data]) => isEqual(found, data))?.[0];
     const outcome = `${nameOf(workspace)} over ${nameOf(copy)}`;
     info.annotations.push({ type: 'found', description: outcome });
-    const allowed = waitFor === restored ? [] : ['current over earlier'];
-    expect([...allowed, 'incoming over current']).toContain(outcome);
+    expect(allowed).toContain(outcome);
   });
 }

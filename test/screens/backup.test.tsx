@@ -1,3 +1,6 @@
+import { router } from 'expo-router';
+import { act } from 'expo-router/testing-library';
+
 import {
   confirmReplace,
   control,
@@ -7,6 +10,7 @@ import {
   press,
   screen,
   sees,
+  settle,
   type,
 } from '../phone/app';
 import { phone } from '../phone/standIns';
@@ -89,6 +93,26 @@ test('a second restore waits until the real data in the copy is given up', async
   expect(JSON.parse(phone.shared[0].text).data).toEqual(sample());
   await press('Discard that copy', 'checkbox');
   expect(replaceButton()).toBeEnabled();
+});
+
+test('Delete this copy asks first, and leaves the records and an exported set alone', async () => {
+  await launch('/more/backup', { data: sample() });
+  await importBackup(backupText(synthetic({ lots: 2000 })));
+  await confirmReplace();
+  await press('Finish');
+  act(() => router.navigate('/edit/lot'));
+  await settle();
+  await type('Volume', '5');
+  await press('Save');
+  await press('Export backup');
+
+  await press('Delete this copy');
+  await press('Cancel');
+  expect(sees('It holds 5 makes')).toBe(true);
+  await press('Delete this copy');
+  await press('Delete');
+  expect([sees('None yet'), sees('Export part 2')]).toEqual([true, true]);
+  expect((await dump()).milkLots).toHaveLength(2001);
 });
 
 test('a full disk is explained, and nothing changes', async () => {

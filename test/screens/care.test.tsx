@@ -1,5 +1,7 @@
 import { act, fireEvent } from 'expo-router/testing-library';
 
+import { formatInstant } from '@/lib/days';
+
 import {
   control,
   dump,
@@ -14,6 +16,7 @@ import {
 } from '../phone/app';
 import { phone } from '../phone/standIns';
 import { IDS, sample } from '../sample';
+import { synthetic } from '../synthetic';
 
 const withoutTasks = () => ({ ...sample(), careTasks: [], careEvents: [] });
 const heading = (name) => screen.queryByRole('heading', { name });
@@ -37,6 +40,26 @@ test('acceptance check 6: a repeating task logs its care and comes round again',
   expect(sees('Due 8 Jan 2027 · every 2 days')).toBe(true);
   expect((await dump()).careEvents).toMatchObject([{ type: 'turn', wheelId: IDS.wheel }]);
   expect(phone.haptics).toBe(1);
+});
+
+test('Show all opens the entries that a card has no room for', async () => {
+  const data = synthetic({ readings: 6 });
+  const oldest = formatInstant(data.climateReadings[0].at);
+  await launch(`/caves/${data.caves[0].id}`, { data });
+  expect(sees(oldest)).toBe(false);
+  await press('Show all readings');
+  await press(oldest);
+  expect(field('Temperature')).toHaveDisplayValue(String(data.climateReadings[0].tempC));
+});
+
+test('Log care records care that had no task', async () => {
+  await launch(`/wheels/${IDS.wheel}`, { data: withoutTasks() });
+  await press('Log care');
+  await press('Wash', 'radio');
+  await type('Note', 'Cider');
+  await press('Save');
+  expect(sees('6 Jan 2027, 09:00 · Cider')).toBe(true);
+  expect((await dump()).careEvents).toMatchObject([{ type: 'wash', wheelId: IDS.wheel }]);
 });
 
 test('today moves on at midnight', async () => {

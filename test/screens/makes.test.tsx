@@ -157,6 +157,21 @@ test('a saved make can be moved to new milk, whose volume follows the litres', a
   });
 });
 
+test('Add more milk blends lots, and Remove this milk drops the right one', async () => {
+  await launch();
+  await startMake('10');
+  for (const litres of ['5', '2.5']) {
+    await press('Add more milk');
+    fireEvent.changeText(screen.getAllByLabelText(/^Litres used/).at(-1), litres);
+  }
+  fireEvent.press(screen.getAllByRole('button', { name: 'Remove this milk' })[1]);
+  await press('Save');
+  expect(await dump()).toMatchObject({
+    milkLots: [{ volumeL: 10 }, { volumeL: 2.5 }],
+    makeMilks: [{ litresUsed: 10 }, { litresUsed: 2.5 }],
+  });
+});
+
 test('the next weighing starts on the date of the one just saved', async () => {
   await launch(`/edit/weighing?wheelId=${IDS.wheel}`, { data: sample() });
   await type('Mass', '950');
