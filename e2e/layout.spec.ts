@@ -1,6 +1,7 @@
-import { sampleText } from '../test/sample';
+import { IDS, sample, sampleText } from '../test/sample';
+import { backupText } from '../test/synthetic';
 import { textFaults } from './layoutFaults';
-import { button, field, restore, setTextSize, shown } from './steps';
+import { button, field, press, restore, setTextSize, shown } from './steps';
 import { expect, test } from './test';
 
 const areApart = async (...controls) => {
@@ -56,4 +57,32 @@ test('the sweep’s check finds each kind of spoilt text', async ({ page }) => {
     'clipped: Caerphilly',
     'overlap: Gouda and Tomme',
   ]);
+});
+
+test('a refused date is scrolled into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await restore(page, sampleText);
+  await page.goto(`/edit/wheel?id=${IDS.wheel}`);
+  await page.getByLabel('Date formed').fill('2026-12-31');
+  await button(page, /^Make: /).scrollIntoViewIfNeeded();
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toBeInViewport();
+});
+
+test('with no more height than a sideways phone has above its keyboard, a field shows whole', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 667, height: 170 });
+  await page.goto('/edit/cave');
+  await expect(field(page, 'Name')).toBeInViewport({ ratio: 1 });
+});
+
+test('the narrowest list holds long words whole', async ({ page }) => {
+  const data = sample();
+  data.makes[4].recipeName = 'Weichkäsezubereitung';
+  await page.setViewportSize({ width: 600, height: 960 });
+  await restore(page, backupText(data));
+  await page.goto('/makes');
+  await button(page, /^Weichkäse/).waitFor();
+  expect(await page.evaluate(textFaults)).toEqual([]);
 });

@@ -133,6 +133,7 @@ export const sizes = {
   twoPanes: 600,
   twoColumns: 1100,
   listMin: 260,
+  narrowList: 320,
   listMax: 400,
   column: 640,
   shortWindow: 640,

@@ -64,18 +64,18 @@ export const files: Files = {
   },
 
   async pick(read) {
-    // Providers mislabel JSON and misreport sizes, so any type is allowed and the copy is measured.
-    // In Expo Go, Android's picker copies to a cache that the file system may not read.
-    const pickerCopies = Platform.OS !== 'android';
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: pickerCopies });
+    // In Expo Go, Android's picker copies to a cache that the file system may not read. Its own
+    // address for the file can always be read, so no copy is made there.
+    const isCopy = Platform.OS !== 'android';
+    // Providers mislabel JSON, so any type is allowed.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: isCopy });
     const [asset] = assets ?? [];
     if (!asset) return null;
-    const copy = pickerCopies ? new File(asset.uri) : new File(Paths.cache, newId());
+    const file = new File(asset.uri);
     try {
-      if (!pickerCopies) await new File(asset.uri).copy(copy);
-      return await read({ name: asset.name, size: copy.size, bytes: () => copy.bytes() });
+      return await read({ name: asset.name, size: file.size, bytes: () => file.bytes() });
     } finally {
-      if (copy.exists) copy.delete();
+      if (isCopy && file.exists) file.delete();
     }
   },
 };

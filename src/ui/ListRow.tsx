@@ -1,15 +1,15 @@
 // A record in a list. It holds no state of its own, because list rows are recycled.
 import { View } from 'react-native';
 
-import { corners, spacing } from '@/theme';
+import { corners, sizes, spacing } from '@/theme';
 
 import { Tick } from './Checkbox';
 import { Icon, type IconName } from './Icon';
 import { Raised } from './Raised';
 import { themed } from './styles';
 import { Text } from './Text';
-import { useFontScale } from './textSize';
 import { spaceKeyFor } from './Touch';
+import { useLayout } from './useLayout';
 import { longestWordWidth } from './words';
 
 export interface ListRowProps {
@@ -37,10 +37,12 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const role = isTicked === undefined ? 'button' : 'checkbox';
-  const fontScale = useFontScale();
+  const { fontScale, listWidth } = useLayout();
+  const isNarrow = listWidth <= sizes.narrowList;
+  const titleVariant = isNarrow ? 'subheading' : 'heading';
   // The figure drops below the words before one of them would break.
   const flexBasis = Math.max(
-    longestWordWidth(title, 'heading', fontScale),
+    longestWordWidth(title, titleVariant, fontScale),
     longestWordWidth(lines.join(' '), 'small', fontScale)
   );
   return (
@@ -57,7 +59,7 @@ export function ListRow({
       {icon && <Icon name={icon} size={24} />}
       <View style={styles.content}>
         <View style={[styles.words, { flexBasis }]}>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant={titleVariant} numberOfLines={2}>
             {title}
           </Text>
           {lines.map((line, index) => (
@@ -68,7 +70,7 @@ export function ListRow({
         </View>
         {figure && (
           <View style={styles.figure}>
-            <Text variant="figureLarge">{figure}</Text>
+            <Text variant={isNarrow ? 'figure' : 'figureLarge'}>{figure}</Text>
             {unit && (
               <Text variant="caption" tone="muted">
                 {unit}
@@ -99,5 +101,5 @@ const useStyles = themed((colour) => ({
     columnGap: spacing.md,
   },
   words: { flexGrow: 1, flexShrink: 1, minWidth: '50%' },
-  figure: { alignItems: 'flex-end', maxWidth: '100%' },
+  figure: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
 }));

@@ -1,5 +1,5 @@
 // The frame of every editor: a bottom sheet on a narrow window, a centred panel on a wide one.
-import { type ReactNode, useEffect, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,11 @@ import { useLayout } from './useLayout';
 import { useReducedMotion } from './useReducedMotion';
 
 const RISE = { distance: 40, duration: 160 };
+
+/** With less height than this above the keyboard, as on a sideways phone, only the fields show. */
+const LEAST_HEIGHT = 230;
+
+const CrampedContext = createContext(false);
 
 function useRise(): Animated.Value {
   const isReduced = useReducedMotion();
@@ -43,6 +48,7 @@ export function Sheet({ title, onClose, children }: Props) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const [isCramped, setIsCramped] = useState(false);
   const translateY = useRise();
   const clearance = { paddingTop: top + spacing.sm, paddingLeft: left, paddingRight: right };
   return (
@@ -57,27 +63,32 @@ export function Sheet({ title, onClose, children }: Props) {
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-bottom}
-          style={[styles.stage, isWide && styles.centred, clearance]}
+          style={[styles.window, clearance]}
         >
-          <Animated.View
-            style={[
-              styles.panel,
-              isWide
-                ? [styles.floating, { marginBottom: bottom + spacing.sm }]
-                : { paddingBottom: bottom },
-              { transform: [{ translateY }] },
-            ]}
+          <View
+            style={[styles.stage, isWide && styles.centred]}
+            onLayout={({ nativeEvent }) => setIsCramped(nativeEvent.layout.height < LEAST_HEIGHT)}
           >
-            <View style={styles.top}>
-              <Text variant="heading" heading={1} style={styles.title}>
-                {title}
-              </Text>
-              <Touch aria-label={t('common.close')} onPress={onClose} style={styles.close}>
-                <Icon name="x" size={24} />
-              </Touch>
-            </View>
-            {children}
-          </Animated.View>
+            <Animated.View
+              style={[
+                styles.panel,
+                isWide
+                  ? [styles.floating, { marginBottom: bottom + spacing.sm }]
+                  : { paddingBottom: bottom },
+                { transform: [{ translateY }] },
+              ]}
+            >
+              <View style={[styles.top, isCramped && styles.hidden]}>
+                <Text variant="heading" heading={1} style={styles.title}>
+                  {title}
+                </Text>
+                <Touch aria-label={t('common.close')} onPress={onClose} style={styles.close}>
+                  <Icon name="x" size={24} />
+                </Touch>
+              </View>
+              <CrampedContext value={isCramped}>{children}</CrampedContext>
+            </Animated.View>
+          </View>
         </KeyboardAvoidingView>
       </DialogHost>
     </Overlay>
@@ -87,18 +98,21 @@ export function Sheet({ title, onClose, children }: Props) {
 /** The sheet's scrolling content, with `footer` pinned below it and above the keyboard. */
 export function SheetBody({ footer, children }: { footer?: ReactNode; children: ReactNode }) {
   const styles = useStyles();
+  const isCramped = use(CrampedContext);
   return (
     <>
       <KeyboardScroll style={styles.scroll} contentContainerStyle={styles.content}>
         {children}
       </KeyboardScroll>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, isCramped && styles.hidden]}>{footer}</View>}
     </>
   );
 }
 
 const useStyles = themed((colour) => ({
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colour.backdrop },
+  window: { flex: 1, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centred: { justifyContent: 'center' },
   panel: {

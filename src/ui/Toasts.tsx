@@ -1,5 +1,5 @@
 // Short confirmations, shown above the tab bar. They never take a tap meant for what is beneath.
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -8,11 +8,12 @@ import { corners, spacing } from '@/theme';
 import { Icon } from './Icon';
 import { themed } from './styles';
 import { Text } from './Text';
+import { announce } from './useAnnouncement';
 import { useReducedMotion } from './useReducedMotion';
 
 export function toast(message: string): void {
   Toast.show({ text1: message });
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
 }
 
 function Bubble({ message }: { message?: string }) {

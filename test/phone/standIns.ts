@@ -72,12 +72,7 @@ class File extends Entry {
   }
 
   get size() {
-    return this.read().length;
-  }
-
-  async copy(destination) {
-    destination.create();
-    destination.write(this.read());
+    return this.uri.startsWith('content://provider') ? 0 : this.read().length;
   }
 
   write(content) {

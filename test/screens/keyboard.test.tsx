@@ -42,12 +42,22 @@ test('a field that takes the focus below the keyboard is scrolled into sight', a
   expect(scroll.instance.scrollTo).toHaveBeenLastCalledWith({ y: 480, animated: false });
 });
 
-onIos('notes, whose return key starts a new line, have a bar with Done', async () => {
+test('Next goes through a milk row that has just been added', async () => {
+  await launch('/edit/make');
+  await press('Add more milk');
+  fireEvent(screen.getAllByLabelText(/^Protein/)[0], 'submitEditing');
+  expect(focused()).toBe('Litres used (L)');
+});
+
+onIos('a number pad, and notes, have a bar with a way on and a way out', async () => {
   await launch('/edit/make');
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
-  const bar = screen.UNSAFE_getByProps({ nativeID: field('Notes').props.inputAccessoryViewID });
-  fireEvent.press(within(bar).getByText('Done'));
-  expect(dismiss).toHaveBeenCalledTimes(1);
+  const barOf = (label) =>
+    within(screen.UNSAFE_getByProps({ nativeID: field(label).props.inputAccessoryViewID }));
+  fireEvent.press(barOf('pH at milling').getByText('Next'));
+  expect(focused()).toBe('Notes');
+  for (const label of ['Rennet', 'Notes']) fireEvent.press(barOf(label).getByText('Done'));
+  expect(dismiss).toHaveBeenCalledTimes(2);
 });
 
 onIos('the calendar opens across the window, not inside its field’s cell', async () => {
@@ -55,7 +65,7 @@ onIos('the calendar opens across the window, not inside its field’s cell', asy
   await press(/^Due date/);
   const panel = within(screen.UNSAFE_getByType(Modal));
   expect(panel.UNSAFE_getByType('DateTimePicker').props.display).toBe('inline');
-  await press('Done');
+  fireEvent.press(panel.getByText('Done'));
   expect(screen.UNSAFE_queryByType('DateTimePicker')).toBeNull();
 });
 
@@ -72,7 +82,11 @@ test('a refused save is spoken with its reason, and again each time', async () =
   await launch('/edit/cave');
   await press('Save');
   await press('Save');
-  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat()).toEqual([
+  expect(
+    jest
+      .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+      .mock.calls.map(([said]) => said)
+  ).toEqual([
     'Not saved yet. Check the marked fields.',
     'Name: A value is needed.',
     'Not saved yet. Check the marked fields.',

@@ -7,6 +7,7 @@ import { OLDEST_AGE, readAge, toleranceAt } from '@/lib/trials/sameAge';
 import { spacing } from '@/theme';
 import { TextBox } from '@/ui/form/TextBox';
 import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useLayout } from '@/ui/useLayout';
 
 export function NearDayField({ day, onChange }: { day: number; onChange(day?: number): void }) {
@@ -15,6 +16,9 @@ export function NearDayField({ day, onChange }: { day: number; onChange(day?: nu
   const [typed, setTyped] = useState<string | null>(null);
   const isUnreadable = (text: string | null) =>
     Boolean(text?.trim()) && readAge(text ?? '') === undefined;
+
+  const problem = isUnreadable(typed) ? t('trials.dayProblem', { max: OLDEST_AGE }) : undefined;
+  useAnnouncement(problem);
 
   const change = (text: string) => {
     setTyped(text);
@@ -40,9 +44,7 @@ export function NearDayField({ day, onChange }: { day: number; onChange(day?: nu
         aria-live="polite"
         style={styles.hint}
       >
-        {isUnreadable(typed)
-          ? t('trials.dayProblem', { max: OLDEST_AGE })
-          : t('trials.dayHint', { within: toleranceAt(day) })}
+        {problem ?? t('trials.dayHint', { within: toleranceAt(day) })}
       </Text>
     </View>
   );

@@ -57,7 +57,7 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
   const show = (problems: Problems): null => {
     setHasTried(true);
     form.setErrors(problems as FormikErrors<Values>);
-    order.focusFirstOf(problems);
+    order.showFirstOf(problems);
     announce(t('editor.checkFields'));
     return null;
   };

@@ -16,6 +16,7 @@ import { themed } from '@/ui/styles';
 import { Text } from '@/ui/Text';
 import { Touch } from '@/ui/Touch';
 
+import { useChosenFieldPlace } from './fieldOrder';
 import { type FieldProps, useFormField } from './fields';
 import type { Lookup } from './lookups';
 
@@ -85,7 +86,7 @@ function Options({ lookup, makeId, none, label, value, onChoose }: OptionsProps)
 export function LookupField({ lookup, makeId, none, startsOpen = false, ...props }: Props) {
   const { t } = useTranslation();
   const wellStyles = useWellStyles();
-  const { value, label, error, setValue } = useFormField<string | null>(props);
+  const { path, value, label, error, setValue } = useFormField<string | null>(props);
   const [isOpen, setIsOpen] = useState(startsOpen || (value === null && !none));
   const { data: name } = useRead(lookup.nameOf, { id: value, makeId }, { once: true });
   const shown = value === null ? (none ?? t('editor.choose')) : (name ?? '');
@@ -95,18 +96,20 @@ export function LookupField({ lookup, makeId, none, startsOpen = false, ...props
     setIsOpen(false);
   };
   return (
-    <Labelled label={label} error={error}>
-      <Touch
-        aria-label={`${label}: ${shown}`}
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        style={[wellStyles.well, error !== undefined && wellStyles.invalid]}
-      >
-        <Text style={{ flex: 1, paddingVertical: spacing.xs }}>{shown}</Text>
-        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" />
-      </Touch>
+    <View style={{ gap: spacing.xs }}>
+      <Labelled ref={useChosenFieldPlace(path)} label={label} error={error}>
+        <Touch
+          aria-label={`${label}: ${shown}`}
+          aria-expanded={isOpen}
+          onPress={() => setIsOpen(!isOpen)}
+          style={[wellStyles.well, error !== undefined && wellStyles.invalid]}
+        >
+          <Text style={{ flex: 1, paddingVertical: spacing.xs }}>{shown}</Text>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" />
+        </Touch>
+      </Labelled>
       {isOpen && <Options {...{ lookup, makeId, none, label, value }} onChoose={choose} />}
-    </Labelled>
+    </View>
   );
 }
 

@@ -1,25 +1,40 @@
-// The text fields of a form in the order they are shown, for Enter and for finding the first error.
-import { createContext, use, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { Keyboard, Platform, type TextInput } from 'react-native';
+// The fields of a form in the order they are shown, for Enter and for finding the first error.
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, Platform, type TextInput, View } from 'react-native';
 
 import type { Entity } from '@/lib/entities';
 import type { Problems } from '@/lib/problems';
+import { useReveal } from '@/ui/KeyboardScroll';
+
+interface Place {
+  /** Next passes over a date or a choice. */
+  isTyped: boolean;
+  show(): void;
+}
 
 export class FieldOrder {
-  private readonly inputs = new Map<string, TextInput | null>();
+  private readonly places = new Map<string, Place>();
 
-  add(name: string, input: TextInput | null): () => void {
-    this.inputs.set(name, input);
-    return () => void this.inputs.delete(name);
+  add(name: string, place: Place): () => void {
+    this.places.set(name, place);
+    return () => void this.places.delete(name);
   }
 
-  after(input: TextInput | null): TextInput | null | undefined {
-    const inputs = [...this.inputs.values()];
-    return inputs[inputs.indexOf(input) + 1];
+  typedAfter(name: string): Place | undefined {
+    const position = [...this.places.keys()].indexOf(name);
+    return [...this.places.values()].slice(position + 1).find((place) => place.isTyped);
   }
 
-  focusFirstOf(problems: Problems): void {
-    [...this.inputs].find(([name]) => name in problems)?.[1]?.focus();
+  showFirstOf(problems: Problems): void {
+    [...this.places].find(([name]) => name in problems)?.[1].show();
   }
 }
 
@@ -29,22 +44,36 @@ export const EditorContext = createContext({
   submit: () => {},
 });
 
-export function useFieldOrder(name: string) {
-  const { order, submit } = use(EditorContext);
-  const ref = useRef<TextInput>(null);
-  // All fields render together, so registering on every render keeps them in screen order.
-  useLayoutEffect(() => order.add(name, ref.current));
+function usePlace(name: string, isTyped: boolean, show: () => void) {
+  const editor = use(EditorContext);
+  const onShow = useEffectEvent(show);
+  // Every field joins again whenever the form is drawn, which keeps them in screen order.
+  useLayoutEffect(
+    () => editor.order.add(name, { isTyped, show: () => onShow() }),
+    [editor, name, isTyped]
+  );
+  return editor;
+}
 
-  // Left unnamed until the order is known, because iOS never relabels a number pad's bar.
-  const [enterKeyHint, setEnterKeyHint] = useState<'next' | 'done'>();
-  useEffect(() => setEnterKeyHint(order.after(ref.current) ? 'next' : 'done'), [order]);
+/** For a field that is not typed into. Give the ref to the view around it. */
+export function useChosenFieldPlace(name: string) {
+  const ref = useRef<View>(null);
+  const reveal = useReveal();
+  usePlace(name, false, () => reveal(ref.current));
+  return ref;
+}
+
+/** Gives the props that link a TextBox to the fields around it. */
+export function useTypedFieldPlace(name: string) {
+  const ref = useRef<TextInput>(null);
+  const editor = usePlace(name, true, () => ref.current?.focus());
+  const [enterKeyHint, setEnterKeyHint] = useState<'next' | 'done'>('next');
+  useEffect(() => {
+    if (ref.current) setEnterKeyHint(editor.order.typedAfter(name) ? 'next' : 'done');
+  }, [editor, name]);
 
   // A phone's Done only closes the keyboard: a date or a choice may still lie beneath it.
-  const finish = Platform.OS === 'web' ? submit : Keyboard.dismiss;
-  const onEnter = () => {
-    const next = order.after(ref.current);
-    if (next) next.focus();
-    else finish();
-  };
+  const finish = Platform.OS === 'web' ? editor.submit : Keyboard.dismiss;
+  const onEnter = () => (editor.order.typedAfter(name)?.show ?? finish)();
   return { ref, enterKeyHint, onEnter };
 }

@@ -14,7 +14,7 @@ import { TextBox, type TextBoxProps } from '@/ui/form/TextBox';
 import { Text } from '@/ui/Text';
 import { Touch } from '@/ui/Touch';
 
-import { EditorContext, useFieldOrder } from './fieldOrder';
+import { EditorContext, useChosenFieldPlace, useTypedFieldPlace } from './fieldOrder';
 
 export type FieldName = keyof typeof en.fields;
 
@@ -50,7 +50,7 @@ type InputOptions = Pick<TextBoxProps, 'autoFocus' | 'multiline' | 'inputMode' |
 export function TextField({ unit, ...props }: FieldProps & InputOptions & { unit?: string }) {
   const { name, group, label: _, hint, onChanged, ...input } = props;
   const { path, value, label, error, setValue } = useFormField<string | null>(props);
-  const place = useFieldOrder(path);
+  const place = useTypedFieldPlace(path);
   return (
     <Labelled label={label} error={error} hint={hint}>
       <TextBox
@@ -104,10 +104,10 @@ export function NumberField(
 }
 
 export function DateField(props: FieldProps) {
-  const { value, label, error, setValue } = useFormField(props);
+  const { path, value, label, error, setValue } = useFormField(props);
   const { entity, submit } = use(EditorContext);
   return (
-    <Labelled label={label} error={error}>
+    <Labelled ref={useChosenFieldPlace(path)} label={label} error={error}>
       <DateBox
         label={label}
         value={value}

@@ -47,7 +47,11 @@ const DRAW_DISTANCE = 250;
 type SlotProps<Row> = Pick<ListScreenProps<Row>, 'renderRow'> & { row: Row; previous?: Row };
 
 function RowSlot<Row>({ row, previous, renderRow }: SlotProps<Row>) {
-  return <View style={useStyles().row}>{renderRow(row, previous)}</View>;
+  return (
+    <View style={[useStyles().row, { paddingHorizontal: useLayout().listMargin }]}>
+      {renderRow(row, previous)}
+    </View>
+  );
 }
 
 /** While `renderRow` keeps its identity, a save redraws only the rows that it changed. */
@@ -58,7 +62,8 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
   const styles = useStyles();
   const place = useMemorySlot(`${name} offset`, 0);
   const list = useRef<FlashListRef<Row>>(null);
-  const floats = !useLayout().isShort || props.alwaysFloats;
+  const { isShort, listMargin } = useLayout();
+  const floats = !isShort || props.alwaysFloats;
   const clearance = useFloatingClearance();
 
   const renderItem = useCallback(
@@ -84,7 +89,7 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
             renderItem={renderItem}
             CellRendererComponent={RowFrame}
             ListHeaderComponent={
-              <View style={styles.top}>
+              <View style={[styles.top, { paddingHorizontal: listMargin }]}>
                 <Header
                   actions={action && !floats && <Button look="main" icon="plus" {...action} />}
                   {...header}
@@ -113,6 +118,6 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
 const useStyles = themed((colour) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: colour.page },
   column: { flex: 1, width: '100%', maxWidth: sizes.column },
-  top: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
-  row: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  top: { gap: spacing.md, paddingBottom: spacing.md },
+  row: { paddingBottom: spacing.md },
 }));

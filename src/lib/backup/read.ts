@@ -123,9 +123,15 @@ export function readBackupText(text: string, name: string, size: number): Backup
   };
 }
 
+function refuseIfTooLarge(bytes: number): void {
+  if (bytes <= MOST_BYTES) return;
+  throw new Refusal(t('backup.refusals.tooLarge', { bytes, limit: MOST_BYTES }));
+}
+
 export async function readBackupFile(file: PickedFile): Promise<BackupFile> {
-  if (file.size > MOST_BYTES) {
-    throw new Refusal(t('backup.refusals.tooLarge', { bytes: file.size, limit: MOST_BYTES }));
-  }
-  return readBackupText(await decode(await file.bytes()), file.name, file.size);
+  refuseIfTooLarge(file.size);
+  // A provider that streams its files may report a size of 0.
+  const bytes = await file.bytes();
+  refuseIfTooLarge(bytes.length);
+  return readBackupText(await decode(bytes), file.name, bytes.length);
 }

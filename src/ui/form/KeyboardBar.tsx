@@ -1,6 +1,7 @@
-// Next or Done above the iOS keyboard, for a field whose own return key starts a new line.
+// Done and Next above an iOS keyboard that has no key for them: a number pad, or that of a field
+// whose return key starts a new line. The system's own bar goes missing from a recycled field.
 import { useTranslation } from 'react-i18next';
-import { InputAccessoryView, StyleSheet } from 'react-native';
+import { InputAccessoryView, Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -11,19 +12,28 @@ import { Touch } from '../Touch';
 interface Props {
   /** The field's `inputAccessoryViewID`. */
   id: string;
-  action: 'next' | 'done';
-  onPress(): void;
+  onNext?(): void;
 }
 
-export function KeyboardBar({ id, action, onPress }: Props) {
+export function KeyboardBar({ id, onNext }: Props) {
   const { t } = useTranslation();
   return (
     <InputAccessoryView nativeID={id} backgroundColor={useColours().card}>
-      <Touch onPress={onPress} style={styles.key}>
-        <Text variant="strong">{t(`keyboard.${action}`)}</Text>
-      </Touch>
+      <View style={styles.bar}>
+        <Touch onPress={() => Keyboard.dismiss()} style={styles.key}>
+          <Text variant={onNext ? 'body' : 'strong'}>{t('keyboard.done')}</Text>
+        </Touch>
+        {onNext && (
+          <Touch onPress={onNext} style={styles.key}>
+            <Text variant="strong">{t('keyboard.next')}</Text>
+          </Touch>
+        )}
+      </View>
     </InputAccessoryView>
   );
 }
 
-const styles = StyleSheet.create({ key: { alignSelf: 'flex-end', paddingHorizontal: spacing.xl } });
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', justifyContent: 'flex-end' },
+  key: { paddingHorizontal: spacing.xl },
+});

@@ -1,5 +1,5 @@
 // A control with its label above it and its error below.
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
@@ -9,16 +9,17 @@ import { useAnnouncement } from '../useAnnouncement';
 import { useLayout } from '../useLayout';
 
 interface Props {
+  ref?: Ref<View>;
   label: string;
   error?: string;
   hint?: string;
   children: ReactNode;
 }
 
-export function Labelled({ label, error, hint, children }: Props) {
+export function Labelled({ ref, label, error, hint, children }: Props) {
   useAnnouncement(error && `${label}: ${error}`);
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       <Text variant="smallStrong" tone="muted">
         {label}
       </Text>

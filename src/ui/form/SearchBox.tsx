@@ -52,6 +52,6 @@ export function SearchBox({ initial = '', onSearch }: Props) {
 }
 
 const styles = StyleSheet.create({
-  search: { flexGrow: 1, flexShrink: 1, minWidth: 160 },
+  search: { flexGrow: 1, flexShrink: 1, minWidth: 120 },
   clear: { alignItems: 'center', marginRight: -spacing.md },
 });

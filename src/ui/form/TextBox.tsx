@@ -25,7 +25,7 @@ export function TextBox({
   ...input
 }: TextBoxProps) {
   const barId = useId();
-  const needsBar = Platform.OS === 'ios' && input.multiline;
+  const needsBar = Platform.OS === 'ios' && Boolean(input.multiline || input.inputMode);
   const styles = useStyles();
   const wellStyles = useWellStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -42,7 +42,6 @@ export function TextBox({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, input.multiline && styles.tall]}
-        // An iOS number pad has no return key, and gets a bar with one only if it is named.
         enterKeyHint="done"
         inputAccessoryViewID={needsBar ? barId : undefined}
         {...input}
@@ -51,11 +50,7 @@ export function TextBox({
           : { onSubmitEditing: () => onEnter(), submitBehavior: 'submit', blurOnSubmit: false })}
       />
       {needsBar && (
-        <KeyboardBar
-          id={barId}
-          action={input.enterKeyHint === 'next' ? 'next' : 'done'}
-          onPress={onEnter}
-        />
+        <KeyboardBar id={barId} onNext={input.enterKeyHint === 'next' ? onEnter : undefined} />
       )}
       {trailing}
     </View>
