@@ -34,6 +34,7 @@ const boundaries = [
     message: 'The design system has no storage.',
   },
   { target: 'src/db', from: 'src/i18n', message: 'Wording belongs in src/actions or src/lib.' },
+  { target: screens, from: 'src/actions/perform.ts', message: pastTheRules },
   {
     target: [...screens, 'src/state'],
     from: ['src/actions/put.ts', 'src/db/rowWrites.ts'],
@@ -49,7 +50,10 @@ const sql = {
   message: 'SQL belongs in src/db.',
 };
 const transaction = {
-  selector: 'MemberExpression[object.name="database"][property.name=/^(write|changeRecords)$/]',
+  selector: [
+    'CallExpression[callee.property.name="write"][arguments.0.type="ArrayExpression"]',
+    'Identifier[name="changeRecords"]',
+  ].join(),
   message: pastTheRules,
 };
 

@@ -72,8 +72,9 @@ test('a refused date is scrolled into view', async ({ page }) => {
 test('with no more height than a sideways phone has above its keyboard, a field shows whole', async ({
   page,
 }) => {
-  await page.setViewportSize({ width: 667, height: 170 });
   await page.goto('/edit/cave');
+  await expect(field(page, 'Name')).toBeFocused();
+  await page.setViewportSize({ width: 667, height: 170 });
   await expect(field(page, 'Name')).toBeInViewport({ ratio: 1 });
 });
 

@@ -6,8 +6,8 @@ import sirv from 'sirv';
 
 export const EXPORT_FOLDER = process.env.WEB_EXPORT ?? 'dist';
 
-export function serve() {
-  const server = createServer(sirv(EXPORT_FOLDER, { single: true, dotfiles: true, etag: true }));
+export function serve(folder = EXPORT_FOLDER) {
+  const server = createServer(sirv(folder, { single: true, dotfiles: true, etag: true }));
   return new Promise<{ origin: string; close(): void }>((resolve) =>
     server.listen(0, '127.0.0.1', () =>
       resolve({

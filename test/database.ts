@@ -1,7 +1,7 @@
 // The app's own storage code on real SQLite in memory.
 import { Database as Sqlite } from 'node-sqlite3-wasm';
 
-import { perform } from '@/actions/action';
+import { perform } from '@/actions/perform';
 import { openDatabase } from '@/db/open';
 import { readWorkspace, replaceWorkspace } from '@/db/workspace';
 import { readBackupFile } from '@/lib/backup/read';

@@ -1,11 +1,11 @@
 // Changes made the way the editors make them: the defaults, what was typed, and a save.
 import * as fc from 'fast-check';
 
-import { perform } from '@/actions/action';
 import { unsaved } from '@/actions/blank';
 import { deleteRecords } from '@/actions/deletes';
 import { recordToEdit, saveRecords } from '@/actions/editable';
 import { makeToEdit, saveMakes } from '@/actions/makes';
+import { perform } from '@/actions/perform';
 import { closeTasks } from '@/actions/tasks';
 import { readWorkspace } from '@/db/workspace';
 import { ENTITIES } from '@/lib/entities';

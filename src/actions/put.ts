@@ -8,7 +8,7 @@ import { writeRows } from '@/db/rowWrites';
 import { t } from '@/i18n';
 import { type Entity, type RecordOf, sameValues, schemaOf } from '@/lib/entities';
 import { byId } from '@/lib/grouped';
-import { check, RuleError } from '@/lib/problems';
+import { requireValid, RuleError } from '@/lib/problems';
 
 import { isUnsaved } from './blank';
 
@@ -24,13 +24,6 @@ export const changing =
   ({ before, after }: Edit<Record<Field, unknown>>): boolean =>
     fields.some((field) => before?.[field] !== after[field]);
 
-function checked<E extends Entity>(entity: E, record: RecordOf<E>): RecordOf<E> {
-  const result = check(schemaOf(entity), record);
-  if (!result.problems) return result.value;
-  const [field, problem] = Object.entries(result.problems)[0] ?? [];
-  throw new RuleError(problem ?? t('problems.invalid'), field);
-}
-
 /** Gives only the records that changed. */
 export async function putRecords<E extends Entity>(
   session: Session,
@@ -42,7 +35,7 @@ export async function putRecords<E extends Entity>(
     const before = stored.get(record.id);
     if (!before && !isUnsaved(record)) throw new RuleError(t('failures.gone'));
     const stamps = { createdAt: before?.createdAt ?? session.now, updatedAt: session.now };
-    const after = checked(entity, { ...record, ...stamps });
+    const after = requireValid(schemaOf(entity), { ...record, ...stamps });
     return before && sameValues(entity, before, after) ? [] : [{ before, after }];
   });
   await writeRows(session, entity, map(edits, 'after')).catch((error: unknown) => {

@@ -5,10 +5,12 @@ import type { Session } from '@/db/database';
 import { recordsWith } from '@/db/records';
 import { sum } from '@/lib/decimal';
 import type { SaltCalc } from '@/lib/model';
+import { requireValid } from '@/lib/problems';
+import { saltFor, saltInput } from '@/lib/salt';
 
 import type { Outcome } from './action';
 import type { Defaults } from './blank';
-import { putRecords } from './put';
+import { changing, putRecords } from './put';
 
 /** The cheese mass starts as that of the wheel, or of all the make's wheels. */
 export const saltDefaults: Defaults<'saltCalcs'> = async (session, { makeId, wheelId }) => {
@@ -25,7 +27,15 @@ export const saltDefaults: Defaults<'saltCalcs'> = async (session, { makeId, whe
   };
 };
 
+/** The result always comes from the figures, which must be within the calculator's ranges. */
+const workedOut = (calculation: SaltCalc): SaltCalc => ({
+  ...calculation,
+  resultG: saltFor(requireValid(saltInput, calculation)).toNumber(),
+});
+
 export async function saveSaltCalcs(session: Session, calculations: SaltCalc[]): Promise<Outcome> {
-  await putRecords(session, 'saltCalcs', calculations);
+  const edits = await putRecords(session, 'saltCalcs', calculations);
+  const changed = map(edits.filter(changing('mode', 'baseMassG', 'pct')), 'after');
+  await putRecords(session, 'saltCalcs', changed.map(workedOut));
   return {};
 }

@@ -65,14 +65,13 @@ export class Database {
   ) {}
 
   read<Result>(job: Job<Result>): Promise<Result> {
-    const turn = this.queue.then(() => job(this.session()));
-    this.queue = turn.catch(() => {});
-    return turn;
+    const run = () => Promise.reject(new Error('A read cannot write.'));
+    return this.inTurn((session) => job({ ...session, run }));
   }
 
   /** One transaction, which gives back every row that it changed. */
   changeRecords<Result>(job: Job<Result>): Promise<Result & { changes: RowChange[] }> {
-    return this.read(async (session) => {
+    return this.inTurn(async (session) => {
       const done = await inTransaction(this.connection, async () => {
         await startChangeLog(this.connection);
         return { ...(await job(session)), changes: await takeChanges(this.connection) };
@@ -84,11 +83,17 @@ export class Database {
 
   /** One transaction with no log of its rows: for a restore, and for what is not a record. */
   write<Result>(revised: (keyof Revisions)[], job: Job<Result>): Promise<Result> {
-    return this.read(async (session) => {
+    return this.inTurn(async (session) => {
       const result = await inTransaction(this.connection, () => job(session));
       for (const part of revised) this.revisions[part] += 1;
       return result;
     });
+  }
+
+  private inTurn<Result>(job: Job<Result>): Promise<Result> {
+    const turn = this.queue.then(() => job(this.session()));
+    this.queue = turn.catch(() => {});
+    return turn;
   }
 
   private session(): Session {

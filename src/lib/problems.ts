@@ -52,6 +52,14 @@ export function check<Value>(schema: z.ZodType<Value>, input: unknown): Checked<
   return { problems };
 }
 
+/** Throws the first problem as a RuleError. */
+export function requireValid<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+  const checked = check(schema, input);
+  if (!checked.problems) return checked.value;
+  const [field, problem] = Object.entries(checked.problems)[0] ?? [];
+  throw new RuleError(problem ?? t('problems.invalid'), field);
+}
+
 /** For a failure that no rule explains, such as a full disk. */
 export function explainFailure(error: unknown): string {
   if (error instanceof RuleError) return error.message;

@@ -1,7 +1,8 @@
 // How screens change records. It performs an action, asks its questions, and has screens read again.
 import { useTranslation } from 'react-i18next';
 
-import { type Action, type Outcome, perform, UnansweredError } from '@/actions/action';
+import type { Action, Outcome } from '@/actions/action';
+import { perform, UnansweredError } from '@/actions/perform';
 import { useConfirm } from '@/ui/Dialogs';
 
 import { useRefresh } from './queries';

@@ -17,23 +17,16 @@ import { useEditorRequest } from '@/state/useEditorStart';
 import { FigureCard } from '@/ui/FigureCard';
 import { FieldRow } from '@/ui/form/Labelled';
 
-function calculate(values: Fields, start: SaltCalc): Checked<SaltCalc> {
+function readCalculation(values: Fields, start: SaltCalc): Checked<SaltCalc> {
   const input = readFormValues('saltCalcs', values, start, saltInput);
-  if (input.problems) return input;
-  const { mode, baseMassG, pct } = input.value;
-  const isAsStored = mode === start.mode && baseMassG === start.baseMassG && pct === start.pct;
-  return {
-    value: isAsStored
-      ? start
-      : { ...start, ...input.value, resultG: saltFor(input.value).toNumber() },
-  };
+  return input.problems ? input : { value: { ...start, ...input.value } };
 }
 
 function SaltFields({ start }: { start: SaltCalc }) {
   const { t } = useTranslation();
   const { values, initialValues, errors, setValues } = useFormikContext<Fields>();
   const mode = values.mode as SaltCalc['mode'];
-  const result = calculate(values, start);
+  const result = readCalculation(values, start);
 
   // The filled-in mass is of cheese, and must not pass for water, or the other way round.
   const swapMass = (next: string) => {
@@ -61,7 +54,7 @@ function SaltFields({ start }: { start: SaltCalc }) {
       </FieldRow>
       <FigureCard
         title={t('salt.result')}
-        figure={result.problems ? null : formatNumber(rounded(result.value.resultG, PLACES.salt))}
+        figure={result.problems ? null : formatNumber(rounded(saltFor(result.value), PLACES.salt))}
         unit="g"
         reason={liveProblem ?? t('salt.waiting')}
       />
@@ -81,7 +74,7 @@ export function SaltCalculator() {
         <EditorForm
           entity="saltCalcs"
           initialValues={toFormValues('saltCalcs', start)}
-          read={(values) => calculate(values, start)}
+          read={(values) => readCalculation(values, start)}
           save={(session, calculation) => saveRecords(session, 'saltCalcs', [calculation])}
           deletion={id ? { entity: 'saltCalcs', id } : undefined}
         >

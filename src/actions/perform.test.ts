@@ -5,7 +5,7 @@ import mapValues from 'lodash/mapValues';
 
 import { byId } from '@/lib/grouped';
 import { AGREED, importFiles, testDatabase } from '@test/database';
-import { anyEdits, applyEdit, editLot, editWeighing } from '@test/edits';
+import { anyEdits, applyEdit, edit, editLot, editWeighing } from '@test/edits';
 import { IDS, sample, sampleText } from '@test/sample';
 import { synthetic } from '@test/synthetic';
 
@@ -70,6 +70,19 @@ test('an edit of a deleted record, or a new record on one, says that it is gone'
     await expect(write(save)).rejects.toThrow('no longer here');
   }
   expect(await dump()).toEqual(left);
+});
+
+test('a read cannot write', async () => {
+  const { read } = await testDatabase(sample());
+  await expect(read(deleteRecords, 'wheels', [IDS.wheel])).rejects.toThrow('cannot write');
+});
+
+test('a salt calculation is checked and worked out by its save', async () => {
+  const { write, dump } = await testDatabase(sample());
+  const salt = (pct) => write(edit('saltCalcs'), { wheelId: IDS.wheel }, { pct });
+  await expect(salt(6)).rejects.toThrow('from 0.5 to 5');
+  await salt(2);
+  expect((await dump()).saltCalcs.at(-1).resultG).toBe(20);
 });
 
 const changeEach = (entity, values) => (session, data) =>
