@@ -30,7 +30,6 @@ test('acceptance check 6: a repeating task logs its care once, and comes round a
 test('a swipe reveals the same actions as the buttons', async ({ page }) => {
   await addTask(page);
   await save(page);
-  await page.getByTestId('swipe-shortcuts').waitFor({ state: 'attached' });
   const { x, y } = await shown(page, 'Turn · T1-1').boundingBox();
   await page.mouse.move(x + 220, y + 10);
   await page.mouse.down();

@@ -24,7 +24,6 @@ for (const [width, height, text] of [
     await setTextSize(page, text);
     await page.goto('/tasks');
     const [create, done] = [button(page, 'New task'), button(page, 'Done')];
-    await page.getByTestId('swipe-shortcuts').first().waitFor({ state: 'attached' });
     expect(await areApart(create, done.first())).toBe(true);
 
     await page.mouse.move(width / 2, height / 2);

@@ -84,10 +84,12 @@ export const milkUsedBy = (session: Session, makeIds: string[]) =>
   );
 
 export async function findMake(session: Session, id: string) {
-  const make = await findRecord(session, 'makes', id);
+  const [make, milk, wheels] = await Promise.all([
+    findRecord(session, 'makes', id),
+    milkUsedBy(session, [id]),
+    originalMasses(session, [id]),
+  ]);
   if (!make) return null;
-  const milk = await milkUsedBy(session, [id]);
-  const wheels = await originalMasses(session, [id]);
   return { ...make, milk, yield: yieldOf(milk, wheels), wheelCount: wheels.length };
 }
 

@@ -16,6 +16,7 @@ import { useEffect, useMemo } from 'react';
 
 import type { Session } from '@/db/database';
 import { type PagedQuery, readRange } from '@/db/paging';
+import { useIsCovered } from '@/ui/Panes';
 
 import { useDatabase } from './WorkspaceProvider';
 
@@ -28,8 +29,9 @@ const keyOf = memoize((_query: unknown) => uniqueId());
 /** A covered screen keeps what it has. Focus is asked for, since watching it would redraw the screen. */
 function useWhileShown({ once }: ReadOptions = {}) {
   const navigation = useNavigation();
+  const isCovered = useIsCovered();
   return (query: { state: { data: unknown } }) =>
-    query.state.data === undefined || (!once && navigation.isFocused());
+    query.state.data === undefined || (!once && !isCovered && navigation.isFocused());
 }
 
 /** Call it once, at the root: a screen that is shown again reads what it has missed. */

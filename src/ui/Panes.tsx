@@ -1,6 +1,6 @@
 // A list and its detail: side by side on a wide window, one over the other on a narrow one.
 // Both are always rendered and only their styles change, so rotating remounts nothing.
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { sizes } from '@/theme';
@@ -24,6 +24,11 @@ const unseen = Platform.select({
   default: { pointerEvents: 'none' } as ViewStyle,
 });
 
+const CoveredContext = createContext(false);
+
+/** True within a list that its detail is covering. */
+export const useIsCovered = () => use(CoveredContext);
+
 export function Panes({ list, front, isListFolded, children }: Props) {
   const styles = useStyles();
   const { isWide, listWidth } = useLayout();
@@ -40,7 +45,7 @@ export function Panes({ list, front, isListFolded, children }: Props) {
           hidesList && unseen,
         ]}
       >
-        {list}
+        <CoveredContext value={hidesList}>{list}</CoveredContext>
       </View>
       <View
         aria-hidden={hidesDetail}

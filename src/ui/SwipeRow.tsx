@@ -1,8 +1,9 @@
 // A row that slides aside to show shortcuts. They are hidden from screen readers and the keyboard,
 // so the row itself must offer the same actions as buttons.
+import clamp from 'lodash/clamp';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Animated, Platform, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { corners, spacing } from '@/theme';
 
@@ -20,48 +21,69 @@ interface Props {
 
 export function SwipeRow({ shortcuts, children }: Props) {
   const styles = useStyles();
-  const [swipe, setSwipe] = useState<'never' | 'moving' | 'still'>('never');
+  const [offset] = useState(() => new Animated.Value(0));
+  const [isOpen, setIsOpen] = useState(false);
+  const [isMoving, setIsMoving] = useState(false);
   const entries = Object.entries(shortcuts);
-  const start = () => setSwipe('moving');
-  const settle = () => setSwipe('still');
+  const width = entries.length * SHORTCUT_WIDTH;
+
+  const settle = (opens: boolean) => {
+    setIsOpen(opens);
+    const slide = {
+      toValue: opens ? -width : 0,
+      duration: 140,
+      useNativeDriver: Platform.OS !== 'web',
+    };
+    Animated.timing(offset, slide).start(() => setIsMoving(false));
+  };
+  const draggedBy = (distance: number) => clamp(distance - (isOpen ? width : 0), -width, 0);
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-spacing.md, spacing.md])
+    .onStart(() => setIsMoving(true))
+    .onUpdate(({ translationX }) => offset.setValue(draggedBy(translationX)))
+    .onEnd(({ translationX }) => settle(draggedBy(translationX) < -width / 2));
+
   return (
-    <Swipeable
-      onSwipeableOpenStartDrag={start}
-      onSwipeableCloseStartDrag={start}
-      onSwipeableOpen={settle}
-      onSwipeableClose={settle}
-      // All on one side: on Android, the hidden side would take the taps meant for the other.
-      renderRightActions={(_progress, _drag, row) => (
-        <View
-          aria-hidden
-          testID="swipe-shortcuts"
-          style={[styles.revealed, { width: entries.length * SHORTCUT_WIDTH }]}
-        >
-          {swipe !== 'never' &&
-            entries.map(([icon, act]) => (
-              <Touch
-                key={icon}
-                tabIndex={-1}
-                testID={`swipe-${icon}`}
-                style={styles.shortcut}
-                onPress={() => {
-                  row.close();
-                  act();
-                }}
-              >
-                <Icon name={icon as IconName} tone="onFill" size={26} />
-              </Touch>
-            ))}
+    <View style={styles.frame}>
+      {(isOpen || isMoving) && (
+        <View aria-hidden style={[styles.revealed, { width }]}>
+          {entries.map(([icon, act]) => (
+            <Touch
+              key={icon}
+              tabIndex={-1}
+              testID={`swipe-${icon}`}
+              style={styles.shortcut}
+              onPress={() => {
+                settle(false);
+                act();
+              }}
+            >
+              <Icon name={icon as IconName} tone="onFill" size={26} />
+            </Touch>
+          ))}
         </View>
       )}
-    >
-      {children(swipe === 'moving')}
-    </Swipeable>
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View style={{ transform: [{ translateX: offset }] }}>
+          {children(isMoving)}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const useStyles = themed((colour) => ({
-  revealed: { flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
+  frame: { overflow: 'hidden' },
+  revealed: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.sm,
+  },
   shortcut: {
     flex: 1,
     alignItems: 'center',

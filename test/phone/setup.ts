@@ -36,9 +36,4 @@ Reflect.deleteProperty(Array.prototype, 'toSorted');
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat'])
   Reflect.deleteProperty(Intl, name);
 
-// Jest's CommonJS transform keeps Babel from marking the swipe's callbacks as worklets. Metro's does not.
-const reportError = console.error;
-console.error = (...args) =>
-  void (String(args[0]).includes('worklets and some are not') || reportError(...args));
-
 beforeEach(() => void resetPhone());
