@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { t } from '@/i18n';
 
-export type Unit = 'L' | 'mL' | 'g' | '%' | '°C' | 'min' | '';
+export type Unit = 'L' | 'mL' | 'g' | '%' | '°C' | 'min' | 'days' | '';
 export type FieldKind = { kind: 'day' | 'instant' } | { kind: 'number'; unit: Unit };
 export type FieldKinds = Record<string, FieldKind | undefined>;
 

@@ -91,7 +91,7 @@ export const careTask = record({
   targetId: id,
   type: z.enum(CARE_TYPES),
   dueOn: day,
-  repeatDays: quantity('', optional(between(1, 365).int())),
+  repeatDays: quantity('days', optional(between(1, 365).int())),
   state: z.enum(['open', 'done', 'skipped']),
   notify: z.boolean(),
 });

@@ -13,6 +13,10 @@ export const problems = {
   id: 'Must be 1 to 64 letters, digits, “-” or “_”.',
   nul: 'Holds a NUL character, which cannot be stored.',
   ambiguous: 'That can be read two ways. Type {{whole}} or {{decimal}}.',
+  otherUnit: '“{{typedUnit}}” is not this field’s unit. Type the amount in {{unit}}.',
+  noUnit: 'Type the number alone, without “{{typedUnit}}”.',
+  year: 'The year must be from {{first}} to {{last}}.',
+  fahrenheit: '{{typed, number}} °F would be {{shown}}.',
   types: {
     number: 'Must be a number.',
     int: 'Must be a whole number.',

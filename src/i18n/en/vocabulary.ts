@@ -132,7 +132,7 @@ export const vocabulary = {
     targetType: 'For',
     targetId: 'Wheel or cave',
     dueOn: 'Due date',
-    repeatDays: 'Repeat every (days)',
+    repeatDays: 'Repeat every',
     notify: 'Reminder at 08:00',
     note: 'Note',
     mode: 'Mode',
