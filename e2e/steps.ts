@@ -1,13 +1,27 @@
 // What a person does in the app, by the names on its controls.
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import memoize from 'lodash/memoize';
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
-export const press = (page: Page, name: string | RegExp) => button(page, name).click();
+const lastTapOn = memoize((_: Page) => ({ x: 0, y: 0, time: 0 }));
+
+/** At a person's pace: two quick taps on one spot would be a double tap. */
+export async function tap(control: Locator) {
+  const last = lastTapOn(control.page());
+  await control.scrollIntoViewIfNeeded();
+  const box = await control.boundingBox();
+  const [x, y] = box ? [box.x + box.width / 2, box.y + box.height / 2] : [last.x, last.y];
+  const pause = Math.hypot(x - last.x, y - last.y) < 44 ? last.time + 500 - Date.now() : 0;
+  if (pause > 0) await control.page().waitForTimeout(pause);
+  await control.click();
+  Object.assign(last, { x, y, time: Date.now() });
+}
+
+export const press = (page: Page, name: string | RegExp) => tap(button(page, name));
 
 /** A field's name starts with its label. */
 export const field = (page: Page, label: string) =>
@@ -16,13 +30,13 @@ export const field = (page: Page, label: string) =>
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();
 
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+export const openTab = (page: Page, name: string) => tap(page.getByRole('tab', { name }));
 
 export const choose = (page: Page, name: string | RegExp) =>
-  page.getByRole('radio', { name, exact: true }).click();
+  tap(page.getByRole('radio', { name, exact: true }));
 
 export const agree = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  tap(page.getByRole('dialog').getByRole('button', { name, exact: true }).last());
 
 export async function save(page: Page) {
   await press(page, 'Save');

@@ -42,7 +42,7 @@ export function Button({
       aria-label={label}
       accessibilityHint={hint}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, { backgroundColor }, style]}
     >
       {icon && <Icon name={icon} tone={text} />}

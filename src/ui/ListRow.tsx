@@ -50,7 +50,7 @@ export function ListRow({
       role={role}
       aria-checked={isTicked}
       isSunk={isOpen}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.row, isOpen && styles.open]}
       {...(isOpen && { 'aria-current': true, accessibilityState: { selected: true } })}
       {...spaceKeyFor(role, onPress)}

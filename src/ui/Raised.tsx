@@ -4,19 +4,22 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { sizes } from '@/theme';
 
 import { themed } from './styles';
+import { useTap } from './useTap';
 
-interface Props extends Omit<PressableProps, 'style'> {
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress(): void;
   style?: StyleProp<ViewStyle>;
   /** Stays down, as a chosen row does. */
   isSunk?: boolean;
 }
 
-export function Raised({ style, isSunk, disabled, ...rest }: Props) {
+export function Raised({ style, isSunk, disabled, onPress, ...rest }: Props) {
   const styles = useStyles();
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={useTap(onPress, `${rest['aria-label']} ${rest.accessibilityHint}`)}
       style={({ pressed }) => [
         styles.surface,
         pressed || isSunk || disabled ? styles.sunk : styles.standing,

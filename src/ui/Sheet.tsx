@@ -15,6 +15,7 @@ import { Text } from './Text';
 import { Touch } from './Touch';
 import { useLayout } from './useLayout';
 import { useReducedMotion } from './useReducedMotion';
+import { useTap } from './useTap';
 
 const RISE = { distance: 40, duration: 160 };
 
@@ -57,7 +58,7 @@ export function Sheet({ title, onClose, children }: Props) {
         <View
           style={styles.backdrop}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={useTap(onClose)}
         />
         {/* Android draws edge to edge, so it needs the padding as much as iOS does. */}
         <KeyboardAvoidingView

@@ -10,6 +10,8 @@ import {
 
 import { sizes } from '@/theme';
 
+import { useTap } from './useTap';
+
 export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress(): void;
@@ -29,7 +31,7 @@ export function Touch({ style, role = 'button', onPress, ...rest }: TouchProps) 
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={useTap(onPress, rest.accessibilityHint)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...spaceKeyFor(role, onPress)}
       {...rest}

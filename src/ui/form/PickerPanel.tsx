@@ -6,6 +6,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corners, spacing } from '@/theme';
+import { useTap } from '@/ui/useTap';
 
 import { Button } from '../Button';
 import { themed } from '../styles';
@@ -28,7 +29,7 @@ export function PickerPanel({ title, onClose, children }: Props) {
       onRequestClose={onClose}
     >
       <View style={[styles.stage, { paddingTop: top }]} onAccessibilityEscape={onClose}>
-        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden onPress={useTap(onClose)} style={StyleSheet.absoluteFill} />
         <View style={[styles.panel, { paddingBottom: bottom }]}>
           <View style={styles.top}>
             <Text variant="heading" heading={2}>
