@@ -36,7 +36,7 @@ test('a swipe reveals the same actions as the buttons', async ({ page }) => {
   await page.mouse.move(x + 20, y + 10, { steps: 10 });
   await page.mouse.up();
   await page.getByTestId('swipe-check').click();
-  await expect(shown(page, 'Care logged · next on 8 Jan 2027')).toBeVisible();
+  await expect(shown(page, 'Turned T1-1 · next on 8 Jan 2027')).toBeVisible();
 });
 
 test('acceptance check 7: brine for 10,000 g of water at 20 % takes 2,500 g', async ({ page }) => {

@@ -43,7 +43,7 @@ export async function openTestDatabase(connection, start = '2027-01-06T12:00:00.
     questionsOf: (action, ...args) =>
       perform(database, (session) => action(session, ...args)).then(
         () => [],
-        (error) => error.questions ?? Promise.reject(error)
+        (error) => error.questions?.map(({ message }) => message) ?? Promise.reject(error)
       ),
   };
 }

@@ -4,10 +4,12 @@ import * as fc from 'fast-check';
 import { unsaved } from '@/actions/blank';
 import { deleteRecords } from '@/actions/deletes';
 import { recordToEdit, saveRecords } from '@/actions/editable';
-import { makeToEdit, saveMakes } from '@/actions/makes';
+import { saveMakes } from '@/actions/makes';
+import { makeToEdit } from '@/actions/makeToEdit';
 import { perform } from '@/actions/perform';
 import { closeTasks } from '@/actions/tasks';
 import { readWorkspace } from '@/db/workspace';
+import { daysAfter } from '@/lib/days';
 import { ENTITIES } from '@/lib/entities';
 import { STATUSES } from '@/lib/model';
 import { RuleError } from '@/lib/problems';
@@ -32,6 +34,25 @@ export async function editMake(session, request, milk, recipeName = 'Tomme') {
   return { ...(await saveMakes(session, [{ make, milk: uses }])), id: make.id };
 }
 
+export async function addMakeWithOwnMilk(session, typed, volumeL = 20, litresUsed = volumeL) {
+  const start = await makeToEdit(session, {});
+  const make = { ...start.make, recipeName: 'Tomme', ...typed };
+  const lot = { ...start.blankLot, date: make.date, volumeL };
+  const use = { ...unsaved(session), makeId: make.id, milkLotId: lot.id, litresUsed };
+  return {
+    ...(await saveMakes(session, [{ make, milk: [{ use, lot }] }])),
+    id: make.id,
+    lotId: lot.id,
+  };
+}
+
+/** Keeps its milk rows. */
+export async function correctMake(session, id, typed, { movesFollowers = true, ...ofMilk } = {}) {
+  const { make, uses } = await makeToEdit(session, { id });
+  const milk = uses.map((use) => ({ use: { ...use, ...ofMilk } }));
+  return saveMakes(session, [{ make: { ...make, ...typed }, milk, movesFollowers }]);
+}
+
 /** Each takes a way to choose an existing record, a number from 1 to 40, and some text. */
 const STEPS = [
   (s, _, n, text) => editLot(s, {}, { volumeL: n, notes: text }),
@@ -42,6 +63,8 @@ const STEPS = [
       [any('milkLots'), n / 2],
       [any('milkLots'), n / 2],
     ]),
+  (s, _, n, recipeName) => addMakeWithOwnMilk(s, { recipeName }, n),
+  (s, any, n) => correctMake(s, any('makes'), { date: daysAfter('2026-08-01', Math.floor(n)) }),
   (s, any, n, label) => editWheel(s, { makeId: any('makes') }, { originalMassG: n * 50, label }),
   (s, any, n) =>
     editWheel(

@@ -89,7 +89,7 @@ export function synthetic({
   fill('makeMilks', makes, (index) => ({
     makeId: data.makes[index].id,
     milkLotId: parent('milkLots', index, makes).id,
-    litresUsed: between(30, 40, 1),
+    litresUsed: between(30, 39, 1),
   }));
   fill('wheels', wheels, (index) => {
     const make = parent('makes', index, wheels);

@@ -1,1 +1,1 @@
-export { MoveEditor as default } from '@/features/wheels/WheelEditor';
+export { MoveEditor as default } from '@/features/wheels/MoveEditor';

@@ -3,6 +3,8 @@ import type { Session } from '@/db/database';
 import type { Question } from '@/lib/questions';
 
 export interface Outcome {
+  /** What happened, as "Weighed T1-1". */
+  summary: string;
   /** About values that are legal but unlikely. Nothing is kept until they have been agreed to. */
   questions?: Question[];
 }

@@ -1,11 +1,14 @@
 // Care that was given to a wheel or a cave.
 import type { Session } from '@/db/database';
+import { recordsWith } from '@/db/records';
+import { t } from '@/i18n';
 import type { CareEvent, CareType } from '@/lib/model';
 import { questionTime } from '@/lib/questions';
+import { nameOfRecords, savedSummary } from '@/lib/recordNames';
 
 import type { Outcome } from './action';
-import type { Defaults, EditorRequest } from './blank';
-import { putRecords } from './put';
+import { type Defaults, type EditorRequest, isUnsaved } from './blank';
+import { changedIn, putRecords } from './put';
 
 export const likeliestCare = ({ caveId }: EditorRequest): CareType => (caveId ? 'inspect' : 'turn');
 
@@ -18,7 +21,21 @@ export const careDefaults: Defaults<'careEvents'> = async (session, request) => 
   note: '',
 });
 
+/** "Turned T1-1" */
+export async function careSummary(session: Session, events: CareEvent[]): Promise<string> {
+  const wheelIds = events.flatMap(({ wheelId }) => wheelId ?? []);
+  const entity = wheelIds.length > 0 ? 'wheels' : 'caves';
+  const ids = wheelIds.length > 0 ? wheelIds : events.flatMap(({ caveId }) => caveId ?? []);
+  const what = nameOfRecords(entity, await recordsWith(session, entity, 'id', ids));
+  return t(`changes.cared.${events[0]?.type ?? 'other'}`, { what });
+}
+
 export async function saveCare(session: Session, events: CareEvent[]): Promise<Outcome> {
-  await putRecords(session, 'careEvents', events);
-  return { questions: events.flatMap(({ at }) => questionTime(at, session.today)) };
+  const edits = await putRecords(session, 'careEvents', events);
+  return {
+    summary: events.every(isUnsaved)
+      ? await careSummary(session, events)
+      : savedSummary('careEvents', events),
+    questions: changedIn(edits, 'at').flatMap(({ at }) => questionTime(at, session.today)),
+  };
 }

@@ -1,11 +1,12 @@
 // Caves and their readings.
 import type { Session } from '@/db/database';
 import type { Cave, ClimateReading } from '@/lib/model';
-import { questionTime } from '@/lib/questions';
+import { questionTemperature, questionTime } from '@/lib/questions';
+import { savedSummary } from '@/lib/recordNames';
 
 import type { Outcome } from './action';
 import type { Defaults } from './blank';
-import { putRecords } from './put';
+import { changedIn, putRecords } from './put';
 
 export const caveDefaults: Defaults<'caves'> = async () => ({
   name: '',
@@ -16,8 +17,13 @@ export const caveDefaults: Defaults<'caves'> = async () => ({
 });
 
 export async function saveCaves(session: Session, caves: Cave[]): Promise<Outcome> {
-  await putRecords(session, 'caves', caves);
-  return {};
+  const edits = await putRecords(session, 'caves', caves);
+  return {
+    summary: savedSummary('caves', caves),
+    questions: changedIn(edits, 'targetTempC').flatMap((cave) =>
+      questionTemperature('targetTempC', cave.targetTempC)
+    ),
+  };
 }
 
 export const readingDefaults: Defaults<'climateReadings'> = async (session, request) => ({
@@ -28,6 +34,9 @@ export const readingDefaults: Defaults<'climateReadings'> = async (session, requ
 });
 
 export async function saveReadings(session: Session, readings: ClimateReading[]): Promise<Outcome> {
-  await putRecords(session, 'climateReadings', readings);
-  return { questions: readings.flatMap(({ at }) => questionTime(at, session.today)) };
+  const edits = await putRecords(session, 'climateReadings', readings);
+  return {
+    summary: savedSummary('climateReadings', readings),
+    questions: changedIn(edits, 'at').flatMap(({ at }) => questionTime(at, session.today)),
+  };
 }

@@ -1,12 +1,13 @@
-import { listMakes, suggestRecipes } from '@/db/makes';
-import { listLotsWithMilk } from '@/db/milkLots';
-import { setRegion } from '@/i18n/region';
-import { yieldFigure } from '@/lib/figures';
 import { ALL, testDatabase } from '@test/database';
 import { editLot, editMake } from '@test/edits';
 import { IDS, sample } from '@test/sample';
 
-import { makeToEdit } from './makes';
+import { listMakes, suggestRecipes } from '@/db/makes';
+import { listLotsWithMilk } from '@/db/milkLots';
+import { setRegion } from '@/i18n/region';
+import { yieldFigure } from '@/lib/figures';
+
+import { makeToEdit } from './makeToEdit';
 
 describe('milk use', () => {
   async function withLot(volumeL) {

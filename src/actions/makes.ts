@@ -1,80 +1,95 @@
-// A make is edited and saved together with its milk, and with any lots first entered beside it.
+// A make is saved together with its milk, and with whatever follows its date.
 import differenceBy from 'lodash/differenceBy';
+import flatMap from 'lodash/flatMap';
 import map from 'lodash/map';
 
 import type { Session } from '@/db/database';
-import { findLot, findLots, listLotsWithMilk } from '@/db/milkLots';
-import { FIRST_ROW } from '@/db/paging';
-import { findRecord, recordsWith } from '@/db/records';
-import { deleteRows } from '@/db/rowWrites';
-import { t } from '@/i18n';
+import { milkUsedBy, yieldsOf } from '@/db/makes';
+import { lastTemperaturesOf } from '@/db/recipes';
+import { recordsWith } from '@/db/records';
 import { litres } from '@/lib/figures';
-import { byId } from '@/lib/grouped';
-import type { Make, MakeMilk, MilkLot } from '@/lib/model';
-import { RuleError } from '@/lib/problems';
+import { byId, groupedBy } from '@/lib/grouped';
+import type { Make } from '@/lib/model';
+import {
+  questionDay,
+  questionMilkDate,
+  questionTemperature,
+  questionWheelDate,
+  questionYield,
+  unlessAlready,
+} from '@/lib/questions';
+import { savedSummary } from '@/lib/recordNames';
 
 import type { Outcome } from './action';
-import { type EditorRequest, unsaved } from './blank';
-import { recordToEdit } from './editable';
-import { putRecords } from './put';
+import { isUnsaved } from './blank';
+import { moveFollowers } from './makeDates';
+import { type MilkOfMake, saveMilk } from './makeMilk';
+import { changing, putRecords } from './put';
 
-export interface MakeWithMilk {
-  make: Make;
-  milk: { use: MakeMilk; newLot?: MilkLot }[];
+export interface MakeWithMilk extends MilkOfMake {
+  /** Whether a change of date moves its own milk, and its first wheels and observations. */
+  movesFollowers?: boolean;
 }
 
-const blankMake = (session: Session): Make => ({
-  ...unsaved(session),
-  date: session.today,
-  recipeName: '',
-  cultureNotes: '',
-  rennetMl: null,
-  setTempC: null,
-  cutMinutes: null,
-  cookTempC: null,
-  millingPh: null,
-  notes: '',
-});
-
-export async function makeToEdit(session: Session, { id }: EditorRequest) {
-  const make = id ? await findRecord(session, 'makes', id) : blankMake(session);
-  const blankLot = await recordToEdit(session, 'milkLots', {});
-  if (!make || !blankLot) return null;
-  const uses = await recordsWith(session, 'makeMilks', 'makeId', [make.id]);
-  const [lotWithMilk] = await listLotsWithMilk(session, { search: '' }, FIRST_ROW);
-  return { make, uses, blankLot, suggestedLotId: lotWithMilk?.id ?? null };
-}
-
-export type MakeToEdit = NonNullable<Awaited<ReturnType<typeof makeToEdit>>>;
-
-/** Run once all rows are in, so that two rows from one lot are summed. */
-async function refuseOverdrawn(session: Session, entries: MakeWithMilk[]): Promise<void> {
-  const lotIds = entries.flatMap(({ milk }) => milk.map(({ use }) => use.milkLotId));
-  const overdrawn = byId((await findLots(session, lotIds)).filter((lot) => lot.left.lt(0)));
-  for (const { make, milk } of entries) {
-    for (const [index, { use }] of milk.entries()) {
-      if (!overdrawn.has(use.milkLotId)) continue;
-      const available = await findLot(session, { id: use.milkLotId, makeId: make.id });
-      const left = litres(available?.left ?? 0);
-      throw new RuleError(t('milk.overdrawn', { left }), `milk.${index}.litresUsed`);
-    }
-  }
+/** Gives a way to ask, for each make, whether its milk and wheels are dated in order with it. */
+async function dateOrderOf(session: Session, ids: string[]) {
+  const milkOf = groupedBy(await milkUsedBy(session, ids), 'makeId');
+  const wheelsOf = groupedBy(await recordsWith(session, 'wheels', 'makeId', ids), 'makeId');
+  return (make: Make) =>
+    [
+      ...milkOf(make.id).map((lot) => ({ id: lot.id, questions: questionMilkDate(lot, make) })),
+      ...wheelsOf(make.id).map((wheel) => ({
+        id: wheel.id,
+        questions: questionWheelDate(wheel, make),
+      })),
+    ].filter(({ questions }) => questions.length > 0);
 }
 
 export async function saveMakes(session: Session, entries: MakeWithMilk[]): Promise<Outcome> {
   const makes = map(entries, 'make');
-  const rows = entries.flatMap(({ milk }) => milk);
-  const uses = map(rows, 'use');
-  await putRecords(session, 'makes', makes);
+  const ids = map(makes, 'id');
+  const stored = byId(await recordsWith(session, 'makes', 'id', ids));
+  const yieldBefore = await yieldsOf(session, ids);
+  const orderBefore = await dateOrderOf(session, ids);
 
-  const stored = await recordsWith(session, 'makeMilks', 'makeId', map(makes, 'id'));
-  await deleteRows(session, 'makeMilks', map(differenceBy(stored, uses, 'id'), 'id'));
-  await putRecords(
-    session,
-    'milkLots',
-    rows.flatMap(({ newLot }) => newLot ?? [])
+  const edits = await putRecords(session, 'makes', makes);
+  const redated = edits.filter(changing('date'));
+  const moving = byId(entries.flatMap(({ make, movesFollowers }) => (movesFollowers ? make : [])));
+  const aboutMilk = await saveMilk(session, entries);
+  const newMilk = entries.flatMap(({ milk }) =>
+    milk.flatMap(({ lot }) => (lot && isUnsaved(lot) ? lot : []))
   );
-  await putRecords(session, 'makeMilks', uses);
-  await refuseOverdrawn(session, entries);
-  return {};
+  const aboutMoved = await moveFollowers(
+    session,
+    redated.filter(({ before }) => before && moving.has(before.id)),
+    newMilk
+  );
+
+  const yieldAfter = await yieldsOf(session, ids);
+  const orderAfter = await dateOrderOf(session, ids);
+  const usual = await lastTemperaturesOf(session, ids);
+  const aboutDates = redated.flatMap(({ after }) => questionDay(after.date, session.today));
+  const aboutFigures = (make: Make) => {
+    const { id } = make;
+    const before = stored.get(id);
+    return [
+      ...flatMap(
+        differenceBy(orderAfter(make), before ? orderBefore(before) : [], 'id'),
+        'questions'
+      ),
+      ...questionYield(litres(yieldAfter(id).litres), yieldBefore(id), yieldAfter(id)),
+      ...(['setTempC', 'cookTempC'] as const)
+        .filter((field) => make[field] !== before?.[field])
+        .flatMap((field) => questionTemperature(field, make[field], usual(id))),
+    ];
+  };
+  return {
+    summary: savedSummary('makes', makes),
+    questions: [
+      ...aboutDates,
+      ...unlessAlready(aboutDates, aboutMoved),
+      ...aboutMilk,
+      ...makes.flatMap(aboutFigures),
+    ],
+  };
 }

@@ -3,14 +3,18 @@ import map from 'lodash/map';
 
 import type { Session } from '@/db/database';
 import { findLots, newestLot } from '@/db/milkLots';
+import { recordsWith } from '@/db/records';
 import { t } from '@/i18n';
 import { litres } from '@/lib/figures';
+import { groupedBy } from '@/lib/grouped';
 import type { MilkLot } from '@/lib/model';
 import { RuleError } from '@/lib/problems';
+import { type Question, questionDay, questionMilkDate, unlessAlready } from '@/lib/questions';
+import { savedSummary } from '@/lib/recordNames';
 
 import type { Outcome } from './action';
 import type { Defaults } from './blank';
-import { putRecords } from './put';
+import { changing, type Edit, putRecords, requireRecords } from './put';
 
 /** New milk most likely comes from where the last lot did. Its figures are never assumed. */
 export const lotDefaults: Defaults<'milkLots'> = async (session) => {
@@ -27,12 +31,34 @@ export const lotDefaults: Defaults<'milkLots'> = async (session) => {
   };
 };
 
+async function questionDates(session: Session, edits: Edit<MilkLot>[]): Promise<Question[]> {
+  const uses = await recordsWith(
+    session,
+    'makeMilks',
+    'milkLotId',
+    edits.map(({ after }) => after.id)
+  );
+  const makeOf = await requireRecords(session, 'makes', map(uses, 'makeId'));
+  const usesOf = groupedBy(uses, 'milkLotId');
+  return edits.flatMap(({ after, before = after }) => [
+    ...questionDay(after.date, session.today),
+    ...usesOf(after.id)
+      .map(({ makeId }) => makeOf(makeId))
+      .flatMap((make) =>
+        unlessAlready(questionMilkDate(before, make), questionMilkDate(after, make))
+      ),
+  ]);
+}
+
 export async function saveLots(session: Session, lots: MilkLot[]): Promise<Outcome> {
-  await putRecords(session, 'milkLots', lots);
+  const edits = await putRecords(session, 'milkLots', lots);
   const overdrawn = (await findLots(session, map(lots, 'id'))).find((lot) => lot.left.lt(0));
   if (overdrawn) {
     const used = litres(overdrawn.left.neg().plus(overdrawn.volumeL));
     throw new RuleError(t('milk.belowUse', { used }), 'volumeL');
   }
-  return {};
+  return {
+    summary: savedSummary('milkLots', lots),
+    questions: await questionDates(session, edits.filter(changing('date'))),
+  };
 }

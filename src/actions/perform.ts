@@ -1,4 +1,7 @@
 // The one way in which an action reaches the database.
+import map from 'lodash/map';
+import uniq from 'lodash/uniq';
+
 import { Database } from '@/db/database';
 import type { Question } from '@/lib/questions';
 
@@ -6,7 +9,7 @@ import type { Action, Outcome } from './action';
 
 export class UnansweredError extends Error {
   constructor(readonly questions: Question[]) {
-    super(questions.join(' '));
+    super(uniq(map(questions, 'message')).join('\n\n'));
   }
 }
 

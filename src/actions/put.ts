@@ -24,18 +24,29 @@ export const changing =
   ({ before, after }: Edit<Record<Field, unknown>>): boolean =>
     fields.some((field) => before?.[field] !== after[field]);
 
+/** The records, as saved, that are new or in which any of these fields changed. */
+export const changedIn = <Row extends Record<Field, unknown>, Field extends string>(
+  edits: Edit<Row>[],
+  ...fields: Field[]
+): Row[] => edits.filter(changing(...fields)).map(({ after }) => after);
+
 /** Gives only the records that changed. */
 export async function putRecords<E extends Entity>(
   session: Session,
   entity: E,
-  records: RecordOf<E>[]
+  records: RecordOf<E>[],
+  createdAtOf: (id: string) => string = () => session.now
 ): Promise<Edit<RecordOf<E>>[]> {
   const stored = byId(await recordsWith(session, entity, 'id', map(records, 'id')));
   const edits = records.flatMap((record) => {
     const before = stored.get(record.id);
     if (!before && !isUnsaved(record)) throw new RuleError(t('failures.gone'));
-    const stamps = { createdAt: before?.createdAt ?? session.now, updatedAt: session.now };
-    const after = requireValid(schemaOf(entity), { ...record, ...stamps });
+    const updatedAt = before ? session.now : createdAtOf(record.id);
+    const after = requireValid(schemaOf(entity), {
+      ...record,
+      createdAt: before?.createdAt ?? updatedAt,
+      updatedAt,
+    });
     return before && sameValues(entity, before, after) ? [] : [{ before, after }];
   });
   await writeRows(session, entity, map(edits, 'after')).catch((error: unknown) => {

@@ -3,6 +3,7 @@
 import isEqual from 'lodash/isEqual';
 
 import { Database, type Revisions, type Session } from '@/db/database';
+import { forgetEndedTasks } from '@/db/endedTasks';
 import { readWorkspace, replaceWorkspace } from '@/db/workspace';
 import { t } from '@/i18n';
 import { type Difference, differenceBetween, foundOnlyIn } from '@/lib/backup/difference';
@@ -13,6 +14,7 @@ import { type OnProgress, progressBetween } from '@/lib/pace';
 import { RuleError } from '@/lib/problems';
 
 import { readCopy, replaceCopy } from './copy';
+import { forgetAllDrafts } from './drafts';
 
 export interface RestorePreview {
   backup: Backup;
@@ -71,6 +73,8 @@ export const restore = (
     if (!isEqual(session.revisions, preview.revisions)) throw new StalePreviewError();
     if (preview.lostWithCopy && !discardCopy) throw new RuleError(t('backup.drop.required'));
 
+    await forgetAllDrafts(session);
+    await forgetEndedTasks(session);
     await replaceCopy(session, preview.current, appVersion, progressBetween(onProgress, 0, 0.2));
     await replaceWorkspace(session, preview.backup.workspace, progressBetween(onProgress, 0.2, 1));
   });

@@ -6,11 +6,13 @@ import { recordsWith } from '@/db/records';
 import { sum } from '@/lib/decimal';
 import type { SaltCalc } from '@/lib/model';
 import { requireValid } from '@/lib/problems';
+import { questionMass } from '@/lib/questions';
+import { savedSummary } from '@/lib/recordNames';
 import { saltFor, saltInput } from '@/lib/salt';
 
 import type { Outcome } from './action';
 import type { Defaults } from './blank';
-import { changing, putRecords } from './put';
+import { changedIn, changing, putRecords } from './put';
 
 /** The cheese mass starts as that of the wheel, or of all the make's wheels. */
 export const saltDefaults: Defaults<'saltCalcs'> = async (session, { makeId, wheelId }) => {
@@ -37,5 +39,8 @@ export async function saveSaltCalcs(session: Session, calculations: SaltCalc[]):
   const edits = await putRecords(session, 'saltCalcs', calculations);
   const changed = map(edits.filter(changing('mode', 'baseMassG', 'pct')), 'after');
   await putRecords(session, 'saltCalcs', changed.map(workedOut));
-  return {};
+  return {
+    summary: savedSummary('saltCalcs', calculations),
+    questions: changedIn(edits, 'baseMassG').flatMap(({ baseMassG }) => questionMass(baseMassG)),
+  };
 }

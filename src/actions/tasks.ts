@@ -1,18 +1,23 @@
 // Care tasks, and what closing one sets off.
 import map from 'lodash/map';
+import uniq from 'lodash/uniq';
 
 import type { Session } from '@/db/database';
 import { recordsWith } from '@/db/records';
 import { t } from '@/i18n';
+import { formatDay } from '@/lib/days';
+import { dotted } from '@/lib/figures';
 import { byId } from '@/lib/grouped';
 import { type CareEvent, type CareTask, isActive } from '@/lib/model';
 import { RuleError } from '@/lib/problems';
+import { questionDueDate } from '@/lib/questions';
+import { nameOfRecords, savedSummary } from '@/lib/recordNames';
 import { nextDueOn } from '@/lib/schedule';
 
 import type { Outcome } from './action';
 import { type Defaults, unsaved } from './blank';
-import { likeliestCare } from './care';
-import { changing, putRecords } from './put';
+import { careSummary, likeliestCare } from './care';
+import { changedIn, putRecords } from './put';
 
 export const taskDefaults: Defaults<'careTasks'> = async (session, request) => ({
   targetType: request.caveId ? 'cave' : 'wheel',
@@ -33,11 +38,16 @@ async function stillNeeded(session: Session, tasks: CareTask[]): Promise<CareTas
 
 export async function saveTasks(session: Session, tasks: CareTask[]): Promise<Outcome> {
   const edits = await putRecords(session, 'careTasks', tasks);
-  const retargeted = map(edits.filter(changing('targetId')), 'after');
+  const retargeted = changedIn(edits, 'targetId');
   if ((await stillNeeded(session, retargeted)).length < retargeted.length) {
     throw new RuleError(t('tasks.finishedWheel'), 'targetId');
   }
-  return {};
+  return {
+    summary: savedSummary('careTasks', tasks),
+    questions: changedIn(edits, 'dueOn').flatMap(({ dueOn }) =>
+      questionDueDate(dueOn, session.today)
+    ),
+  };
 }
 
 const careFor = (session: Session, task: CareTask): CareEvent => ({
@@ -63,11 +73,15 @@ export async function closeTasks(
     return dueOn ? { ...task, ...unsaved(session), dueOn } : [];
   });
   await putRecords(session, 'careTasks', [...open.map((task) => ({ ...task, state })), ...next]);
-  if (state === 'done')
-    await putRecords(
-      session,
-      'careEvents',
-      open.map((task) => careFor(session, task))
-    );
-  return { next };
+  const care = state === 'done' ? open.map((task) => careFor(session, task)) : [];
+  await putRecords(session, 'careEvents', care);
+
+  const [nextDay, otherDay] = uniq(map(next, 'dueOn'));
+  const summary = dotted(
+    state === 'done'
+      ? await careSummary(session, care)
+      : t('changes.skipped', { what: nameOfRecords('careTasks', open) }),
+    nextDay && !otherDay && t('tasks.next', { day: formatDay(nextDay) })
+  );
+  return { summary, next };
 }

@@ -59,7 +59,9 @@ test.each([
 ])('a weighing or a tasting on %s is refused', async (day, reason) => {
   const { write } = await testDatabase(sample());
   await expect(write(editWeighing, onWheel, { at: day, massG: 900 })).rejects.toThrow(reason);
-  await expect(write(editTasting, onWheel, { at: `${day}T12:00:00.000Z` })).rejects.toThrow(reason);
+  await expect(
+    write(editTasting, onWheel, { score: 7, at: `${day}T12:00:00.000Z` })
+  ).rejects.toThrow(reason);
 });
 
 test('a tasting’s age follows either date', async () => {

@@ -18,6 +18,13 @@ test('each chart gets only the readings that have its value, within its range', 
   ]);
 });
 
+test('the last 7 days end today', async () => {
+  const { read } = await testDatabase(sample(), '2026-12-17T08:00:00.000Z');
+  expect(values((await read(climateSeries, { caveId: IDS.cave, days: 7 })).tempC)).toEqual([
+    11.8, 12.4,
+  ]);
+});
+
 test('a long series is thinned without losing its highs and lows', async () => {
   const data = synthetic({ readings: 5000 });
   data.climateReadings.forEach((reading) => (reading.humidityPct = null));

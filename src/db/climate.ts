@@ -2,7 +2,7 @@
 // and highest value of each short stretch of time, so that no spike is lost.
 import times from 'lodash/times';
 
-import { DAY_MS } from '@/lib/days';
+import { DAY_MS, daysAfter, LAST_DAY, startOf } from '@/lib/days';
 
 import type { Session } from './database';
 import { limitedTo, type RowRange } from './paging';
@@ -31,10 +31,16 @@ export const listReadings = (session: Session, cave: Owner, range: RowRange) =>
 
 type Sample = { time: number } & Record<keyof ClimateSeries, number | null>;
 
-async function thinned(session: Session, caveId: string, from: string): Promise<Sample[]> {
+async function thinned(
+  session: Session,
+  caveId: string,
+  from: string,
+  until: string
+): Promise<Sample[]> {
   const last = await session.first<{ at: string }>(
-    'SELECT max(at) AS at FROM climateReadings WHERE caveId = ?',
-    caveId
+    'SELECT max(at) AS at FROM climateReadings WHERE caveId = ? AND at < ?',
+    caveId,
+    until
   );
   const start = Date.parse(from);
   const buckets = MOST_POINTS / 2;
@@ -64,22 +70,24 @@ async function thinned(session: Session, caveId: string, from: string): Promise<
   });
 }
 
-/** The last `days` days, or with null every reading. */
+/** The last `days` days, to the end of today, or with null every reading. */
 export async function climateSeries(
   session: Session,
   { caveId, days }: { caveId: string; days: number | null }
 ): Promise<ClimateSeries> {
   const since =
     days === null ? '' : new Date(Date.parse(session.now) - days * DAY_MS).toISOString();
+  const until = days === null ? `${LAST_DAY}T24` : startOf(daysAfter(session.today, 1));
   const readings = await session.all<Omit<Sample, 'time'> & { at: string }>(
-    `SELECT at, tempC, humidityPct FROM climateReadings WHERE caveId = ? AND at >= ?
+    `SELECT at, tempC, humidityPct FROM climateReadings WHERE caveId = ? AND at >= ? AND at < ?
      ORDER BY at LIMIT ${MOST_POINTS + 1}`,
     caveId,
-    since
+    since,
+    until
   );
   const samples =
     readings[0] && readings.length > MOST_POINTS
-      ? await thinned(session, caveId, readings[0].at)
+      ? await thinned(session, caveId, readings[0].at, until)
       : readings.map((reading) => ({ ...reading, time: Date.parse(reading.at) }));
 
   const pointsOf = (measure: keyof ClimateSeries) =>

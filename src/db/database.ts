@@ -37,6 +37,12 @@ export interface Session {
   revisions: Revisions;
 }
 
+export interface Change {
+  changes: RowChange[];
+  /** That of the records just afterwards. */
+  revision: number;
+}
+
 export type Job<Result> = (session: Session) => Promise<Result>;
 
 export async function inTransaction<Result>(
@@ -70,14 +76,14 @@ export class Database {
   }
 
   /** One transaction, which gives back every row that it changed. */
-  changeRecords<Result>(job: Job<Result>): Promise<Result & { changes: RowChange[] }> {
+  changeRecords<Result>(job: Job<Result>): Promise<Result & Change> {
     return this.inTurn(async (session) => {
       const done = await inTransaction(this.connection, async () => {
         await startChangeLog(this.connection);
         return { ...(await job(session)), changes: await takeChanges(this.connection) };
       });
       if (done.changes.length > 0) this.revisions.records += 1;
-      return done;
+      return { ...done, revision: this.revisions.records };
     });
   }
 

@@ -21,11 +21,14 @@ function goingWith(named: IdsByEntity, entity: Entity): string {
   return [byName, ...throughParents].filter(Boolean).join(' OR ');
 }
 
-/** The named records count too. */
+const SHOWN: Partial<Record<Entity, string>> = { careTasks: `state = 'open'` };
+
+/** The named records count too. Closed tasks do not, since no screen shows them. */
 export async function countWithDependants(session: Session, named: IdsByEntity): Promise<Counts> {
   const counts = ENTITIES.map(
     (entity) =>
-      `(SELECT count(*) FROM ${entity} WHERE ${goingWith(named, entity) || 'false'}) AS ${entity}`
+      `(SELECT count(*) FROM ${entity} WHERE (${goingWith(named, entity) || 'false'})
+         AND ${SHOWN[entity] ?? 'true'}) AS ${entity}`
   );
   return (await session.first(`SELECT ${counts.join(', ')}`, JSON.stringify(named))) as Counts;
 }

@@ -1,4 +1,7 @@
 // Makes as lists and details read them, each with its yield.
+import map from 'lodash/map';
+
+import { sum } from '@/lib/decimal';
 import { fold } from '@/lib/fold';
 import { groupedBy } from '@/lib/grouped';
 import type { Make, MakeMilk, MilkLot, Wheel } from '@/lib/model';
@@ -6,7 +9,8 @@ import { type Yield, yieldOf } from '@/lib/yield';
 
 import type { Session, SqlValue } from './database';
 import { limitedTo, type RowRange } from './paging';
-import { columnsOf, findRecord, IN_LIST, type Owner, selectRecords } from './records';
+import { columnsOf, findRecord, IN_LIST, type Owner, recordsWith, selectRecords } from './records';
+import { foundBy } from './searching';
 
 export type MakeRow = Pick<Make, 'id' | 'date' | 'recipeName'> & { yield: Yield };
 export type MilkUsed = MilkLot & Pick<MakeMilk, 'makeId' | 'litresUsed'>;
@@ -15,8 +19,6 @@ export interface MakeFilter {
   search: string;
   oldestFirst?: boolean;
 }
-
-const MATCHING = 'WHERE instr(search, ?)';
 
 const byDate = (direction: 'ASC' | 'DESC') =>
   `ORDER BY date ${direction}, createdAt ${direction}, id ${direction}`;
@@ -53,24 +55,36 @@ async function selectRows(session: Session, clauses: string, ...params: SqlValue
 export const newestMake = async (session: Session) =>
   (await selectRecords(session, 'makes', `${byDate('DESC')} LIMIT 1`))[0];
 
-export const listMakes = (session: Session, { search, oldestFirst }: MakeFilter, range: RowRange) =>
-  selectRows(
+export function listMakes(session: Session, { search, oldestFirst }: MakeFilter, range: RowRange) {
+  const [found, ...params] = foundBy(search);
+  return selectRows(
     session,
-    `${MATCHING} ${byDate(oldestFirst ? 'ASC' : 'DESC')} ${limitedTo(range)}`,
-    fold(search)
+    `WHERE ${found} ${byDate(oldestFirst ? 'ASC' : 'DESC')} ${limitedTo(range)}`,
+    ...params
   );
+}
 
 export const countMakes = (session: Session) => session.count('SELECT count(*) FROM makes');
 
-export const countListedMakes = (session: Session, { search }: MakeFilter) =>
-  session.count(`SELECT count(*) FROM makes ${MATCHING}`, fold(search));
+export function countListedMakes(session: Session, { search }: MakeFilter) {
+  const [found, ...params] = foundBy(search);
+  return session.count(`SELECT count(*) FROM makes WHERE ${found}`, ...params);
+}
 
-export const listMakesOfLot = (session: Session, lot: Owner, range: RowRange) =>
-  selectRows(
+/** Each with what it took from this lot. */
+export async function listMakesOfLot(session: Session, lot: Owner, range: RowRange) {
+  const makes = await selectRows(
     session,
     `WHERE id IN (SELECT makeId FROM makeMilks WHERE milkLotId = ?) ${byDate('DESC')} ${limitedTo(range)}`,
     lot.id
   );
+  const uses = await recordsWith(session, 'makeMilks', 'makeId', map(makes, 'id'));
+  const usesOf = groupedBy(
+    uses.filter((use) => use.milkLotId === lot.id),
+    'makeId'
+  );
+  return makes.map((make) => ({ ...make, taken: sum(map(usesOf(make.id), 'litresUsed')) }));
+}
 
 export const findMakeRows = (session: Session, ids: string[]) =>
   selectRows(session, `WHERE id ${IN_LIST} ${byDate('ASC')}`, JSON.stringify(ids));
@@ -98,7 +112,7 @@ export type MakeDetails = NonNullable<Awaited<ReturnType<typeof findMake>>>;
 /** Earlier recipe names that contain what has been typed, most recently made first. */
 export async function suggestRecipes(session: Session, typed: string): Promise<string[]> {
   const recent = await session.all<Pick<Make, 'recipeName'>>(
-    `SELECT recipeName FROM makes ${MATCHING} ${byDate('DESC')} LIMIT 100`,
+    `SELECT recipeName FROM makes WHERE instr(search, ?) ${byDate('DESC')} LIMIT 100`,
     fold(typed)
   );
   return [...new Set(recent.map((make) => make.recipeName))].slice(0, 4);

@@ -203,4 +203,14 @@ DROP INDEX wheelsByCave;
 CREATE INDEX wheelsByCave ON wheels (caveId);
 `;
 
-export const MIGRATIONS = [firstRelease, activeWheelIndexes];
+// Neither holds records. endedTasks has no foreign key, so that it outlasts a delete that is undone.
+const appMemory = `
+CREATE TABLE appState (key TEXT PRIMARY KEY, json TEXT NOT NULL) STRICT;
+CREATE TABLE endedTasks (
+  wheelId TEXT NOT NULL,
+  taskId TEXT NOT NULL,
+  PRIMARY KEY (wheelId, taskId)
+) STRICT;
+`;
+
+export const MIGRATIONS = [firstRelease, activeWheelIndexes, appMemory];

@@ -1,14 +1,15 @@
 // Milk lots, each with what the makes have left of it.
 import type { Big } from 'big.js';
 
-import { fold } from '@/lib/fold';
 import { groupedBy } from '@/lib/grouped';
 import { litresLeft } from '@/lib/milkUse';
 import type { MakeMilk, MilkLot } from '@/lib/model';
+import { kindsOfMilkIn } from '@/lib/search';
 
 import type { Session } from './database';
 import { limitedTo, type RowRange } from './paging';
 import { IN_LIST, recordsWith, selectRecords } from './records';
+import { type Condition, foundBy } from './searching';
 
 export type LotRow = MilkLot & { left: Big };
 
@@ -29,11 +30,16 @@ async function withLitresLeft(session: Session, lots: MilkLot[], { makeId = '' }
   return lots.map((lot): LotRow => ({ ...lot, left: litresLeft(lot, usesOf(lot.id)) }));
 }
 
-export const listLots = async (session: Session, _: null, range: RowRange) =>
-  withLitresLeft(
-    session,
-    await selectRecords(session, 'milkLots', `${NEWEST_FIRST} ${limitedTo(range)}`)
-  );
+const inSourceOrKind = (words: string): Condition => {
+  const kinds = JSON.stringify(kindsOfMilkIn(words));
+  return [`instr(search, ?) OR animal ${IN_LIST} OR treatment ${IN_LIST}`, words, kinds, kinds];
+};
+
+export async function listLots(session: Session, { search }: { search: string }, range: RowRange) {
+  const [found, ...params] = foundBy(search, inSourceOrKind);
+  const clauses = `WHERE ${found} ${NEWEST_FIRST} ${limitedTo(range)}`;
+  return withLitresLeft(session, await selectRecords(session, 'milkLots', clauses, ...params));
+}
 
 export const countLots = (session: Session) => session.count('SELECT count(*) FROM milkLots');
 
@@ -51,16 +57,30 @@ export async function listLotsWithMilk(
   { search, makeId = '' }: { search: string } & Editing,
   range: RowRange
 ): Promise<LotRow[]> {
+  const [found, ...params] = foundBy(search, inSourceOrKind);
   // SQL's float total only sifts out the empty lots. The litres shown and checked are exact.
   const lots = await selectRecords(
     session,
     'milkLots',
-    `WHERE instr(search, ?) AND (
+    `WHERE ${found} AND (
        volumeL - (SELECT total(litresUsed) FROM makeMilks WHERE milkLotId = milkLots.id) > 1e-9
        OR id IN (SELECT milkLotId FROM makeMilks WHERE makeId = ?)
      ) ${NEWEST_FIRST} ${limitedTo(range)}`,
-    fold(search),
+    ...params,
     makeId
   );
   return withLitresLeft(session, lots, { makeId });
+}
+
+/** Those dated within the days given, or added since the instant. */
+export async function recentLots(
+  session: Session,
+  { from, to }: { from: string; to: string },
+  addedSince: string
+) {
+  const clauses = `WHERE date BETWEEN ? AND ? OR createdAt BETWEEN ? AND ? ${NEWEST_FIRST}`;
+  return withLitresLeft(
+    session,
+    await selectRecords(session, 'milkLots', clauses, from, to, addedSince, session.now)
+  );
 }

@@ -15,12 +15,14 @@ import { readWorkspace } from './workspace';
 
 const environment = { now: () => '2027-01-06T12:00:00.000Z', newId: () => 'id' };
 
-test('there are thirteen tables, with a column for every field', async () => {
+test('there is a table for each entity, with a column for every field', async () => {
   const { connection } = await testDatabase();
   const names = async (sql) => (await connection.all(sql, [])).map((row) => row.name);
   expect(await names(`SELECT name FROM sqlite_schema WHERE type = 'table'`)).toEqual([
     ...ENTITIES,
     'workspaceSnapshots',
+    'appState',
+    'endedTasks',
   ]);
   for (const entity of ENTITIES) {
     const columns = await names(`PRAGMA table_info(${entity})`);

@@ -9,6 +9,13 @@ export interface Owner {
   id: string;
 }
 
+export const ENTITY_OF = {
+  make: 'makes',
+  wheel: 'wheels',
+  cave: 'caves',
+  lot: 'milkLots',
+} as const;
+
 /** Bind the list with JSON.stringify. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 

@@ -1,4 +1,4 @@
-// The two statements that change records. They check nothing, so only src/actions may call them.
+// The statements that change records. They check nothing, so only src/actions may call them.
 import { type Entity, type Fields, FIELDS } from '@/lib/entities';
 import { fold } from '@/lib/fold';
 
@@ -13,12 +13,17 @@ const SEARCHED_FIELD: Partial<Record<Entity, string>> = {
 };
 
 /** Inserts or updates. One JSON parameter is many times quicker than binding each value. */
-export async function writeRows(session: Session, entity: Entity, records: Fields[]) {
+export async function writeRows(
+  session: Session,
+  entity: Entity,
+  records: Fields[],
+  fields = FIELDS[entity]
+) {
   if (records.length === 0) return;
   const searched = SEARCHED_FIELD[entity];
-  const columns = searched ? [...FIELDS[entity], 'search'] : FIELDS[entity];
+  const columns = searched ? [...fields, 'search'] : fields;
   const rows = records.map((record) => {
-    const values = FIELDS[entity].map((field) => record[field]);
+    const values = fields.map((field) => record[field]);
     return searched ? [...values, fold(String(record[searched]))] : values;
   });
   const updates = columns
@@ -36,3 +41,6 @@ export async function deleteRows(session: Session, entity: Entity, ids: string[]
   if (ids.length === 0) return;
   await session.run(`DELETE FROM ${entity} WHERE id ${IN_LIST}`, JSON.stringify(ids));
 }
+
+/** Until the commit, so that rows can be put back in any order. */
+export const deferForeignKeys = (session: Session) => session.run('PRAGMA defer_foreign_keys = ON');

@@ -18,3 +18,12 @@ export const listWeighings = (session: Session, wheel: Owner, range: RowRange) =
      WHERE wheelId = ? ${weighingOrder('DESC')} ${limitedTo(range)}`,
     wheel.id
   );
+
+/** For each weighing, when the last of its wheel's weighings on the same date was entered. */
+export const lastEnteredBeside = (session: Session, weighings: WeightRecord[]) =>
+  session.all<{ id: string; createdAt: string | null }>(
+    `SELECT value ->> 0 AS id, (
+       SELECT max(createdAt) FROM weightRecords WHERE wheelId = value ->> 1 AND at = value ->> 2
+     ) AS createdAt FROM json_each(?)`,
+    JSON.stringify(weighings.map(({ id, wheelId, at }) => [id, wheelId, at]))
+  );

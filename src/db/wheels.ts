@@ -6,6 +6,7 @@ import { changeOf, type WeightChange } from '@/lib/weightChange';
 import type { Session, SqlValue } from './database';
 import { limitedTo, type RowRange } from './paging';
 import { columnsOf, IN_LIST, type Owner, selectRecords } from './records';
+import type { Condition } from './searching';
 import { weighingOrder } from './weighings';
 
 export type WheelRow = Wheel & {
@@ -44,7 +45,7 @@ export async function selectWheels(session: Session, clauses: string, ...params:
   });
 }
 
-function matching({ search, status, makeId }: WheelFilter): [where: string, ...SqlValue[]] {
+function matching({ search, status, makeId }: WheelFilter): Condition {
   const conditions = [status === 'active' ? IS_ACTIVE : 'true'];
   const params: SqlValue[] = [];
   const add = (condition: string, ...values: SqlValue[]) => {
@@ -56,7 +57,8 @@ function matching({ search, status, makeId }: WheelFilter): [where: string, ...S
   if (makeId) add('makeId = ?', makeId);
   if (folded) {
     const byRecipe = 'makeId IN (SELECT id FROM makes WHERE instr(makes.search, ?))';
-    add(`(instr(search, ?) OR ${byRecipe})`, folded, folded);
+    const byCave = 'caveId IN (SELECT id FROM caves WHERE instr(caves.search, ?))';
+    add(`(instr(search, ?) OR ${byRecipe} OR ${byCave})`, folded, folded, folded);
   }
   return [`WHERE ${conditions.join(' AND ')}`, ...params];
 }

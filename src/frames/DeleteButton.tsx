@@ -1,14 +1,12 @@
 // Every delete goes through here: it says what goes with the record, and asks.
 import { useTranslation } from 'react-i18next';
 
-import { deleteRecords, planDelete } from '@/actions/deletes';
+import { deleteRecords, describeDelete } from '@/actions/deletes';
 import type { Entity } from '@/lib/entities';
-import { countedRecords } from '@/lib/figures';
 import { useChange } from '@/state/useChange';
 import { useDatabase } from '@/state/WorkspaceProvider';
 import { Button } from '@/ui/Button';
 import { useConfirm } from '@/ui/Dialogs';
-import { toast } from '@/ui/Toasts';
 
 import { useRunOnce } from './useRunOnce';
 
@@ -27,19 +25,15 @@ export function useDelete() {
 
   return ({ entity, id, onDeleted }: Deletion) =>
     runOnce(async () => {
-      const others = countedRecords(
-        await database.read((session) => planDelete(session, entity, [id]))
-      );
       const agreed = await confirm({
         title: t('records.deleteTitle', { kind: t(`singular.${entity}`) }),
-        message: others ? t('records.deleteWith', { others }) : t('records.deleteAlone'),
+        message: await database.read((session) => describeDelete(session, entity, [id])),
         proceed: t('common.delete'),
         isDestructive: true,
       });
       if (!agreed) return;
       await change((session) => deleteRecords(session, entity, [id]));
       onDeleted?.();
-      toast(t('common.deleted'));
     }, t('records.notDeleted'));
 }
 

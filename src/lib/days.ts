@@ -10,6 +10,9 @@ import { region } from '@/i18n/region';
 
 export const DAY_MS = 86_400_000;
 
+/** An import may hold this day, and a later one could be neither stored nor shown. */
+export const LAST_DAY = '9999-12-31';
+
 const clockIn = memoize(
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
@@ -26,6 +29,7 @@ const clockIn = memoize(
 export function wallTime(instant: string): string {
   const shown = clockIn(region.timeZone).format(new Date(instant));
   const [month, day, year = '', hour, minute] = shown.match(/\d+/g) ?? [];
+  if (year.length > 4) return `${LAST_DAY}T23:59`;
   return `${year.padStart(4, '0')}-${month}-${day}T${hour === '24' ? '00' : hour}:${minute}`;
 }
 
@@ -43,7 +47,10 @@ export const daysBetween = (from: string, to: string): number =>
   differenceInCalendarDays(parseISO(to), parseISO(from));
 
 export const daysAfter = (day: string, count: number): string =>
-  format(addDays(parseISO(day), count), 'yyyy-MM-dd');
+  format(addDays(parseISO(day), Math.min(count, daysBetween(day, LAST_DAY))), 'yyyy-MM-dd');
+
+/** The instant at which a local day begins. */
+export const startOf = (day: string): string => instantAt(`${day}T00:00`);
 
 export const formatDay = (day: string): string => format(parseISO(day), 'd MMM yyyy');
 
@@ -53,3 +60,5 @@ export function formatInstant(instant: string): string {
   const wall = wallTime(instant);
   return `${formatDay(wall.slice(0, 10))}, ${wall.slice(11)}`;
 }
+
+export const laterOf = (a: string, b: string): string => (a > b ? a : b);

@@ -1,4 +1,5 @@
 // Figures with their units, as every screen and report shows them.
+import truncate from 'lodash/truncate';
 import union from 'lodash/union';
 
 import { t } from '@/i18n';
@@ -56,6 +57,10 @@ type Phrase = string | null | undefined | false;
 /** Short facts on one line. Those that do not apply are left out. */
 export const dotted = (...phrases: Phrase[]): string => phrases.filter(Boolean).join(' · ');
 
+/** The start of a long text, as one paragraph. */
+export const excerpt = (text: string, length = 140): string =>
+  truncate(text.replace(/\s*\n\s*/g, ' · '), { length, omission: '…' });
+
 /** "a, b and c" */
 export function listed(phrases: string[]): string {
   if (phrases.length < 2) return phrases.join('');
@@ -71,14 +76,14 @@ export function firstOf(shown: string[], total: number, separator = ', '): strin
 
 const LEADING: Entity[] = ['makes', 'wheels', 'weightRecords'];
 
-/** "4 makes and 31 weighings", starting with what people care about most. */
-export const countedRecords = (counts: Partial<Counts>): string =>
-  listed(
-    union(LEADING, ENTITIES).flatMap((entity) => {
-      const count = counts[entity];
-      return count ? t(`counted.${entity}`, { count }) : [];
-    })
-  );
+/** "4 makes", "31 weighings" and so on, starting with what people care about most. */
+export const countPhrases = (counts: Partial<Counts>): string[] =>
+  union(LEADING, ENTITIES).flatMap((entity) => {
+    const count = counts[entity];
+    return count ? t(`counted.${entity}`, { count }) : [];
+  });
+
+export const countedRecords = (counts: Partial<Counts>): string => listed(countPhrases(counts));
 
 export const lotName = (lot: Pick<MilkLot, 'source' | 'animal'>): string =>
   lot.source || t(`milk.ofAnimal.${lot.animal}`);

@@ -1,6 +1,4 @@
 // The root of the app: providers, then the stack that holds the tabs and any editor above them.
-import '@/device/browserHistory';
-
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -8,6 +6,7 @@ import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 
+import '@/device/browserHistory';
 import { RestoreInProgress } from '@/features/backup/RestoreInProgress';
 import { i18n } from '@/i18n';
 import { MemoryProvider } from '@/state/memory';
@@ -18,9 +17,9 @@ import { TodayProvider } from '@/state/today';
 import { useOpening, WorkspaceProvider } from '@/state/WorkspaceProvider';
 import { DialogHost } from '@/ui/Dialogs';
 import { ColoursProvider, useColours } from '@/ui/styles';
-import { Toasts } from '@/ui/Toasts';
 import { useAppFonts } from '@/ui/useAppFonts';
 
+import { AppToasts } from './AppToasts';
 import { CannotOpen } from './CannotOpen';
 
 void preventAutoHideAsync();
@@ -46,7 +45,7 @@ function Screens() {
         />
       </DialogHost>
       <RestoreInProgress />
-      <Toasts />
+      <AppToasts />
     </ThemeProvider>
   );
 }

@@ -13,6 +13,7 @@ import { addPart, missingParts } from '@/lib/backup/parts';
 import { type BackupFile, type PickedFile, readBackupFile } from '@/lib/backup/read';
 import { type Backup, verifyBackup } from '@/lib/backup/verify';
 import { explainFailure } from '@/lib/problems';
+import { hideToast } from '@/ui/Toasts';
 
 import { useDatabase } from './WorkspaceProvider';
 
@@ -87,6 +88,7 @@ class RestoreFlow {
       }
       return show({ step: 'preview', preview, failure: explainFailure(error) });
     }
+    hideToast();
     // With the cache reset, the reminder keeper schedules afresh from the restored tasks.
     reminders.keepOnly([]).catch(console.warn);
     void this.cache.resetQueries();

@@ -21,18 +21,21 @@ import { themed } from './styles';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-interface Question {
+interface DialogContent {
   title: string;
   message: string;
   /** The button that goes ahead. Without one, the dialog only informs. */
   proceed?: string;
   decline?: string;
+  /** A third button, for a better way to go ahead. */
+  offer?: string;
   isDestructive?: boolean;
 }
 
-type Asked = Question & { answer(agreed: boolean): void };
+type Answer = boolean | 'offer';
+type Asked = DialogContent & { answer(given: Answer): void };
 
-const AskContext = createContext<(question: Question) => Promise<boolean>>(async () => false);
+const AskContext = createContext<(content: DialogContent) => Promise<Answer>>(async () => false);
 
 export const useConfirm = () => use(AskContext);
 
@@ -49,7 +52,7 @@ export function DialogFrame({ label, onDismiss, children }: OverlayProps) {
   );
 }
 
-function Dialog({ title, message, proceed, decline, isDestructive, answer }: Asked) {
+function Dialog({ title, message, proceed, decline, offer, isDestructive, answer }: Asked) {
   const { t } = useTranslation();
   const dismiss = () => answer(false);
   useAnnouncement(`${title} ${message}`);
@@ -64,9 +67,10 @@ function Dialog({ title, message, proceed, decline, isDestructive, answer }: Ask
           { label: decline ?? t(proceed ? 'common.cancel' : 'common.ok'), onPress: dismiss },
           proceed !== undefined && {
             label: proceed,
-            look: isDestructive ? 'danger' : 'main',
+            look: isDestructive ? 'danger' : offer ? 'plain' : 'main',
             onPress: () => answer(true),
           },
+          offer !== undefined && { label: offer, look: 'main', onPress: () => answer('offer') },
         ]}
       />
     </DialogFrame>
@@ -79,16 +83,16 @@ export function DialogHost({ children }: { children: ReactNode }) {
   const declineOpenQuestion = useRef(() => {});
 
   const ask = useCallback(
-    (question: Question) =>
-      new Promise<boolean>((resolve) => {
+    (content: DialogContent) =>
+      new Promise<Answer>((resolve) => {
         Keyboard.dismiss();
         declineOpenQuestion.current();
         declineOpenQuestion.current = () => resolve(false);
-        const answer = (agreed: boolean) => {
+        const answer = (given: Answer) => {
           setAsked(null);
-          resolve(agreed);
+          resolve(given);
         };
-        setAsked({ ...question, answer });
+        setAsked({ ...content, answer });
       }),
     []
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { corners, sizes, spacing } from '@/theme';
 
+import { Chip } from './Chip';
 import { Icon, type IconName } from './Icon';
 import { themed, useColours } from './styles';
 import { Text, type Tone } from './Text';
@@ -18,21 +19,26 @@ const KINDS = {
 interface Props {
   message: string;
   kind?: keyof typeof KINDS;
+  /** A small button beside the message. */
+  action?: { label: string; onPress(): void };
   children?: ReactNode;
 }
 
-export function Notice({ message, kind = 'info', children }: Props) {
+export function Notice({ message, kind = 'info', action, children }: Props) {
   const styles = useStyles();
   const { icon, tone } = KINDS[kind];
   const borderColor = useColours()[tone];
   useAnnouncement(message);
   return (
     <View style={[styles.notice, { borderColor }]}>
-      <View style={styles.message}>
-        <Icon name={icon} tone={tone} />
-        <Text role={kind === 'problem' ? 'alert' : 'status'} aria-live="polite">
-          {message}
-        </Text>
+      <View style={styles.top}>
+        <View style={styles.message}>
+          <Icon name={icon} tone={tone} />
+          <Text role={kind === 'problem' ? 'alert' : 'status'} aria-live="polite">
+            {message}
+          </Text>
+        </View>
+        {action && <Chip {...action} />}
       </View>
       {children}
     </View>
@@ -47,5 +53,6 @@ const useStyles = themed((colour) => ({
     borderWidth: sizes.outline,
     backgroundColor: colour.card,
   },
-  message: { flexDirection: 'row', gap: spacing.sm },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, flexDirection: 'row', gap: spacing.sm },
 }));

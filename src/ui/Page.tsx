@@ -42,7 +42,8 @@ const useStyles = themed((colour) => ({
     alignSelf: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.xxl,
+    // Room to scroll the last control clear of a toast.
+    paddingBottom: sizes.target + spacing.xxl,
   },
   wide: { maxWidth: sizes.twoColumns },
   column: { gap: spacing.md },

@@ -1,70 +1,107 @@
-// Short confirmations, shown above the tab bar. They never take a tap meant for what is beneath.
-import { View } from 'react-native';
+// Short messages above the tab bar, one at a time, which may offer one action.
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { corners, spacing } from '@/theme';
+import { dotted } from '@/lib/figures';
+import { corners, sizes, spacing } from '@/theme';
 
 import { Icon } from './Icon';
 import { themed } from './styles';
 import { Text } from './Text';
+import { Touch } from './Touch';
 import { announce } from './useAnnouncement';
 import { useReducedMotion } from './useReducedMotion';
 
-export function toast(message: string): void {
-  Toast.show({ text1: message });
-  announce(message);
+interface Extras {
+  action?: { label: string; onPress(): void };
+  isProblem?: boolean;
 }
 
-function Bubble({ message }: { message?: string }) {
+const SHOWN_MS = { plain: 2000, withAction: 8000, withScreenReader: 30_000 };
+const TAB_BAR_HEIGHT = 72;
+
+// A browser always claims to have one.
+const hasScreenReader = async () =>
+  Platform.OS !== 'web' && AccessibilityInfo.isScreenReaderEnabled();
+
+export function toast(message: string, extras: Extras = {}): void {
+  announce(dotted(message, extras.action?.label));
+  void hasScreenReader().then((isRead) => {
+    const longer = isRead ? SHOWN_MS.withScreenReader : SHOWN_MS.withAction;
+    const visibilityTime = extras.action || extras.isProblem ? longer : SHOWN_MS.plain;
+    Toast.show({ text1: message, props: extras, visibilityTime });
+  });
+}
+
+export const hideToast = (): void => Toast.hide();
+
+function Bubble({ message, action, isProblem }: Extras & { message?: string }) {
   const styles = useStyles();
   return (
-    <View role="status" style={styles.untouchable}>
+    <View role="status" style={styles.place}>
       {message && (
-        <View style={styles.bubble}>
-          <Icon name="check" tone="page" />
-          <Text variant="strong" tone="page">
+        <View style={[styles.bubble, !action && styles.untouchable]}>
+          {isProblem && <Icon name="alert-triangle" tone="cream" />}
+          <Text tone="cream" numberOfLines={isProblem ? undefined : 3} style={styles.message}>
             {message}
           </Text>
+          {action && (
+            <Touch aria-label={action.label} onPress={action.onPress} style={styles.action}>
+              <Text variant="strong" tone="rind">
+                {action.label}
+              </Text>
+            </Touch>
+          )}
         </View>
       )}
     </View>
   );
 }
 
-const config: ToastConfig = {
-  success: ({ text1, isVisible }) => <Bubble message={isVisible ? text1 : undefined} />,
-};
+interface Props {
+  /** The height to keep free above the tab bar, for a screen's own button. */
+  clearance: number;
+  /** Its time runs on meanwhile. */
+  isHidden: boolean;
+}
 
-export function Toasts() {
+export function Toasts({ clearance, isHidden }: Props) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isReduced = useReducedMotion();
+  const config: ToastConfig = {
+    success: ({ text1, isVisible, props }) => (
+      <Bubble {...(props as Extras)} message={isVisible && !isHidden ? text1 : undefined} />
+    ),
+  };
   return (
     <View style={styles.layer}>
       <Toast
         config={config}
         position="bottom"
-        bottomOffset={bottom + 160}
-        visibilityTime={2000}
+        bottomOffset={bottom + TAB_BAR_HEIGHT + clearance}
         swipeable={false}
-        animationConfig={isReduced ? { type: 'timing', duration: 0 } : undefined}
+        animationConfig={{ type: 'timing', duration: isReduced ? 0 : 120 }}
       />
     </View>
   );
 }
 
 const useStyles = themed((colour) => ({
-  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  place: { width: '100%', maxWidth: 460, paddingHorizontal: spacing.xl, pointerEvents: 'box-none' },
   untouchable: { pointerEvents: 'none' },
   bubble: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginHorizontal: spacing.xl,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: corners.card,
-    backgroundColor: colour.ink,
+    paddingLeft: spacing.lg,
+    borderRadius: corners.button,
+    borderWidth: sizes.outline,
+    borderColor: colour.edge,
+    backgroundColor: colour.bar,
   },
+  message: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.sm },
+  action: { alignSelf: 'stretch', paddingHorizontal: spacing.lg },
 }));

@@ -41,6 +41,12 @@ export async function launch(
   return app;
 }
 
+/** As when the phone ends the app in the background. */
+export function relaunch(url, options = {}) {
+  screen.unmount();
+  return launch(url, options);
+}
+
 export async function returnToForeground() {
   const listeners = jest
     .mocked(AppState.addEventListener)

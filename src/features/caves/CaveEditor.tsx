@@ -5,11 +5,14 @@ import { useEditorRequest } from '@/state/useEditorStart';
 import { FieldRow } from '@/ui/form/Labelled';
 
 export function CaveEditor() {
-  const isNew = !useEditorRequest().id;
+  const request = useEditorRequest();
+  const isNew = !request.id;
+  // A cave that is added in order to move a wheel leads back to that move.
+  const opensAfterwards = isNew && !request.wheelId;
   return (
     <RecordEditor
       entity="caves"
-      afterSave={isNew ? ({ id }) => openFromList('/caves', id) : undefined}
+      afterSave={opensAfterwards ? ({ id }) => openFromList('/caves', id) : undefined}
     >
       <FieldRow least={240}>
         <TextField name="name" autoFocus={isNew} />

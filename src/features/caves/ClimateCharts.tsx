@@ -11,11 +11,15 @@ import type { Cave } from '@/lib/model';
 import { useRead } from '@/state/queries';
 import { Card } from '@/ui/Card';
 import { LineChart } from '@/ui/chart/LineChart';
-import { extentOf } from '@/ui/chart/scale';
+import { type Axis, extentOf } from '@/ui/chart/scale';
 import { Choices } from '@/ui/Chip';
 import { Text } from '@/ui/Text';
 
 const RANGES = [7, 30, null] as const;
+const AXES = {
+  tempC: { leastSpan: 4 },
+  humidityPct: { leastSpan: 10, limits: [0, 100] },
+} satisfies Record<string, Axis>;
 
 /** Times for a span of hours, days for one of months, and years too beyond that. */
 function timeLabel(time: number, span: number): string {
@@ -63,6 +67,7 @@ function ClimateChart({ of, points, target }: ChartProps) {
         formatX={formatX}
         formatY={formatY}
         target={target.filter((value) => value !== null)}
+        yAxis={AXES[of]}
         height={180}
       />
     </Card>

@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type MakeToEdit, makeToEdit, saveMakes } from '@/actions/makes';
+import { saveMakes } from '@/actions/makes';
+import { type MakeToEdit, makeToEdit } from '@/actions/makeToEdit';
 import { suggestRecipes } from '@/db/makes';
 import { EditorForm } from '@/frames/editor/EditorForm';
 import { EditorSheet } from '@/frames/editor/EditorSheet';
-import { DateField, NumberField, TextField, useFormField } from '@/frames/editor/fields';
+import { NumberField, TextField, useFormField } from '@/frames/editor/fields';
 import { openFromList } from '@/frames/navigation';
 import { useRead } from '@/state/queries';
 import { useEditorRequest } from '@/state/useEditorStart';
 import { Chip, ChipStrip } from '@/ui/Chip';
 import { FieldRow } from '@/ui/form/Labelled';
 
+import { MakeDateField, MoveFollowersField } from './MakeDateField';
 import { readMakeValues, toMakeValues } from './makeForm';
 import { MilkRows } from './MilkRows';
 
@@ -31,7 +33,7 @@ function RecipeSuggestions() {
 }
 
 function MakeForm({ start, isNew }: { start: MakeToEdit; isNew: boolean }) {
-  const [initialValues] = useState(() => toMakeValues(start, isNew));
+  const [initialValues] = useState(() => toMakeValues(start));
   return (
     <EditorForm
       initialValues={initialValues}
@@ -45,8 +47,9 @@ function MakeForm({ start, isNew }: { start: MakeToEdit; isNew: boolean }) {
           <TextField name="recipeName" autoFocus={isNew} />
           <RecipeSuggestions />
         </>
-        <DateField name="date" />
+        <MakeDateField start={start} />
       </FieldRow>
+      <MoveFollowersField start={start} />
       <MilkRows start={start} />
       <FieldRow>
         <TextField name="cultureNotes" />

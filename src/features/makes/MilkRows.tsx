@@ -2,7 +2,7 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import type { MakeToEdit } from '@/actions/makes';
+import type { MakeToEdit } from '@/actions/makeToEdit';
 import { NumberField } from '@/frames/editor/fields';
 import { LookupField } from '@/frames/editor/LookupField';
 import { lotLookup } from '@/frames/editor/lookups';
@@ -10,36 +10,43 @@ import { Card } from '@/ui/Card';
 import { Chip, ChipRow } from '@/ui/Chip';
 
 import { LotFields } from '../milk/LotFields';
-import { type MakeValues, newMilkRow } from './makeForm';
+import { lotEditedIn, type MakeValues, type MilkRow, milkRow } from './makeForm';
 
 export function MilkRows({ start }: { start: MakeToEdit }) {
   const { t } = useTranslation();
   const { values, setFieldValue } = useFormikContext<MakeValues>();
-  const hasLotsToOffer = start.suggestedLotId !== null || start.uses.length > 0;
   const setRows = (rows: MakeValues['milk']) => void setFieldValue('milk', rows);
 
   return (
     <>
       {values.milk.map((row, index) => {
         const group = `milk.${index}`;
-        // Until it is given a figure of its own, a new lot is as large as the litres used.
-        const followWithVolume = (typed: string, previous: string) => {
-          if (row.volumeL !== previous) return;
-          void setFieldValue(group, { ...row, litresUsed: typed, volumeL: typed });
+        const setRow = (next: MilkRow) => void setFieldValue(group, next);
+        const followWithVolume = (typed: string) => {
+          if (row.volumeFollows) setRow({ ...row, litresUsed: typed, volumeL: typed });
+        };
+        const takeMilk = (lotId: string | null) => {
+          if (lotId !== row.milkLotId) setRow(milkRow(start, lotId, row));
         };
         return (
           <Card key={row.id} title={t(row.milkLotId === null ? 'makes.newMilk' : 'milk.title')}>
-            {hasLotsToOffer && (
+            {start.hasLotsToOffer && (
               <LookupField
                 name="milkLotId"
                 group={group}
                 lookup={lotLookup}
                 makeId={start.make.id}
                 none={t('makes.newMilk')}
+                onChanged={takeMilk}
               />
             )}
             <NumberField name="litresUsed" group={group} onChanged={followWithVolume} />
-            {row.milkLotId === null && <LotFields group={group} />}
+            {lotEditedIn(row, start) && (
+              <LotFields
+                group={group}
+                onVolumeTyped={(volumeL) => setRow({ ...row, volumeL, volumeFollows: false })}
+              />
+            )}
             {values.milk.length > 1 && (
               <ChipRow>
                 <Chip
@@ -56,7 +63,7 @@ export function MilkRows({ start }: { start: MakeToEdit }) {
         <Chip
           label={t('makes.addMilk')}
           icon="plus"
-          onPress={() => setRows([...values.milk, newMilkRow(start, null)])}
+          onPress={() => setRows([...values.milk, milkRow(start, null)])}
         />
       </ChipRow>
     </>

@@ -1,76 +1,117 @@
-// The make editor's values, to and from records. Each milk row carries the fields of a new lot too,
-// which are used only while no existing lot is chosen.
+// The make editor's values, to and from records. Each milk row carries a lot's fields too, which
+// count only while its lot is new or the make's own.
 import mapKeys from 'lodash/mapKeys';
+import pick from 'lodash/pick';
 
-import { unsaved } from '@/actions/blank';
-import type { MakeToEdit, MakeWithMilk } from '@/actions/makes';
+import { isUnsaved, unsaved } from '@/actions/blank';
+import { movesByDefault } from '@/actions/makeDates';
+import type { MakeWithMilk } from '@/actions/makes';
+import type { MakeToEdit } from '@/actions/makeToEdit';
 import { newId } from '@/device/ids';
 import { plainNumber } from '@/i18n/numbers';
 import type { Fields } from '@/lib/entities';
 import { readFormValues, toFormValues } from '@/lib/form';
+import type { MilkLot } from '@/lib/model';
 import type { Checked, Problems } from '@/lib/problems';
 
-export type MilkRow = Fields & { id: string; milkLotId: string | null; newLotId: string };
-export type MakeValues = Fields & { milk: MilkRow[] };
+export type MilkRow = Fields & {
+  id: string;
+  /** Null for new milk. */
+  milkLotId: string | null;
+  volumeFollows: boolean;
+};
 
-export const newMilkRow = ({ blankLot }: MakeToEdit, milkLotId: string | null): MilkRow => ({
-  ...toFormValues('milkLots', blankLot),
-  id: newId(),
-  newLotId: newId(),
-  milkLotId,
-  litresUsed: '',
-});
+export type MakeValues = Fields & {
+  milk: MilkRow[];
+  /** Null until the box has been ticked or unticked by hand. */
+  movesFollowers: boolean | null;
+};
 
-export function toMakeValues(start: MakeToEdit, isNew: boolean): MakeValues {
-  const milk = isNew
-    ? [newMilkRow(start, start.suggestedLotId)]
-    : start.uses.map((use) => ({
-        ...newMilkRow(start, null),
-        // Should the row be switched to new milk, that lot starts as large as the litres used.
-        volumeL: plainNumber(use.litresUsed),
-        ...toFormValues('makeMilks', use),
-      }));
-  return { ...toFormValues('makes', start.make), milk };
+const LOT_FIELDS = ['source', 'volumeL', 'fatPct', 'proteinPct', 'animal', 'treatment'];
+
+/** The stored link, unless other milk has been chosen for the row. */
+const storedUseOf = (row: Pick<MilkRow, 'id' | 'milkLotId'>, { uses }: MakeToEdit) =>
+  uses.find(({ id, milkLotId }) => id === row.id && milkLotId === row.milkLotId);
+
+/** The lot whose fields the row edits, if there is one. */
+export function lotEditedIn(
+  row: Pick<MilkRow, 'id' | 'milkLotId'>,
+  start: MakeToEdit
+): MilkLot | undefined {
+  if (row.milkLotId === null) return start.blankLot;
+  const use = storedUseOf(row, start);
+  return start.followers.milkLots.find(
+    (lot) => lot.id === use?.milkLotId && lot.createdAt === use.createdAt
+  );
 }
+
+export function milkRow(
+  start: MakeToEdit,
+  milkLotId: string | null,
+  { id, litresUsed }: Fields & { id: string } = { id: newId(), litresUsed: '' }
+): MilkRow {
+  const lot = lotEditedIn({ id, milkLotId }, start);
+  const volumeFollows =
+    milkLotId === null || lot?.volumeL === storedUseOf({ id, milkLotId }, start)?.litresUsed;
+  return {
+    ...(lot && pick(toFormValues('milkLots', lot), LOT_FIELDS)),
+    ...(volumeFollows && { volumeL: litresUsed }),
+    id,
+    milkLotId,
+    litresUsed,
+    volumeFollows,
+  };
+}
+
+export function toMakeValues(start: MakeToEdit): MakeValues {
+  const milk = isUnsaved(start.make)
+    ? [milkRow(start, start.suggestedLotId)]
+    : start.uses.map(({ id, milkLotId, litresUsed }) =>
+        milkRow(start, milkLotId, { id, litresUsed: plainNumber(litresUsed) })
+      );
+  return { ...toFormValues('makes', start.make), milk, movesFollowers: null };
+}
+
+export const movesFollowers = (values: MakeValues, start: MakeToEdit): boolean =>
+  values.movesFollowers ?? movesByDefault(start.followers, String(values.date));
 
 function readMilkRow(
   row: MilkRow,
-  date: unknown,
+  date: string,
   start: MakeToEdit
 ): Checked<MakeWithMilk['milk'][number]> {
-  const stored = start.uses.find(({ id }) => id === row.id) ?? {};
-  const links = { makeId: start.make.id, milkLotId: row.milkLotId ?? row.newLotId };
-  const use = readFormValues('makeMilks', { ...row, ...links }, stored);
-  if (row.milkLotId !== null) return use.problems ? use : { value: { use: use.value } };
+  const storedLot =
+    row.milkLotId === null ? { ...start.blankLot, id: newId(), date } : lotEditedIn(row, start);
+  const stored = storedUseOf(row, start) ?? {
+    ...unsaved({ newId }),
+    makeId: start.make.id,
+    milkLotId: row.milkLotId ?? storedLot?.id,
+  };
+  const use = readFormValues('makeMilks', { ...stored, litresUsed: row.litresUsed }, stored);
+  if (!storedLot) return use.problems ? use : { value: { use: use.value } };
 
-  const lot = readFormValues(
-    'milkLots',
-    { ...row, ...unsaved({ newId: () => row.newLotId }), date },
-    start.blankLot
-  );
-  if (!use.problems && !lot.problems) return { value: { use: use.value, newLot: lot.value } };
+  const lot = readFormValues('milkLots', { ...storedLot, ...pick(row, LOT_FIELDS) }, storedLot);
+  if (!use.problems && !lot.problems) return { value: { use: use.value, lot: lot.value } };
 
   const problems = { ...lot.problems, ...use.problems };
   // While the volume follows the litres used, one message covers both.
-  if (problems.litresUsed && row.volumeL === row.litresUsed) delete problems.volumeL;
+  if (problems.litresUsed && row.volumeFollows) delete problems.volumeL;
   return { problems };
 }
 
-export function readMakeValues(
-  { milk, ...values }: MakeValues,
-  start: MakeToEdit
-): Checked<MakeWithMilk> {
+export function readMakeValues(values: MakeValues, start: MakeToEdit): Checked<MakeWithMilk> {
   const checked = readFormValues('makes', values, start.make);
+  const { date } = checked.problems ? start.make : checked.value;
   const problems: Problems = { ...checked.problems };
-  const rows = milk.flatMap((row, index) => {
-    const read = readMilkRow(row, values.date, start);
+  const milk = values.milk.flatMap((row, index) => {
+    const read = readMilkRow(row, date, start);
     Object.assign(
       problems,
       mapKeys(read.problems, (_, field) => `milk.${index}.${field}`)
     );
     return read.problems ? [] : read.value;
   });
-  return checked.problems || rows.length < milk.length
+  return checked.problems || milk.length < values.milk.length
     ? { problems }
-    : { value: { make: checked.value, milk: rows } };
+    : { value: { make: checked.value, milk, movesFollowers: movesFollowers(values, start) } };
 }

@@ -5,13 +5,19 @@ import { ChoiceField, NumberField, TextField } from '@/frames/editor/fields';
 import { ANIMALS, TREATMENTS } from '@/lib/model';
 import { FieldRow } from '@/ui/form/Labelled';
 
-export function LotFields({ group }: { group?: string }) {
+export function LotFields({
+  group,
+  onVolumeTyped,
+}: {
+  group?: string;
+  onVolumeTyped?(text: string): void;
+}) {
   const { t } = useTranslation();
   return (
     <>
       <FieldRow least={130}>
         <TextField name="source" group={group} />
-        <NumberField name="volumeL" group={group} />
+        <NumberField name="volumeL" group={group} onChanged={onVolumeTyped} />
       </FieldRow>
       <FieldRow least={110}>
         <NumberField name="fatPct" group={group} />

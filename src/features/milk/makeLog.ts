@@ -1,6 +1,7 @@
 // The makes that drew on a milk lot.
 import { listMakesOfLot } from '@/db/makes';
 import { entriesOf, type Log } from '@/frames/detail/log';
+import { t } from '@/i18n';
 import { formatDay } from '@/lib/days';
 import { dotted, litres, yieldWithUnit } from '@/lib/figures';
 
@@ -10,7 +11,7 @@ export const makeLog: Log = {
   opens: { kind: 'make' },
   entries: entriesOf(listMakesOfLot, (make) => ({
     label: make.recipeName,
-    detail: dotted(formatDay(make.date), litres(make.yield.litres)),
+    detail: dotted(formatDay(make.date), t('milk.taken', { litres: litres(make.taken) })),
     figure: yieldWithUnit(make.yield),
   })),
 };

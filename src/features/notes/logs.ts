@@ -1,5 +1,5 @@
 // Observations and tastings. On a make, each says which wheel it is about.
-import { listObservations } from '@/db/observations';
+import { listObservations } from '@/db/notes';
 import { listTastings } from '@/db/tastings';
 import { entriesOf, type Log } from '@/frames/detail/log';
 import { t } from '@/i18n';

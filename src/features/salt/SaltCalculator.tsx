@@ -1,5 +1,6 @@
 // Salt for a cheese or a brine, worked out as one types.
 import { useFormikContext } from 'formik';
+import pick from 'lodash/pick';
 import { useTranslation } from 'react-i18next';
 
 import { recordToEdit, saveRecords } from '@/actions/editable';
@@ -24,15 +25,15 @@ function readCalculation(values: Fields, start: SaltCalc): Checked<SaltCalc> {
 
 function SaltFields({ start }: { start: SaltCalc }) {
   const { t } = useTranslation();
-  const { values, initialValues, errors, setValues } = useFormikContext<Fields>();
+  const { values, errors, setValues } = useFormikContext<Fields>();
   const mode = values.mode as SaltCalc['mode'];
   const result = readCalculation(values, start);
 
-  // The filled-in mass is of cheese, and must not pass for water, or the other way round.
-  const swapMass = (next: string) => {
-    const filledIn = (of: unknown) => (of === start.mode ? initialValues.baseMassG : '');
-    if (values.baseMassG === filledIn(mode))
-      void setValues({ ...values, mode: next, baseMassG: filledIn(next) });
+  // A mass of cheese must not pass for water, so each mode keeps its own figures.
+  const swapFigures = (next: string) => {
+    if (next === mode) return;
+    const ofOtherMode = pick(values, 'baseMassG', 'pct');
+    void setValues({ ...values, ...(values.ofOtherMode as Fields), mode: next, ofOtherMode });
   };
   const liveProblem = (['baseMassG', 'pct'] as const).flatMap((field) => {
     const problem = values[field] !== '' && !errors[field] && result.problems?.[field];
@@ -46,7 +47,7 @@ function SaltFields({ start }: { start: SaltCalc }) {
         options={SALT_MODES}
         labelOf={(option) => t(`salt.${option}.name`)}
         hint={t(`salt.${mode}.meaning`)}
-        onChanged={swapMass}
+        onChanged={swapFigures}
       />
       <FieldRow>
         <NumberField name="baseMassG" label={t(`salt.${mode}.baseMassG`)} />
@@ -73,7 +74,10 @@ export function SaltCalculator() {
       {(start) => (
         <EditorForm
           entity="saltCalcs"
-          initialValues={toFormValues('saltCalcs', start)}
+          initialValues={{
+            ...toFormValues('saltCalcs', start),
+            ofOtherMode: { baseMassG: '', pct: '' },
+          }}
           read={(values) => readCalculation(values, start)}
           save={(session, calculation) => saveRecords(session, 'saltCalcs', [calculation])}
           deletion={id ? { entity: 'saltCalcs', id } : undefined}

@@ -1,5 +1,4 @@
 // Open tasks, soonest first, under Overdue, Today and Upcoming.
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,7 +11,6 @@ import { PagedList } from '@/frames/list/PagedList';
 import { openEditor } from '@/frames/navigation';
 import { useRunOnce } from '@/frames/useRunOnce';
 import { formatDay } from '@/lib/days';
-import { dotted } from '@/lib/figures';
 import { dueGroup } from '@/lib/schedule';
 import { useRead } from '@/state/queries';
 import { useToday } from '@/state/today';
@@ -20,31 +18,18 @@ import { useChange } from '@/state/useChange';
 import { spacing } from '@/theme';
 import { EmptyState } from '@/ui/EmptyState';
 import { Text } from '@/ui/Text';
-import { toast } from '@/ui/Toasts';
 
 import { RemindersOff } from './RemindersOff';
 import { TaskCard } from './TaskCard';
 
-/** The next task slides under the finger, so the second half of a double tap must not reach it. */
-const DOUBLE_TAP_MS = 400;
-
 function useCloseTask() {
-  const { t } = useTranslation();
   const change = useChange();
   const runOnce = useRunOnce();
-  const isSettling = useRef(false);
 
   return (id: string, state: 'done' | 'skipped') =>
     runOnce(async () => {
-      if (isSettling.current) return;
-      isSettling.current = true;
-      setTimeout(() => (isSettling.current = false), DOUBLE_TAP_MS);
-
       const closed = await change((session) => closeTasks(session, [id], state));
-      if (!closed) return;
-      if (state === 'done') pulseSuccess();
-      const next = closed.next[0] && t('tasks.next', { day: formatDay(closed.next[0].dueOn) });
-      toast(dotted(t(`tasks.closed.${state}`), next));
+      if (closed && state === 'done') pulseSuccess();
     });
 }
 

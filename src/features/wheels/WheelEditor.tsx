@@ -1,16 +1,16 @@
 // The mass comes first and takes the focus: everything else has a default.
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, DateField, NumberField, TextField } from '@/frames/editor/fields';
+import { DateField, NumberField, TextField } from '@/frames/editor/fields';
 import { LookupField } from '@/frames/editor/LookupField';
 import { caveLookup, makeLookup } from '@/frames/editor/lookups';
 import { RecordEditor } from '@/frames/editor/RecordEditor';
 import { grams } from '@/lib/figures';
-import { STATUSES } from '@/lib/model';
 import { useEditorRequest } from '@/state/useEditorStart';
 import { FieldRow } from '@/ui/form/Labelled';
 
 import { MakeField } from './MakeField';
+import { StatusField } from './StatusField';
 
 export function WheelEditor() {
   const { t } = useTranslation();
@@ -31,20 +31,11 @@ export function WheelEditor() {
         <DateField name="formedOn" />
         <TextField name="shape" />
       </FieldRow>
-      <ChoiceField name="status" options={STATUSES} labelOf={(status) => t(`statuses.${status}`)} />
+      <StatusField />
       <FieldRow least={240}>
         <LookupField name="caveId" lookup={caveLookup} none={t('wheels.noCave')} />
         {isNew ? <MakeField /> : <LookupField name="makeId" lookup={makeLookup} />}
       </FieldRow>
-    </RecordEditor>
-  );
-}
-
-export function MoveEditor() {
-  const { t } = useTranslation();
-  return (
-    <RecordEditor entity="wheels" title={t('wheels.move')}>
-      <LookupField name="caveId" lookup={caveLookup} none={t('wheels.noCave')} startsOpen />
     </RecordEditor>
   );
 }

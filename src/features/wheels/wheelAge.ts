@@ -1,8 +1,10 @@
 import { t } from '@/i18n';
 import { daysBetween, formatDay } from '@/lib/days';
-import type { Wheel } from '@/lib/model';
+import { isActive, type Wheel } from '@/lib/model';
 
-export function wheelAge({ formedOn }: Wheel, today: string): string {
+/** A finished wheel grows no older. */
+export function wheelAge({ formedOn, status }: Wheel, today: string): string {
+  if (!isActive(status)) return t('wheels.formedOn', { day: formatDay(formedOn) });
   const count = daysBetween(formedOn, today);
   return count < 0 ? t('wheels.formsOn', { day: formatDay(formedOn) }) : t('wheels.age', { count });
 }

@@ -2,20 +2,12 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Owner } from '@/db/records';
-import type { Entity } from '@/lib/entities';
+import { ENTITY_OF, type Owner } from '@/db/records';
 import { Button } from '@/ui/Button';
 import { Page } from '@/ui/Page';
 
 import { DeleteButton } from '../DeleteButton';
 import { openEditor, useBack } from '../navigation';
-
-const ENTITY_OF: Record<Owner['kind'], Entity> = {
-  make: 'makes',
-  wheel: 'wheels',
-  cave: 'caves',
-  lot: 'milkLots',
-};
 
 export function DetailPage({
   record,

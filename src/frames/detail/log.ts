@@ -2,6 +2,7 @@
 import type { PagedQuery } from '@/db/paging';
 import type { Owner } from '@/db/records';
 import type { en } from '@/i18n/en';
+import { excerpt } from '@/lib/figures';
 import type { FactProps } from '@/ui/Fact';
 
 import { type EditorName, openEditor, useOpenInStack } from '../navigation';
@@ -26,7 +27,11 @@ export function entriesOf<Row extends { id: string }>(
   describe: (row: Row, owner: Owner) => Omit<Entry, 'id'>
 ): Log['entries'] {
   return async (session, owner, range) =>
-    (await query(session, owner, range)).map((row) => ({ id: row.id, ...describe(row, owner) }));
+    (await query(session, owner, range)).map((row) => {
+      // A tap opens the entry in full.
+      const { label, detail = '', figure } = describe(row, owner);
+      return { id: row.id, label: excerpt(label), detail: excerpt(detail), figure };
+    });
 }
 
 export function useOpenEntry({ opens }: Log) {

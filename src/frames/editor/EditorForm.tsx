@@ -1,37 +1,40 @@
-// The one form scaffold. It checks, asks about unlikely values, saves once, and on any failure
-// stays open with everything still typed.
+// The one form scaffold. It checks, saves once, and on any failure stays open with everything
+// still typed.
 import { type FormikErrors, FormikProvider, useFormik } from 'formik';
 import noop from 'lodash/noop';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Outcome } from '@/actions/action';
+import type { Action, Outcome } from '@/actions/action';
 import type { Session } from '@/db/database';
+import { DeleteButton, type Deletion } from '@/frames/DeleteButton';
+import { formatDay } from '@/lib/days';
 import type { Entity, Fields } from '@/lib/entities';
+import { toFormValues } from '@/lib/form';
 import { type Checked, explainFailure, type Problems, RuleError } from '@/lib/problems';
-import { useChange } from '@/state/useChange';
+import { type Undoable, useChange } from '@/state/useChange';
 import { ButtonRow } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { SheetBody } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { toast } from '@/ui/Toasts';
 import { announce } from '@/ui/useAnnouncement';
 
-import { DeleteButton, type Deletion } from '../DeleteButton';
 import { EditorContext, FieldOrder } from './fieldOrder';
+import { ownerScreenOf, screenOf } from './recordScreens';
+import { useDraft } from './useDraft';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface Props<Values, Data> {
   entity: Entity;
+  initialValues: Values;
+  read(values: Values): Checked<Data>;
   save(session: Session, data: Data): Promise<Outcome>;
   /** Runs once the editor has closed. */
   afterSave?(data: Data): void;
-  initialValues: Values;
-  read(values: Values): Checked<Data>;
   /** Offers "Save and add another", and is called in place of closing. */
-  onAnother?(data: Data): void;
+  onAnother?(data: Data, change: Undoable): void;
   /** Says what the last "Save and add another" saved. */
-  savedNote?: string;
+  savedNote?: ReactNode;
   deletion?: Deletion;
   children: ReactNode;
 }
@@ -52,46 +55,60 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
     // Saving has more outcomes than Formik's submit knows, so `submit` below does it.
     onSubmit: noop,
   });
-  const leave = useLeaveGuard(form.dirty);
+  const draft = useDraft(entity, form);
+  const leave = useLeaveGuard(form.dirty, draft.discard);
 
   const show = (problems: Problems): null => {
-    setHasTried(true);
-    form.setErrors(problems as FormikErrors<Values>);
-    order.showFirstOf(problems);
-    announce(t('editor.checkFields'));
+    if (order.showFirstOf(problems)) {
+      setHasTried(true);
+      form.setErrors(problems as FormikErrors<Values>);
+      announce(t('editor.checkFields'));
+    } else setFailure(Object.values(problems)[0]);
     return null;
   };
 
-  /** Resolves to the saved data, or to null if the editor must stay as it is. */
-  async function attempt(): Promise<Data | null> {
+  const saving =
+    (corrections: Fields = {}): Action =>
+    async (session) => {
+      const checked = read({ ...form.values, ...toFormValues(entity, corrections) });
+      if (checked.problems) throw new RuleError(Object.values(checked.problems).join(' '));
+      await draft.forgetIn(session);
+      return save(session, checked.value);
+    };
+
+  /** Resolves to null if the editor must stay as it is. */
+  async function attempt() {
     const checked = read(form.values);
     if (checked.problems) return show(checked.problems);
     try {
-      return (await change((session) => save(session, checked.value))) && checked.value;
+      const done = await change(saving(), saving);
+      return done && { data: checked.value, done };
     } catch (error) {
       if (error instanceof RuleError && error.field) return show({ [error.field]: error.message });
-      setFailure(t('editor.notSaved', { reason: explainFailure(error) }));
+      setFailure(explainFailure(error));
       return null;
     }
   }
 
-  async function submit(instead?: (data: Data) => void): Promise<void> {
+  async function submit(instead?: typeof onAnother): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
+    if (savedNote && !form.dirty && !instead) return leave({ home: ownerScreenOf(form.values) });
     setFailure(undefined);
     const saved = await attempt();
     // After a save this form is on its way out, and stays deaf to further taps.
     if (!saved) isSaving.current = false;
-    else if (instead) instead(saved);
-    else {
-      leave(afterSave && (() => afterSave(saved)));
-      toast(t('common.saved'));
-    }
+    else if (instead) instead(saved.data, saved.done);
+    else
+      leave({
+        home: screenOf(entity, form.values),
+        next: afterSave && (() => afterSave(saved.data)),
+      });
   }
 
   const footer = (
     <>
-      {failure && <Notice kind="problem" message={failure} />}
+      {failure && <Notice kind="problem" message={t('editor.notSaved', { reason: failure })} />}
       {Object.keys(form.errors).length > 0 && (
         <Text variant="smallStrong" tone="wax">
           {t('editor.checkFields')}
@@ -106,14 +123,24 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
       />
     </>
   );
+  const onDeleted = () => {
+    draft.discard();
+    leave({ home: ownerScreenOf(initialValues) });
+  };
 
   return (
     <FormikProvider value={form}>
       <EditorContext value={{ entity, order, submit: () => void submit() }}>
         <SheetBody footer={footer}>
-          {savedNote && <Notice kind="success" message={savedNote} />}
+          {savedNote}
+          {draft.resumedFrom && !savedNote && (
+            <Notice
+              message={t('drafts.note', { day: formatDay(draft.resumedFrom) })}
+              action={{ label: t('drafts.startOver'), onPress: draft.startOver }}
+            />
+          )}
           {props.children}
-          {deletion && <DeleteButton {...deletion} onDeleted={() => leave()} />}
+          {deletion && <DeleteButton {...deletion} onDeleted={onDeleted} />}
         </SheetBody>
       </EditorContext>
     </FormikProvider>

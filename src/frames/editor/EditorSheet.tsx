@@ -9,6 +9,7 @@ import { Notice } from '@/ui/Notice';
 import { Sheet, SheetBody } from '@/ui/Sheet';
 
 import { goBack } from '../navigation';
+import { KeptDraftContext } from './useDraft';
 
 interface Props<Start> {
   title: string;
@@ -18,12 +19,14 @@ interface Props<Start> {
 
 export function EditorSheet<Start>({ title, load, children }: Props<Start>) {
   const { t } = useTranslation();
-  const { loaded, startAgain } = useEditorStart(load);
+  const { loaded, draftName, startAgain } = useEditorStart(load);
   if (!loaded) return null;
   return (
     <Sheet title={title} onClose={goBack}>
       {loaded.start ? (
-        children(loaded.start, startAgain)
+        <KeptDraftContext value={{ name: draftName, draft: loaded.draft }}>
+          {children(loaded.start, startAgain)}
+        </KeptDraftContext>
       ) : (
         <SheetBody>
           <Notice

@@ -87,9 +87,15 @@ export function LookupField({ lookup, makeId, none, startsOpen = false, ...props
   const { t } = useTranslation();
   const wellStyles = useWellStyles();
   const { path, value, label, error, setValue } = useFormField<string | null>(props);
-  const [isOpen, setIsOpen] = useState(startsOpen || (value === null && !none));
+  const [wasOpened, setIsOpen] = useState<boolean>();
+  const isOpen = wasOpened ?? (startsOpen || (value === null && !none));
   const { data: name } = useRead(lookup.nameOf, { id: value, makeId }, { once: true });
-  const shown = value === null ? (none ?? t('editor.choose')) : (name ?? '');
+  const shown =
+    value === null
+      ? (none ?? t('editor.choose'))
+      : name === null
+        ? t('editor.choose')
+        : (name ?? '');
 
   const choose = (id: string | null) => {
     setValue(id);

@@ -10,9 +10,8 @@ import { useEditorRequest } from '@/state/useEditorStart';
 
 import { EditorForm } from './EditorForm';
 import { EditorSheet } from './EditorSheet';
-
-/** These have a screen of their own, and are deleted from there. */
-const HAS_DETAIL: Entity[] = ['milkLots', 'wheels', 'caves'];
+import { LIST_OF } from './recordScreens';
+import { SavedNote } from './SavedNote';
 
 interface Props<E extends Editable> {
   entity: E;
@@ -26,7 +25,7 @@ interface Props<E extends Editable> {
 export function RecordEditor<E extends Editable>({ entity, title, another, ...form }: Props<E>) {
   const { t } = useTranslation();
   const { id } = useEditorRequest();
-  const [savedNote, setSavedNote] = useState<string>();
+  const [savedNote, setSavedNote] = useState<ReactNode>();
   const kind = t(`singular.${entity as Entity}`);
   return (
     <EditorSheet
@@ -40,13 +39,20 @@ export function RecordEditor<E extends Editable>({ entity, title, another, ...fo
           initialValues={toFormValues(entity, start)}
           read={(values) => readFormValues(entity, values, start)}
           save={(session, record) => saveRecords(session, entity, [record])}
-          deletion={id && !HAS_DETAIL.includes(entity) ? { entity, id } : undefined}
+          deletion={id && !LIST_OF[entity] ? { entity, id } : undefined}
           savedNote={savedNote}
           onAnother={
             another && !id
-              ? (saved) => {
+              ? (saved, change) => {
                   const { note, request } = another(saved);
-                  setSavedNote(note);
+                  const undo = async () => {
+                    const isUndone = await change.undo();
+                    setSavedNote(
+                      <SavedNote message={t(isUndone ? 'changes.undone' : 'changes.notUndone')} />
+                    );
+                    startAgain({ ...request });
+                  };
+                  setSavedNote(<SavedNote message={note} undo={undo} />);
                   startAgain(request);
                 }
               : undefined

@@ -33,8 +33,11 @@ export class FieldOrder {
     return [...this.places.values()].slice(position + 1).find((place) => place.isTyped);
   }
 
-  showFirstOf(problems: Problems): void {
-    [...this.places].find(([name]) => name in problems)?.[1].show();
+  /** False if none of them is at a field of this form. */
+  showFirstOf(problems: Problems): boolean {
+    const [, place] = [...this.places].find(([name]) => name in problems) ?? [];
+    place?.show();
+    return place !== undefined;
   }
 }
 

@@ -18,17 +18,22 @@ import { EditorContext, useChosenFieldPlace, useTypedFieldPlace } from './fieldO
 
 export type FieldName = keyof typeof en.fields;
 
-export interface FieldProps<Name = FieldName> {
+export interface FieldProps<Name = FieldName, Value = string> {
   name: Name;
   /** The repeated group that it is in, such as "milk.0". */
   group?: string;
   label?: string;
   hint?: string;
   /** Called after the field has taken a new value. */
-  onChanged?(value: string, previous: string): void;
+  onChanged?(value: Value, previous: Value): void;
 }
 
-export function useFormField<Value = string>({ name, group, label, onChanged }: FieldProps) {
+export function useFormField<Value = string>({
+  name,
+  group,
+  label,
+  onChanged,
+}: FieldProps<FieldName, Value>) {
   const { t } = useTranslation();
   const form = useFormikContext<Fields>();
   const path = group ? `${group}.${name}` : name;
@@ -40,7 +45,7 @@ export function useFormField<Value = string>({ name, group, label, onChanged }: 
     error: (form.errors as Problems)[path],
     setValue(next: Value) {
       void form.setFieldValue(path, next);
-      onChanged?.(String(next), String(value));
+      onChanged?.(next, value);
     },
   };
 }

@@ -1,5 +1,6 @@
 // Every way out of an editor ends in the navigator: Close, a tap outside, Escape and each Back.
 // So this is the one place that asks before typed text is thrown away.
+import { type Href, router } from 'expo-router';
 import { useNavigation, usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,22 +10,32 @@ import { useConfirm } from '@/ui/Dialogs';
 
 import { goBack } from '../navigation';
 
-/** Gives the way to leave without being asked. `next` runs once the editor has gone. */
-export function useLeaveGuard(hasChanges: boolean): (next?: () => void) => void {
+interface Leaving {
+  /** Where to go if no screen lies beneath the editor. */
+  home?: Href;
+  /** Runs once the editor has gone. */
+  next?(): void;
+}
+
+/** Gives the way to leave without being asked. */
+export function useLeaveGuard(hasChanges: boolean, onDiscard: () => void): (how: Leaving) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const leaving = useRef<{ next?: () => void } | null>(null);
+  const leaving = useRef<Leaving | null>(null);
 
-  const leave = (next?: () => void) => {
-    leaving.current = { next };
-    goBack();
+  const leave = (how: Leaving) => {
+    leaving.current = how;
+    if (how.home && !router.canGoBack()) router.replace(how.home, { withAnchor: true });
+    else goBack();
   };
 
   usePreventRemove(hasChanges, async ({ data: { action } }) => {
     if (leaving.current) return navigation.dispatch(action);
     const question = t('editor.discard', { returnObjects: true });
-    if (await confirm({ ...question, isDestructive: true })) leave();
+    if (!(await confirm({ ...question, isDestructive: true }))) return;
+    onDiscard();
+    leave({});
   });
 
   useEffect(() => (hasChanges ? holdPage(goBack) : undefined), [hasChanges]);

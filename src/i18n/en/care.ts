@@ -39,7 +39,6 @@ export const care = {
     repeatHint: 'Leave blank to do it once.',
     done: 'Done',
     skip: 'Skip',
-    closed: { done: 'Care logged', skipped: 'Skipped' },
     next: 'next on {{day}}',
     finishedWheel: 'This wheel has been consumed or discarded. Choose another.',
     channel: 'Cheese care',

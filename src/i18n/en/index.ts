@@ -1,9 +1,19 @@
 import { backup } from './backup';
 import { care } from './care';
+import { changes } from './changes';
 import { cheese } from './cheese';
 import { common } from './common';
 import { problems } from './problems';
 import { trials } from './trials';
 import { vocabulary } from './vocabulary';
 
-export const en = { ...common, ...vocabulary, ...cheese, ...care, problems, trials, backup };
+export const en = {
+  ...common,
+  ...vocabulary,
+  ...cheese,
+  ...care,
+  ...changes,
+  problems,
+  trials,
+  backup,
+};

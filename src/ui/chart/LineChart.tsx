@@ -8,7 +8,7 @@ import { textStyles } from '@/theme';
 import { useColours } from '../styles';
 import { useLayout } from '../useLayout';
 import { Marks } from './Marker';
-import { type Domain, extentOf, linear, roundTicks } from './scale';
+import { type Axis, type Domain, domainFor, extentOf, linear, roundTicks } from './scale';
 
 export interface Point {
   x: number;
@@ -31,6 +31,7 @@ interface Props {
   formatY(y: number): string;
   /** Dashed: a band between two values, or a line at one. */
   target?: number[];
+  yAxis?: Axis;
   height?: number;
 }
 
@@ -46,6 +47,7 @@ export function LineChart({
   formatX,
   formatY,
   target = [],
+  yAxis,
   height = 220,
 }: Props) {
   const colour = useColours();
@@ -54,7 +56,7 @@ export function LineChart({
   const type = { fontSize, fontFamily: textStyles.caption.fontFamily, fill: colour.muted };
 
   const values = series.flatMap(({ lines }) => lines.flat().map((point) => point.y));
-  const yTicks = roundTicks(extentOf([...values, ...target]), 4);
+  const yTicks = roundTicks(domainFor([...values, ...target], yAxis), 4);
   const left = EDGE + 0.56 * fontSize * Math.max(...yTicks.map((tick) => formatY(tick).length));
   const right = Math.max(width - fontSize, left);
   const x = linear(extentOf(xTicks), left, right);

@@ -1,4 +1,5 @@
 // Axes: round values to label, and the mapping from values to points on the screen.
+import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 
 export type Domain = [low: number, high: number];
@@ -8,6 +9,25 @@ export function extentOf(values: number[]): Domain {
     ([low, high], value) => [Math.min(low, value), Math.max(high, value)],
     [Infinity, -Infinity]
   );
+}
+
+export interface Axis {
+  /** So that a small wobble looks small. */
+  leastSpan?: number;
+  limits?: Domain;
+}
+
+/** An import may hold any number, and near the largest the arithmetic would overflow. */
+const DRAWABLE: Domain = [-1e9, 1e9];
+
+export function domainFor(
+  values: number[],
+  { leastSpan = 0, limits = DRAWABLE }: Axis = {}
+): Domain {
+  const [low, high] = extentOf(values.map((value) => clamp(value, ...limits)));
+  if (high - low >= leastSpan) return [low, high];
+  const start = clamp((low + high - leastSpan) / 2, limits[0], limits[1] - leastSpan);
+  return [start, start + leastSpan];
 }
 
 /** Round values that enclose the domain, in at most about `steps` steps. */
@@ -23,4 +43,6 @@ export function roundTicks([low, high]: Domain, steps: number, smallestStep = 0.
 export const linear =
   ([low, high]: Domain, from: number, to: number) =>
   (value: number): number =>
-    high === low ? (from + to) / 2 : from + ((value - low) / (high - low)) * (to - from);
+    high === low
+      ? (from + to) / 2
+      : from + ((clamp(value, low, high) - low) / (high - low)) * (to - from);

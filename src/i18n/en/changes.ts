@@ -1,0 +1,46 @@
+// What a save asks beforehand and says afterwards.
+export const changes = {
+  changes: {
+    the: 'the {{kind}}',
+    saved: 'Saved {{what}}',
+    deleted: 'Deleted {{what}}',
+    weighed: 'Weighed {{what}}',
+    skipped: 'Skipped {{what}}',
+    cared: {
+      turn: 'Turned {{what}}',
+      brush: 'Brushed {{what}}',
+      wash: 'Washed {{what}}',
+      wax: 'Waxed {{what}}',
+      salt: 'Salted {{what}}',
+      inspect: 'Inspected {{what}}',
+      other: 'Cared for {{what}}',
+    },
+    nothing: 'Saved, with nothing changed',
+    undo: 'Undo',
+    undone: 'Undone',
+    notUndone: 'Not undone',
+    overtaken: 'The records have changed since then.',
+  },
+  drafts: {
+    note: 'This is the draft that you left on {{day}}.',
+    startOver: 'Start over',
+  },
+  questions: {
+    dialog: { title: 'Is that right?', proceed: 'Save anyway', decline: 'Change it' },
+    use: 'Use {{shown}}',
+    tiny: 'That was read as {{mass}}, which is very little. Mass is in grams.',
+    highYield: 'That was read as {{typed}}, which lifts this make’s yield to {{figure}} kg/10 L.',
+    weighing:
+      'A weighing of {{label}} was read as {{mass}}, against {{original}} when it was formed.',
+    futureTime: 'That time, {{time}}, is in the future.',
+    futureDay: 'That date, {{day}}, is in the future.',
+    longAgo: 'That date, {{day}}, is more than {{years}} years ago.',
+    farDue: 'That date, {{day}}, is more than {{years}} years from today.',
+    milkAfterMake: 'The milk ({{milk}}) is dated {{day}}, after its make on {{made}}.',
+    wheelBeforeMake: '{{label}} would be formed on {{day}}, before its make on {{made}}.',
+    hot: '{{name}} was read as {{typed, number}} °C, which is very hot. {{typed, number}} °F would be {{shown}}.',
+    ph: 'That was read as pH {{ph, number}}. Milk and cheese are usually from {{lowest}} to {{highest}}.',
+    sameLabel: 'Another wheel of this make is already labelled {{label}}.',
+    milkGoes: 'This also deletes the milk that was entered with this make: {{milk}}, {{volume}}.',
+  },
+} as const;
