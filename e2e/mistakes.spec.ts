@@ -42,5 +42,5 @@ test('after a reload inside an editor, the draft is back and Save leads to the r
   await page.reload();
   await save(page);
   await expect(shown(page, 'Weighed T1-1')).toBeVisible();
-  await expect(page).toHaveURL(`/wheels/${IDS.wheel}`);
+  await expect(page).toHaveURL(({ pathname }) => pathname === `/wheels/${IDS.wheel}`);
 });

@@ -21,14 +21,17 @@ export const careDefaults: Defaults<'careEvents'> = async (session, request) => 
   note: '',
 });
 
-/** "Turned T1-1" */
-export async function careSummary(session: Session, events: CareEvent[]): Promise<string> {
+/** The wheels that the care is for, or else its caves. */
+export async function nameOfCaredFor(session: Session, events: CareEvent[]): Promise<string> {
   const wheelIds = events.flatMap(({ wheelId }) => wheelId ?? []);
   const entity = wheelIds.length > 0 ? 'wheels' : 'caves';
   const ids = wheelIds.length > 0 ? wheelIds : events.flatMap(({ caveId }) => caveId ?? []);
-  const what = nameOfRecords(entity, await recordsWith(session, entity, 'id', ids));
-  return t(`changes.cared.${events[0]?.type ?? 'other'}`, { what });
+  return nameOfRecords(entity, await recordsWith(session, entity, 'id', ids));
 }
+
+/** "Turned T1-1" */
+export const careSummary = async (session: Session, events: CareEvent[]): Promise<string> =>
+  t(`changes.cared.${events[0]?.type ?? 'other'}`, { what: await nameOfCaredFor(session, events) });
 
 export async function saveCare(session: Session, events: CareEvent[]): Promise<Outcome> {
   const edits = await putRecords(session, 'careEvents', events);

@@ -34,6 +34,15 @@ export async function suggestLot(session: Session, day: string): Promise<string 
   return lots.find((lot) => lot.left.gt(0))?.id ?? null;
 }
 
+/** A draft can outlive the lot that it had chosen. */
+async function refuseDeletedLots(session: Session, entries: MilkOfMake[], lotIds: string[]): Promise<void> {
+  const lots = byId(await recordsWith(session, 'milkLots', 'id', lotIds));
+  for (const { milk } of entries) {
+    const index = milk.findIndex(({ use }) => !lots.has(use.milkLotId));
+    if (index >= 0) throw new RuleError(t('milk.gone'), `milk.${index}.milkLotId`);
+  }
+}
+
 /** Run once all rows are in, so that two rows from one lot are summed. */
 async function refuseOverdrawn(session: Session, entries: MilkOfMake[]): Promise<void> {
   const lotIds = entries.flatMap(({ milk }) => milk.map(({ use }) => use.milkLotId));
@@ -67,7 +76,8 @@ export async function saveMilk(session: Session, entries: MilkOfMake[]): Promise
     'milkLots',
     rows.flatMap(({ lot }) => lot ?? [])
   );
-  await putRecords(session, 'makeMilks', uses);
+  await refuseDeletedLots(session, entries, [...inUse]);
+await putRecords(session, 'makeMilks', uses);
   await deleteRows(session, 'milkLots', map(dropped, 'id'));
   await refuseOverdrawn(session, entries);
   return dropped.map((lot) => ({

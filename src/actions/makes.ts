@@ -79,8 +79,7 @@ export async function saveMakes(session: Session, entries: MakeWithMilk[]): Prom
       ),
       ...questionYield(litres(yieldAfter(id).litres), yieldBefore(id), yieldAfter(id)),
       ...(['setTempC', 'cookTempC'] as const)
-        .filter((field) => make[field] !== before?.[field])
-        .flatMap((field) => questionTemperature(field, make[field], usual(id))),
+        .flatMap((field) => questionTemperature(field, make[field], usual(id), before?.[field])),
     ];
   };
   return {

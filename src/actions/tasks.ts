@@ -73,14 +73,14 @@ export async function closeTasks(
     return dueOn ? { ...task, ...unsaved(session), dueOn } : [];
   });
   await putRecords(session, 'careTasks', [...open.map((task) => ({ ...task, state })), ...next]);
-  const care = state === 'done' ? open.map((task) => careFor(session, task)) : [];
-  await putRecords(session, 'careEvents', care);
+  const care = open.map((task) => careFor(session, task));
+if (state === 'done') await putRecords(session, 'careEvents', care);
 
   const [nextDay, otherDay] = uniq(map(next, 'dueOn'));
   const summary = dotted(
     state === 'done'
       ? await careSummary(session, care)
-      : t('changes.skipped', { what: nameOfRecords('careTasks', open) }),
+      : t('changes.skipped', { what: taskName({ type: open[0]?.type ?? 'other', targetName: await nameOfCaredFor(session, care) }) }),
     nextDay && !otherDay && t('tasks.next', { day: formatDay(nextDay) })
   );
   return { summary, next };

@@ -31,15 +31,14 @@ function merged(base: unknown, typed: unknown, stored: unknown): unknown {
 export const resumeEdit = ({ base, values }: Draft, stored: Fields) =>
   merged(base, values, stored) as Fields;
 
-/** Defaults that were left alone are taken afresh, except that "today" stays the draft's own day. */
+/** A draft keeps its dates and its owner. Other defaults, such as the next label, are taken afresh. */
 export function resumeNew(
   { startedOn, base, values }: Draft,
   blank: Fields,
   entity: Entity
 ): Fields {
-  const isItsDay = (field: string) =>
-    FIELD_KINDS[entity][field] !== undefined && String(values[field]).startsWith(startedOn);
-  return mapValues(blank, (value, field) =>
-    isEqual(values[field], base[field]) && !isItsDay(field) ? value : values[field]
-  );
+  const hasSameOwner = REFERENCES[entity].every(({ field }) => base[field] === blank[field]);
+const isDate = (field: string) => ['day', 'instant'].includes(FIELD_KINDS[entity][field]?.kind ?? '');
+const isStale = (field: string) => hasSameOwner && !isDate(field) && isEqual(values[field], base[field]);
+return mapValues(blank, (value, field) => (field === 'id' || isStale(field) ? value : values[field]));
 }

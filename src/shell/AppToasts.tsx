@@ -8,6 +8,8 @@ import { useLayout } from '@/ui/useLayout';
 export function AppToasts() {
   const segments: string[] = useSegments();
   const clearance = useFloatingClearance();
-  const isDetailAlone = !useLayout().isWide && segments.at(-1) === '[id]';
-  return <Toasts isHidden={segments[0] === 'edit'} clearance={isDetailAlone ? 0 : clearance} />;
+  const { isWide, isShort } = useLayout();
+const screen = segments.at(-1);
+const isFootClear = screen !== 'trials' && (isShort || (!isWide && screen === '[id]'));
+  return <Toasts isHidden={segments[0] === 'edit'} clearance={isFootClear ? 0 : clearance} />;
 }

@@ -78,6 +78,18 @@ test('Save on the untouched form after "Save and add another" just closes', asyn
   expect((await dump()).wheels.slice(8)).toMatchObject([{ originalMassG: 1200 }]);
 });
 
+test('Move to cave offers to add the first cave, and chooses it', async () => {
+  const data = synthetic({ makes: 1, wheels: 1 });
+  data.wheels[0].caveId = null;
+  await launch(`/edit/move?id=${data.wheels[0].id}`, { data: { ...data, caves: [] } });
+  await press('New cave');
+  await type('Name', 'Fridge');
+  await press('Save');
+  await press('Save');
+  const { wheels, caves } = await dump();
+  expect(wheels[0].caveId).toBe(caves[0].id);
+});
+
 test('each salt mode keeps its own figures, and a make lists its wheels’ salt', async () => {
   await launch(`/edit/salt?wheelId=${IDS.wheel}`, { data: sample() });
   await type('Cheese mass', '950');

@@ -30,11 +30,11 @@ export function MilkRows({ start }: { start: MakeToEdit }) {
         };
         return (
           <Card key={row.id} title={t(row.milkLotId === null ? 'makes.newMilk' : 'milk.title')}>
-            {start.hasLotsToOffer && (
+            {(start.hasLotsToOffer || row.milkLotId !== null) && (
               <LookupField
                 name="milkLotId"
                 group={group}
-                lookup={lotLookup}
+                lookup={lotEditedIn(row, start) ? ownLotLookup : lotLookup}
                 makeId={start.make.id}
                 none={t('makes.newMilk')}
                 onChanged={takeMilk}

@@ -12,14 +12,21 @@ import { Notice } from '@/ui/Notice';
 function CaveChoice() {
   const { t } = useTranslation();
   const { id } = useEditorRequest();
-  const { data: count } = useRead(countCaves, null);
-  if (count === undefined) return null;
-  if (count > 0)
+  const { setFieldValue } = useFormikContext();
+const caves = usePagedRows(listCaves, { search: '' }, 1).rows;
+const isAdding = useRef(false);
+useEffect(() => {
+  if (isAdding.current && caves?.[0]) void setFieldValue('caveId', caves[0].id);
+}, [caves, setFieldValue]);
+const addCave = () => { isAdding.current = true; openEditor('cave', { wheelId: id }); };
+
+if (!caves) return null;
+if (caves.length > 0)
     return <LookupField name="caveId" lookup={caveLookup} none={t('wheels.noCave')} startsOpen />;
   return (
     <Notice
       message={t('wheels.noCaves')}
-      action={{ label: t('caves.new'), onPress: () => openEditor('cave', { wheelId: id }) }}
+      action={{ label: t('caves.new'), onPress: addCave }}
     />
   );
 }

@@ -36,11 +36,14 @@ function lookup<Row extends { id: string }>(
   };
 }
 
-export const lotLookup = lookup(
-  listLotsWithMilk,
-  (session, id, makeId) => findLot(session, { id, makeId }),
-  (lot) => dotted(lotName(lot), formatDay(lot.date), t('milk.left', { litres: litres(lot.left) }))
-);
+const lotLookupNamed = (name: (lot: LotRow) => string) =>
+  lookup(listLotsWithMilk, (session, id, makeId) => findLot(session, { id, makeId }), name);
+const datedLotName = (lot: LotRow) => dotted(lotName(lot), formatDay(lot.date));
+
+export const lotLookup = lotLookupNamed((lot) => dotted(datedLotName(lot), t('milk.left', { litres: litres(lot.left) })));
+
+/** For a row that is editing its lot's volume, where the stored one would mislead. */
+export const ownLotLookup: Lookup = { ...lotLookupNamed(datedLotName), options: lotLookup.options };
 
 export const makeLookup = lookup(
   listMakes,

@@ -38,7 +38,7 @@ export const changes = {
     farDue: 'That date, {{day}}, is more than {{years}} years from today.',
     milkAfterMake: 'The milk ({{milk}}) is dated {{day}}, after its make on {{made}}.',
     wheelBeforeMake: '{{label}} would be formed on {{day}}, before its make on {{made}}.',
-    hot: '{{name}} was read as {{typed, number}} °C, which is very hot. {{typed, number}} °F would be {{shown}}.',
+    hot: '{{name}} was read as {{typed, number}} °C, which is very hot.',
     ph: 'That was read as pH {{ph, number}}. Milk and cheese are usually from {{lowest}} to {{highest}}.',
     sameLabel: 'Another wheel of this make is already labelled {{label}}.',
     milkGoes: 'This also deletes the milk that was entered with this make: {{milk}}, {{volume}}.',
