@@ -1,10 +1,10 @@
-import { IDS, sampleText } from '../test/sample';
+import { IDS, sample, sampleText } from '../test/sample';
 import { backupText, synthetic } from '../test/synthetic';
-import { choose, download, field, openTab, press, restore, shown } from './steps';
+import { choose, download, field, openTab, press, restore, shown, tap } from './steps';
 import { expect, test } from './test';
 
 const cells = (page, row) => page.getByRole('cell', { name: new RegExp(`^${row}, `) });
-const tick = (page, name) => page.getByRole('checkbox', { name }).click();
+const tick = (page, name) => tap(page.getByRole('checkbox', { name }));
 
 test('acceptance checks 3, 4 and 5: the table, the report, and a make with no wheels', async ({
   page,
@@ -20,16 +20,16 @@ test('acceptance checks 3, 4 and 5: the table, the report, and a make with no wh
   ).toBeInViewport();
   await expect(cells(page, 'kg/10 L')).toHaveText(['1.10', '1.16+0.06']);
   await expect(cells(page, 'Cut time')).toHaveText(['45 min', '≠ 55 min+10 min']);
-  await expect(cells(page, 'Turn')).toHaveText([/^12last 4 Nov 2026/, /^10last 22 Nov 2026/]);
+  await expect(cells(page, 'Turn')).toHaveText([/^12last 4 Nov 2026/, /^10−2last 22 Nov 2026/]);
 
   const csv = await download(page, 'Export report');
   expect(csv.name).toMatch(/\.csv$/);
   expect(csv.text.match(/^2026-.*?,Tomme,/gm)).toHaveLength(2);
   expect((await download(page, 'Share summary')).text).toContain(
-    'Cut time: (1) 45 min, (2) 55 min'
+    'Cut time: (A) 45 min, (B) 55 min'
   );
 
-  await press(page, '2 makes');
+  await press(page, 'Change');
   await tick(page, 'Gouda');
   await press(page, 'Compare 3 makes');
   await expect(cells(page, 'kg/10 L').last()).toHaveText('no wheels');
@@ -45,7 +45,7 @@ test('the baseline and the age live in the address, and an edit shows at once', 
   await expect(page).toHaveURL(/baseline=/);
   await page.reload();
   await expect(cells(page, 'Near day 30')).toHaveText([
-    /^−5.9\s%.*\s−1.1\spts/,
+    /^−5.9\s%−1.1\spts/,
     /^−4.8\s%/,
     /^−7.4\s%/,
   ]);
@@ -66,6 +66,37 @@ test('Compare with no other make of the recipe opens the picker on it', async ({
   await press(page, /^Gouda/);
   await press(page, 'Compare');
   await expect(page.getByRole('checkbox', { name: 'Gouda' })).toBeChecked();
+});
+
+test('a real trial is told apart on the first screen, and cut text opens in full', async ({
+  page,
+}) => {
+  const data = sample();
+  ['raw milk', 'pasteurised', 'thermised'].forEach((milk, index) =>
+    Object.assign(data.makes[index], {
+      recipeName: `Farmhouse Cheddar trial, ${milk}`,
+      notes: `${'Stirred gently. '.repeat(20)}Pressed for ${index + 8} hours.`,
+    })
+  );
+  await restore(page, backupText(data));
+  await page.goto(`/more/trials?makes=${IDS.tommes}`);
+  await expect(shown(page, 'Farmhouse Cheddar trial, thermised')).toBeInViewport({ ratio: 1 });
+  await expect(shown(page, /^C 36\s°C/)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('link').nth(1)).toHaveText('B3 Oct…pasteurised');
+  await tap(cells(page, 'Notes').last().getByText('…10 hours.'));
+  await expect(page.getByRole('dialog')).toContainText(data.makes[2].notes);
+});
+
+test('a swipe on the headings moves the table', async ({ page }) => {
+  await restore(page, sampleText);
+  await page.goto(`/more/trials?makes=${[...IDS.tommes, IDS.chevre, IDS.gouda]}`);
+  const heading = (index) => page.getByRole('link').nth(index);
+  await heading(2).hover();
+  const { y } = await heading(2).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(40, y + 20, { steps: 8 });
+  await page.mouse.up();
+  await expect(heading(4)).toBeInViewport({ ratio: 0.9 });
 });
 
 test('labels and headings stay in view while ten makes scroll', async ({ page }) => {

@@ -1,4 +1,6 @@
+import { climateDuring } from '@/db/caveClimate';
 import { makeHistories } from '@/db/trials';
+import { staysOf } from '@/lib/trials/climate';
 import { compareMakes, withBaseline } from '@/lib/trials/comparison';
 
 import { testDatabase } from './database';
@@ -6,5 +8,7 @@ import { sample } from './sample';
 
 export async function compareSample(ids, { day, baselineId } = {}, data = sample()) {
   const { read } = await testDatabase(data);
-  return withBaseline(compareMakes(await read(makeHistories, ids), day), baselineId);
+  const histories = await read(makeHistories, ids);
+  const comparison = withBaseline(compareMakes(histories, day), baselineId);
+  return { ...comparison, climate: await read(climateDuring, staysOf(histories, comparison.day)) };
 }

@@ -35,7 +35,11 @@ export async function suggestLot(session: Session, day: string): Promise<string 
 }
 
 /** A draft can outlive the lot that it had chosen. */
-async function refuseDeletedLots(session: Session, entries: MilkOfMake[], lotIds: string[]): Promise<void> {
+async function refuseDeletedLots(
+  session: Session,
+  entries: MilkOfMake[],
+  lotIds: string[]
+): Promise<void> {
   const lots = byId(await recordsWith(session, 'milkLots', 'id', lotIds));
   for (const { milk } of entries) {
     const index = milk.findIndex(({ use }) => !lots.has(use.milkLotId));
@@ -77,7 +81,7 @@ export async function saveMilk(session: Session, entries: MilkOfMake[]): Promise
     rows.flatMap(({ lot }) => lot ?? [])
   );
   await refuseDeletedLots(session, entries, [...inUse]);
-await putRecords(session, 'makeMilks', uses);
+  await putRecords(session, 'makeMilks', uses);
   await deleteRows(session, 'milkLots', map(dropped, 'id'));
   await refuseOverdrawn(session, entries);
   return dropped.map((lot) => ({

@@ -78,8 +78,9 @@ export async function saveMakes(session: Session, entries: MakeWithMilk[]): Prom
         'questions'
       ),
       ...questionYield(litres(yieldAfter(id).litres), yieldBefore(id), yieldAfter(id)),
-      ...(['setTempC', 'cookTempC'] as const)
-        .flatMap((field) => questionTemperature(field, make[field], usual(id), before?.[field])),
+      ...(['setTempC', 'cookTempC'] as const).flatMap((field) =>
+        questionTemperature(field, make[field], usual(id), before?.[field])
+      ),
     ];
   };
   return {

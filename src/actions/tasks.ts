@@ -11,12 +11,12 @@ import { byId } from '@/lib/grouped';
 import { type CareEvent, type CareTask, isActive } from '@/lib/model';
 import { RuleError } from '@/lib/problems';
 import { questionDueDate } from '@/lib/questions';
-import { nameOfRecords, savedSummary } from '@/lib/recordNames';
-import { nextDueOn } from '@/lib/schedule';
+import { savedSummary } from '@/lib/recordNames';
+import { nextDueOn, taskName } from '@/lib/schedule';
 
 import type { Outcome } from './action';
 import { type Defaults, unsaved } from './blank';
-import { careSummary, likeliestCare } from './care';
+import { careSummary, likeliestCare, nameOfCaredFor } from './care';
 import { changedIn, putRecords } from './put';
 
 export const taskDefaults: Defaults<'careTasks'> = async (session, request) => ({
@@ -74,13 +74,18 @@ export async function closeTasks(
   });
   await putRecords(session, 'careTasks', [...open.map((task) => ({ ...task, state })), ...next]);
   const care = open.map((task) => careFor(session, task));
-if (state === 'done') await putRecords(session, 'careEvents', care);
+  if (state === 'done') await putRecords(session, 'careEvents', care);
 
   const [nextDay, otherDay] = uniq(map(next, 'dueOn'));
   const summary = dotted(
     state === 'done'
       ? await careSummary(session, care)
-      : t('changes.skipped', { what: taskName({ type: open[0]?.type ?? 'other', targetName: await nameOfCaredFor(session, care) }) }),
+      : t('changes.skipped', {
+          what: taskName({
+            type: open[0]?.type ?? 'other',
+            targetName: await nameOfCaredFor(session, care),
+          }),
+        }),
     nextDay && !otherDay && t('tasks.next', { day: formatDay(nextDay) })
   );
   return { summary, next };

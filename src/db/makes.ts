@@ -71,6 +71,18 @@ export function countListedMakes(session: Session, { search }: MakeFilter) {
   return session.count(`SELECT count(*) FROM makes WHERE ${found}`, ...params);
 }
 
+/** Oldest first. */
+export async function listMakeIds(session: Session, search: string): Promise<string[]> {
+  const [found, ...params] = foundBy(search);
+  return map(
+    await session.all<{ id: string }>(
+      `SELECT id FROM makes WHERE ${found} ${byDate('ASC')}`,
+      ...params
+    ),
+    'id'
+  );
+}
+
 /** Each with what it took from this lot. */
 export async function listMakesOfLot(session: Session, lot: Owner, range: RowRange) {
   const makes = await selectRows(

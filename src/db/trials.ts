@@ -1,49 +1,83 @@
 // Everything stored about the makes in a comparison.
+import map from 'lodash/map';
+
 import { groupedBy } from '@/lib/grouped';
-import type { MakeHistory } from '@/lib/trials/comparison';
+import type { TastingNote, WeightRecord, Wheel } from '@/lib/model';
+import { type MakeHistory, meanScoreOf } from '@/lib/trials/comparison';
 
 import type { Session } from './database';
-import { milkUsedBy } from './makes';
-import { IN_LIST, selectRecords } from './records';
+import { listMakes, type MakeFilter, milkUsedBy } from './makes';
+import type { RowRange } from './paging';
+import { columnsOf, IN_LIST, recordsWith } from './records';
 import { weighingOrder } from './weighings';
-import { AS_ADDED, selectWheels } from './wheels';
+import { AS_ADDED } from './wheels';
 
 type Of<Key extends string, Rows extends unknown[]> = Record<Key, string> & Rows[number];
 
+const OF_THEIR_WHEELS = `JOIN wheels ON wheels.id = wheelId WHERE makeId ${IN_LIST}`;
+
+const WEIGHINGS = {
+  all: `${OF_THEIR_WHEELS} ${weighingOrder('ASC')}`,
+  latest: `WHERE rowid IN (
+    SELECT (SELECT rowid FROM weightRecords WHERE wheelId = wheels.id ${weighingOrder('DESC')})
+    FROM wheels WHERE makeId ${IN_LIST}
+  )`,
+};
+
+async function tastingsByMake(session: Session, ids: string[]) {
+  const tastings = await session.all<Of<'makeId', TastingNote[]>>(
+    `SELECT makeId, ${columnsOf('tastingNotes')} FROM tastingNotes ${OF_THEIR_WHEELS}
+     ORDER BY at, tastingNotes.createdAt, tastingNotes.id`,
+    JSON.stringify(ids)
+  );
+  return groupedBy(tastings, 'makeId');
+}
+
 /** Makes that no longer exist are left out. */
-export async function makeHistories(session: Session, ids: string[]): Promise<MakeHistory[]> {
+export async function makeHistories(
+  session: Session,
+  ids: string[],
+  which: keyof typeof WEIGHINGS = 'all'
+): Promise<MakeHistory[]> {
   const list = JSON.stringify(ids);
-  const ofTheirWheels = `JOIN wheels ON wheels.id = wheelId WHERE makeId ${IN_LIST}`;
-
-  const makes = await selectRecords(session, 'makes', `WHERE id ${IN_LIST}`, list);
-  const milk = await milkUsedBy(session, ids);
-  const wheels = await selectWheels(session, `WHERE makeId ${IN_LIST} ${AS_ADDED}`, list);
-  const weighings = await session.all<{ wheelId: string; at: string; massG: number }>(
-    `SELECT wheelId, at, massG FROM weightRecords ${ofTheirWheels} ${weighingOrder('ASC')}`,
-    list
-  );
-  const care = await session.all<Of<'makeId', MakeHistory['care']>>(
-    `SELECT makeId, type, count(*) AS count, max(at) AS lastAt FROM careEvents ${ofTheirWheels}
-     GROUP BY makeId, type`,
-    list
-  );
-  const tastings = await session.all<Of<'makeId', MakeHistory['tastings']>>(
-    `SELECT makeId, score, ageDays FROM tastingNotes ${ofTheirWheels}`,
-    list
-  );
-
+  const [makes, milk, wheels, weighings, care, tastingsOf] = await Promise.all([
+    recordsWith(session, 'makes', 'id', ids),
+    milkUsedBy(session, ids),
+    session.all<Wheel & { caveName: string | null }>(
+      `SELECT ${columnsOf('wheels')}, (SELECT name FROM caves WHERE id = caveId) AS caveName
+       FROM wheels WHERE makeId ${IN_LIST} ${AS_ADDED}`,
+      list
+    ),
+    session.all<Pick<WeightRecord, 'wheelId' | 'at' | 'massG'>>(
+      `SELECT wheelId, at, massG FROM weightRecords ${WEIGHINGS[which]}`,
+      list
+    ),
+    session.all<Of<'makeId', MakeHistory['care']>>(
+      `SELECT makeId, type, count(*) AS count, max(at) AS lastAt FROM careEvents ${OF_THEIR_WHEELS}
+       GROUP BY makeId, type`,
+      list
+    ),
+    tastingsByMake(session, ids),
+  ]);
+  const [milkOf, wheelsOf, careOf] = [
+    groupedBy(milk, 'makeId'),
+    groupedBy(wheels, 'makeId'),
+    groupedBy(care, 'makeId'),
+  ];
   const weighingsOf = groupedBy(weighings, 'wheelId');
-  return makes.map((make) => {
-    const ofMake = <Row extends { makeId: string }>(rows: Row[]) =>
-      rows.filter((row) => row.makeId === make.id);
-    return {
-      make,
-      milk: ofMake(milk),
-      wheels: ofMake(wheels).map((wheel) => ({ ...wheel, weighings: weighingsOf(wheel.id) })),
-      care: ofMake(care),
-      tastings: ofMake(tastings),
-    };
-  });
+  return makes.map((make) => ({
+    make,
+    milk: milkOf(make.id),
+    wheels: wheelsOf(make.id).map((wheel) => ({ ...wheel, weighings: weighingsOf(wheel.id) })),
+    care: careOf(make.id),
+    tastings: tastingsOf(make.id),
+  }));
+}
+
+export async function listScoredMakes(session: Session, filter: MakeFilter, range: RowRange) {
+  const makes = await listMakes(session, filter, range);
+  const tastingsOf = await tastingsByMake(session, map(makes, 'id'));
+  return makes.map((make) => ({ ...make, score: meanScoreOf(tastingsOf(make.id))?.score }));
 }
 
 const COMPANIONS = 4;

@@ -2,7 +2,7 @@
 // This module must load before the router starts, so that its listener is the first to hear.
 import pull from 'lodash/pull';
 
-const holds: { onBack(): void }[] = [];
+const holds: { onBack(): void; allowsReload: boolean }[] = [];
 let isReturning = false;
 let stepsTaken = -1;
 
@@ -21,12 +21,12 @@ window.addEventListener('popstate', (event) => {
 });
 
 window.addEventListener('beforeunload', (event) => {
-  if (holds.length > 0) event.preventDefault();
+  if (holds.some((hold) => !hold.allowsReload)) event.preventDefault();
 });
 
 /** Until it is released, Back calls `onBack` instead of leaving, and a reload asks first. */
-export function holdPage(onBack: () => void): () => void {
-  const hold = { onBack };
+export function holdPage(onBack: () => void, { allowsReload = false } = {}): () => void {
+  const hold = { onBack, allowsReload };
   holds.push(hold);
   return () => void pull(holds, hold);
 }

@@ -5,7 +5,7 @@ import isPlainObject from 'lodash/isPlainObject';
 import map from 'lodash/map';
 import mapValues from 'lodash/mapValues';
 
-import { type Entity, FIELD_KINDS, type Fields } from './entities';
+import { type Entity, FIELD_KINDS, type Fields, REFERENCES } from './entities';
 
 export interface Draft {
   startedOn: string;
@@ -38,7 +38,11 @@ export function resumeNew(
   entity: Entity
 ): Fields {
   const hasSameOwner = REFERENCES[entity].every(({ field }) => base[field] === blank[field]);
-const isDate = (field: string) => ['day', 'instant'].includes(FIELD_KINDS[entity][field]?.kind ?? '');
-const isStale = (field: string) => hasSameOwner && !isDate(field) && isEqual(values[field], base[field]);
-return mapValues(blank, (value, field) => (field === 'id' || isStale(field) ? value : values[field]));
+  const isDate = (field: string) =>
+    ['day', 'instant'].includes(FIELD_KINDS[entity][field]?.kind ?? '');
+  const isStale = (field: string) =>
+    hasSameOwner && !isDate(field) && isEqual(values[field], base[field]);
+  return mapValues(blank, (value, field) =>
+    field === 'id' || isStale(field) ? value : values[field]
+  );
 }

@@ -57,6 +57,13 @@ type Phrase = string | null | undefined | false;
 /** Short facts on one line. Those that do not apply are left out. */
 export const dotted = (...phrases: Phrase[]): string => phrases.filter(Boolean).join(' · ');
 
+/** "12.1 °C · 90 %" */
+export const describeReading = ({
+  tempC,
+  humidityPct,
+}: Record<'tempC' | 'humidityPct', Amount | null>): string =>
+  dotted(tempC !== null && celsius(tempC), humidityPct !== null && measure(humidityPct, '%'));
+
 /** The start of a long text, as one paragraph. */
 export const excerpt = (text: string, length = 140): string =>
   truncate(text.replace(/\s*\n\s*/g, ' · '), { length, omission: '…' });

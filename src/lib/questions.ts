@@ -91,17 +91,19 @@ export const questionPh = (ph: number): Question[] =>
 export function questionTemperature(
   field: keyof typeof HOTTEST_C,
   tempC: number | null,
-  usual: number[] = [], before?: number | null
+  usual: number[] = [],
+  before?: number | null
 ): Question[] {
   if (tempC === null || tempC <= HOTTEST_C[field]) return [];
   const agreed = before && before > HOTTEST_C[field] ? [before] : [];
-if ([...usual, ...agreed].some((each) => new Big(tempC).minus(each).abs().lte(USUAL_WITHIN_C))) return [];
+  if ([...usual, ...agreed].some((each) => new Big(tempC).minus(each).abs().lte(USUAL_WITHIN_C)))
+    return [];
   const value = fromFahrenheit(tempC);
   const shown = celsius(value);
   const message = t('questions.hot', { name: t(`fields.${field}`), typed: tempC });
-if (value <= 0) return [{ message }];
-const hint = t('problems.fahrenheit', { typed: tempC, shown });
-return [{ message: `${message} ${hint}`, correction: { field, value, shown } }];
+  if (value <= 0) return [{ message }];
+  const hint = t('problems.fahrenheit', { typed: tempC, shown });
+  return [{ message: `${message} ${hint}`, correction: { field, value, shown } }];
 }
 
 /** Only what this save causes: nothing is asked if it was already so before. */

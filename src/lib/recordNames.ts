@@ -1,9 +1,10 @@
 // What to call records in a sentence: "Tomme", "the weighing", "3 wheels".
 import { t } from '@/i18n';
 
+import { formatDay } from './days';
 import type { Entity, Fields } from './entities';
 import { lotName } from './figures';
-import type { MilkLot } from './model';
+import type { Make, MilkLot } from './model';
 
 function ownName(entity: Entity, record: Fields): string | undefined {
   if (entity === 'milkLots') return lotName(record as MilkLot);
@@ -15,6 +16,9 @@ export function nameOfRecords(entity: Entity, records: Fields[]): string {
   if (!only || records.length > 1) return t(`counted.${entity}`, { count: records.length });
   return ownName(entity, only) ?? t('changes.the', { kind: t(`singular.${entity}`) });
 }
+
+export const makeName = (make: Pick<Make, 'recipeName' | 'date'>): string =>
+  `${make.recipeName}, ${formatDay(make.date)}`;
 
 export const savedSummary = (entity: Entity, records: Fields[]): string =>
   t('changes.saved', { what: nameOfRecords(entity, records) });

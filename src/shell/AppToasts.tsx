@@ -9,7 +9,7 @@ export function AppToasts() {
   const segments: string[] = useSegments();
   const clearance = useFloatingClearance();
   const { isWide, isShort } = useLayout();
-const screen = segments.at(-1);
-const isFootClear = screen !== 'trials' && (isShort || (!isWide && screen === '[id]'));
+  const screen = segments.at(-1);
+  const isFootClear = screen !== 'trials' && (isShort || (!isWide && screen === '[id]'));
   return <Toasts isHidden={segments[0] === 'edit'} clearance={isFootClear ? 0 : clearance} />;
 }

@@ -59,9 +59,7 @@ export function ListRow({
       {icon && <Icon name={icon} size={24} />}
       <View style={styles.content}>
         <View style={[styles.words, { flexBasis }]}>
-          <Text variant={titleVariant} numberOfLines={2}>
-            {title}
-          </Text>
+          <Text variant={titleVariant}>{title}</Text>
           {lines.map((line, index) => (
             <Text key={index} variant="small" tone="muted">
               {line}

@@ -7,6 +7,7 @@ import {
   dump,
   field,
   launch,
+  pickDay,
   press,
   returnToForeground,
   screen,
@@ -35,8 +36,9 @@ test('acceptance check 6: a repeating task logs its care and comes round again',
 
   // The second tap comes after the next task has taken the first one's place.
   for (const timeStamp of [0, 200]) {
-fireEvent.press(control('Done'), { timeStamp, nativeEvent: { pageX: 300, pageY: 200 } });
-await settle(); }
+    fireEvent.press(control('Done'), { timeStamp, nativeEvent: { pageX: 300, pageY: 200 } });
+    await settle();
+  }
   expect(sees('Due 8 Jan 2027 · every 2 days')).toBe(true);
   expect((await dump()).careEvents).toMatchObject([{ type: 'turn', wheelId: IDS.wheel }]);
   expect(phone.haptics).toBe(1);
@@ -134,6 +136,8 @@ test('a blank observation is refused, and a reading dated in the future asks fir
 
   await press('Caves', 'tab');
   await press(/Cellar/);
-  await press(/6 Jan 2072/); await pickDay('2073-01-06', 'Time'); await press('Save');
-expect(sees('6 Jan 2073, 08:00, is in the future')).toBe(true);
+  await press(/6 Jan 2072/);
+  await pickDay('2073-01-06', 'Time');
+  await press('Save');
+  expect(sees('6 Jan 2073, 08:00, is in the future')).toBe(true);
 });

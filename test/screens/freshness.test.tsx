@@ -63,7 +63,8 @@ test('a list that loads another page from behind still shows what it missed', as
 });
 
 test('the next editor offers the milk that the last one left', async () => {
-  const data = synthetic({ lots: 1 }); data.milkLots[0].date = '2027-01-05';
+  const data = synthetic({ lots: 1 });
+  data.milkLots[0].date = '2027-01-05';
   await launch('/makes', { data });
   for (const left of [40, 30]) {
     await press('New make');

@@ -146,12 +146,14 @@ test('a saved make can be moved to new milk, whose volume follows the litres', a
   await press('Save');
   await press('Edit');
   await type('Litres used', '20');
-  
+
   await press(/^Milk lot: /);
   await press('New milk', 'radio');
   await press('Save');
-  expect(sees('also deletes the milk')).toBe(true); await press('Save anyway');
-expect(await dump()).toMatchObject({ milkLots: [{ volumeL: 20 }],
+  expect(sees('also deletes the milk')).toBe(true);
+  await press('Save anyway');
+  expect(await dump()).toMatchObject({
+    milkLots: [{ volumeL: 20 }],
     makeMilks: [{ litresUsed: 20 }],
   });
 });

@@ -1,6 +1,7 @@
 import { control, dump, field, launch, pickDay, press, relaunch, sees, type } from '../phone/app';
 import { phone } from '../phone/standIns';
 import { IDS, sample } from '../sample';
+import { synthetic } from '../synthetic';
 
 async function logMake(litres) {
   await press('New make');

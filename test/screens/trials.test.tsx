@@ -1,3 +1,5 @@
+import { parse } from 'papaparse';
+
 import { formatDay } from '@/lib/days';
 
 import { launch, press, screen, sees, type } from '../phone/app';
@@ -44,11 +46,46 @@ test('Compare opens a make beside its recipe’s others, and Back returns to it'
   expect(app.getPathname()).toBe('/more');
 });
 
+test('choices outlast a tab switch and the picker, but an age does not outlast its makes', async () => {
+  const app = await launch(`/makes/${IDS.tomme}`, { data: sample() });
+  await press('Compare');
+  await type('Near day', '30');
+  await press('Differences', 'radio');
+  await press('Caves', 'tab');
+  await press('Makes', 'tab');
+  await press('Change');
+  await press('Untick all');
+  await press('Back');
+  expect(app.getSearchParams()).toMatchObject({ day: '30', view: 'differences' });
+  expect(sees('3 makes')).toBe(true);
+
+  await press('Change');
+  await press('Untick all');
+  await press(/Gouda.*no wheels/, 'checkbox');
+  await press(/Chèvre/, 'checkbox');
+  expect(app.getSearchParams().day).toBeUndefined();
+});
+
+test('Export all makes writes a row for each make found, with no compared age', async () => {
+  await launch('/more/trials', { data: synthetic({ makes: 300, wheels: 300, weighings: 600 }) });
+  await press('Export all makes');
+  await type('Search', 'gouda');
+  await press('Export all makes');
+  const [all, found] = phone.shared.map(({ text }) => parse(text, { header: true }).data);
+  expect(all).toHaveLength(300);
+  expect(found).toEqual(all.filter(({ recipe }) => recipe === 'Gouda'));
+  expect(all[299]).toMatchObject({
+    near_day: '',
+    wheels_weighed: '1',
+    weighed_to_day: expect.stringMatching(/^(2[6-9]|30)$/),
+  });
+});
+
 test('an eleventh make says why it cannot be added', async () => {
   const data = synthetic({ makes: 11 });
   const ids = data.makes.map((make) => make.id);
   const app = await launch(`/more/trials?makes=${ids.slice(0, 10)}`, { data });
-  await press('10 makes');
+  await press('Change');
   await press(new RegExp(formatDay(data.makes[10].date)), 'checkbox');
   expect(sees('holds up to 10 makes')).toBe(true);
   expect(app.getSearchParams().makes).toBe(ids.slice(0, 10).join());

@@ -7,7 +7,7 @@ import type { Difference } from '@/lib/backup/difference';
 import { totalOf } from '@/lib/entities';
 import { countedRecords, firstOf } from '@/lib/figures';
 import type { Make } from '@/lib/model';
-import { makeName } from '@/lib/trials/table';
+import { makeName } from '@/lib/recordNames';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 

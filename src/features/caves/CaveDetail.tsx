@@ -7,6 +7,7 @@ import { Loaded } from '@/frames/detail/Loaded';
 import { LogCard } from '@/frames/detail/LogCard';
 import { openEditor } from '@/frames/navigation';
 import { formatInstant } from '@/lib/days';
+import { describeReading } from '@/lib/figures';
 import { useRead } from '@/state/queries';
 import { ButtonRow } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -15,7 +16,7 @@ import { Text } from '@/ui/Text';
 import { CareCards } from '../tasks/CareCards';
 import { wheelLog } from '../wheels/logs';
 import { ClimateCharts } from './ClimateCharts';
-import { describeReading, describeTarget } from './describeClimate';
+import { describeTarget } from './describeClimate';
 import { readingLog } from './readingLog';
 
 export function CaveDetail({ id }: { id: string }) {

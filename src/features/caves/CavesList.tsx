@@ -5,12 +5,12 @@ import type { ListProps } from '@/frames/list/ListScreen';
 import { PagedList } from '@/frames/list/PagedList';
 import { openEditor, openFromList } from '@/frames/navigation';
 import { formatInstant } from '@/lib/days';
-import { dotted } from '@/lib/figures';
+import { describeReading, dotted } from '@/lib/figures';
 import { useRead } from '@/state/queries';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 
-import { describeReading, describeTarget } from './describeClimate';
+import { describeTarget } from './describeClimate';
 
 export function CavesList({ openId }: ListProps) {
   const { t } = useTranslation();

@@ -1,13 +1,6 @@
 import { t } from '@/i18n';
-import { celsius, dotted, measure } from '@/lib/figures';
-import type { Cave, ClimateReading } from '@/lib/model';
-
-/** "12.1 °C · 90 %" */
-export const describeReading = ({
-  tempC,
-  humidityPct,
-}: Pick<ClimateReading, 'tempC' | 'humidityPct'>): string =>
-  dotted(tempC !== null && celsius(tempC), humidityPct !== null && measure(humidityPct, '%'));
+import { celsius, dotted } from '@/lib/figures';
+import type { Cave } from '@/lib/model';
 
 function humidityTarget({ targetHumidityMin: min, targetHumidityMax: max }: Cave): string | null {
   if (min !== null && max !== null) return t('caves.humidityBetween', { min, max });

@@ -1,8 +1,7 @@
 import { listReadings } from '@/db/climate';
 import { entriesOf, type Log } from '@/frames/detail/log';
 import { formatInstant } from '@/lib/days';
-
-import { describeReading } from './describeClimate';
+import { describeReading } from '@/lib/figures';
 
 export const readingLog: Log = {
   name: 'readings',

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { MakeToEdit } from '@/actions/makeToEdit';
 import { NumberField } from '@/frames/editor/fields';
 import { LookupField } from '@/frames/editor/LookupField';
-import { lotLookup } from '@/frames/editor/lookups';
+import { lotLookup, ownLotLookup } from '@/frames/editor/lookups';
 import { Card } from '@/ui/Card';
 import { Chip, ChipRow } from '@/ui/Chip';
 

@@ -1,6 +1,6 @@
-// The comparison's page. It scrolls as one piece, with the makes' headings stuck to its top; the
-// charts follow the table, or stand beside it where both fit.
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+// The comparison's page: the key, what differs, then the table with its headings stuck to the top.
+// The charts follow the table, or stand beside it where both fit.
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -8,8 +8,8 @@ import { goBack } from '@/frames/navigation';
 import type { Comparison } from '@/lib/trials/comparison';
 import { differingInputs, tableOf, withoutAgreement } from '@/lib/trials/table';
 import { spacing } from '@/theme';
-import { ButtonRow } from '@/ui/Button';
-import { Chip, ChipStrip, Choices } from '@/ui/Chip';
+import { Button, ButtonRow } from '@/ui/Button';
+import { Choices } from '@/ui/Chip';
 import { Header } from '@/ui/Header';
 import { KeyboardScroll } from '@/ui/KeyboardScroll';
 import { Notice } from '@/ui/Notice';
@@ -18,30 +18,22 @@ import { Text } from '@/ui/Text';
 import { useLayout } from '@/ui/useLayout';
 
 import { ChangeChart } from './ChangeChart';
+import { MakesKey } from './MakesKey';
 import { TableBody } from './TableBody';
 import { TableHeadings } from './TableHeadings';
 import { useReportButtons } from './useReportButtons';
 import { CHARTS_WIDTH, useTableFrame } from './useTableFrame';
-import type { TrialChoice } from './useTrialChoice';
-import { YieldBars } from './YieldBars';
+import { type TrialChoice, VIEWS } from './useTrialChoice';
+import { WhatDiffers } from './WhatDiffers';
 
-const VIEWS = ['all', 'differences'] as const;
 const STUCK = [1];
-/** Enough to fill a phone's screen. */
+/** Enough to fill the screen. */
 const FIRST_SECTIONS = 2;
+/** With larger text in a short window, a pinned disclaimer would leave no room for the table. */
+const MOST_SCALE_PINNED = 1.3;
 
 const Charts = memo(function Charts({ makes }: Pick<Comparison, 'makes'>) {
-  const styles = useStyles();
-  return (
-    <View style={styles.charts}>
-      <View style={styles.bars}>
-        <YieldBars makes={makes} />
-      </View>
-      <View style={styles.lines}>
-        <ChangeChart makes={makes} />
-      </View>
-    </View>
-  );
+  return <ChangeChart makes={makes} />;
 });
 
 interface Props {
@@ -55,59 +47,65 @@ interface Props {
 export function ComparisonView({ comparison, choice, notices, onChoose }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isWide } = useLayout();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('all');
+  const { isShort, fontScale } = useLayout();
+  const { view, setView } = choice;
   const table = useMemo(() => tableOf(comparison), [comparison]);
   const sections = view === 'all' ? table : withoutAgreement(table);
   // Ten makes come to some 300 cells, so the top is drawn first and the rest just after.
   const isWhole = useDeferredValue(true, false);
   const frame = useTableFrame(comparison.makes.length, { isBesidePicker: !onChoose });
-  const report = <ButtonRow buttons={useReportButtons(comparison)} />;
-  const reportIsAtTop = isWide && onChoose !== undefined;
+  const reportButtons = useReportButtons(comparison);
+  const isCramped = isShort && fontScale > MOST_SCALE_PINNED;
+  const disclaimer = (
+    <Text variant="caption" tone="muted">
+      {t('trials.disclaimer')}
+    </Text>
+  );
+  const half = [styles.half, { flexBasis: 330 * fontScale }];
 
   const top = (
     <View style={styles.top}>
       <Header
         title={t(onChoose ? 'trials.title' : 'trials.comparison')}
-        status={t('trials.differing', { count: differingInputs(table).length })}
+        status={t('counted.makes', { count: comparison.makes.length })}
         onBack={onChoose && goBack}
-        actions={reportIsAtTop && report}
+        actions={
+          onChoose && (
+            <Button label={t('trials.change')} hint={t('trials.changeHint')} onPress={onChoose} />
+          )
+        }
       />
-      <ChipStrip>
-        <Choices
-          label={t('trials.view')}
-          options={VIEWS}
-          labelOf={(option) => t(`trials.views.${option}`)}
-          value={view}
-          onChange={setView}
-        />
-        {onChoose && (
-          <Chip
-            label={t('counted.makes', { count: comparison.makes.length })}
-            accessibilityHint={t('trials.change')}
-            onPress={onChoose}
-          />
-        )}
-      </ChipStrip>
       {notices.map((notice) => (
         <Notice key={notice} message={notice} />
       ))}
-      <Text variant="small" tone="muted" style={styles.prose}>
-        {t('trials.disclaimer')}
-      </Text>
+      {isCramped && disclaimer}
+      <View style={styles.pair}>
+        <View style={half}>
+          <MakesKey {...comparison} />
+        </View>
+        <View style={half}>
+          <WhatDiffers rows={differingInputs(table)} makes={comparison.makes} />
+        </View>
+      </View>
+      <Choices
+        label={t('trials.view')}
+        options={VIEWS}
+        labelOf={(option) => t(`trials.views.${option}`)}
+        value={view}
+        onChange={setView}
+      />
     </View>
   );
   const charts = isWhole && <Charts makes={comparison.makes} />;
 
   return (
     <View style={styles.page} onLayout={frame.onLayout}>
-      {frame.hasChartsBeside && <View style={styles.gutters}>{top}</View>}
       <View style={styles.panes}>
         <KeyboardScroll
           stickyHeaderIndices={STUCK}
           contentContainerStyle={[styles.gutters, styles.end]}
         >
-          <View>{!frame.hasChartsBeside && top}</View>
+          {top}
           <View>
             <TableHeadings comparison={comparison} frame={frame} />
           </View>
@@ -125,12 +123,21 @@ export function ComparisonView({ comparison, choice, notices, onChoose }: Props)
           </View>
         </KeyboardScroll>
         {frame.hasChartsBeside && (
-          <ScrollView tabIndex={0} style={styles.beside} contentContainerStyle={styles.end}>
+          <ScrollView
+            tabIndex={0}
+            style={styles.beside}
+            contentContainerStyle={[styles.after, styles.end]}
+          >
             {charts}
           </ScrollView>
         )}
       </View>
-      {!reportIsAtTop && <View style={styles.footer}>{report}</View>}
+      <View style={styles.footer}>
+        {!isCramped && <View style={half}>{disclaimer}</View>}
+        <View style={half}>
+          <ButtonRow endsRight buttons={reportButtons} />
+        </View>
+      </View>
     </View>
   );
 }
@@ -144,11 +151,14 @@ const useStyles = themed((colour) => ({
   // Slides over the stuck headings once the table has gone by.
   after: { zIndex: 11, gap: spacing.md, paddingTop: spacing.md, backgroundColor: colour.page },
   panes: { flex: 1, flexDirection: 'row' },
-  beside: { flexGrow: 0, flexBasis: CHARTS_WIDTH, paddingRight: spacing.lg },
-  charts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  bars: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
-  lines: { flexGrow: 2, flexShrink: 1, flexBasis: 420 },
+  beside: { flexGrow: 0, flexShrink: 0, flexBasis: CHARTS_WIDTH, paddingRight: spacing.lg },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  half: { flexGrow: 1, flexShrink: 1 },
   footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,

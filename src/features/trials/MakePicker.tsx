@@ -4,26 +4,31 @@ import xor from 'lodash/xor';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listMakes } from '@/db/makes';
+import { listScoredMakes } from '@/db/trials';
 import { NoMatches, PagedList } from '@/frames/list/PagedList';
 import { goBack } from '@/frames/navigation';
+import { useOwnBack } from '@/frames/useOwnBack';
 import { TRIAL_SIZE } from '@/lib/trials/comparison';
-import { Chip, ChipRow } from '@/ui/Chip';
+import { Chip } from '@/ui/Chip';
 import { useConfirm } from '@/ui/Dialogs';
 import { EmptyState } from '@/ui/EmptyState';
 import { SearchBox } from '@/ui/form/SearchBox';
 import { Notice } from '@/ui/Notice';
 
 import { MakeListRow } from '../makes/MakeListRow';
+import { ExportAllMakes } from './ExportAllMakes';
 
 interface Props {
   ids: string[];
   notices: string[];
   onChange(ids: string[]): void;
+  /** Back then returns to the comparison. */
+  isReopened: boolean;
   onDone(): void;
 }
 
-export function MakePicker({ ids, notices, onChange, onDone }: Props) {
+export function MakePicker({ ids, notices, onChange, isReopened, onDone }: Props) {
+  useOwnBack(isReopened, onDone);
   const { t } = useTranslation();
   const confirm = useConfirm();
   const [search, setSearch] = useState('');
@@ -47,22 +52,22 @@ export function MakePicker({ ids, notices, onChange, onDone }: Props) {
   return (
     <PagedList
       name="trials"
-      query={listMakes}
+      query={listScoredMakes}
       args={{ search }}
       header={{
         title: t('trials.title'),
         status: t('trials.chosen', { count, ...TRIAL_SIZE }),
-        onBack: goBack,
+        onBack: isReopened ? onDone : goBack,
       }}
       controls={
         <>
           {notices.map((notice) => (
             <Notice key={notice} message={notice} />
           ))}
-          <ChipRow>
-            <SearchBox onSearch={setSearch} />
+          <SearchBox onSearch={setSearch} />{' '}
+          <ExportAllMakes search={search}>
             {count > 0 && <Chip label={t('trials.untickAll')} onPress={() => onChange([])} />}
-          </ChipRow>
+          </ExportAllMakes>
         </>
       }
       empty={search ? <NoMatches /> : noMakes}

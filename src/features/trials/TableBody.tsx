@@ -1,10 +1,12 @@
-// The table's rows. They scroll sideways under their labels.
+// The table's rows. Their values scroll sideways, and their labels stay: at the side on a wide
+// window, and above the values on a narrow one.
 import { type ReactNode, useMemo } from 'react';
 import { Animated, Platform, View } from 'react-native';
 
 import { t } from '@/i18n';
+import { makeName } from '@/lib/recordNames';
 import type { Comparison } from '@/lib/trials/comparison';
-import { makeName, type TableSection } from '@/lib/trials/table';
+import type { TableSection } from '@/lib/trials/table';
 import { corners, sizes, spacing } from '@/theme';
 import { Tick } from '@/ui/Checkbox';
 import { Pinned } from '@/ui/Pinned';
@@ -27,18 +29,22 @@ function Row({
   children: ReactNode;
 }) {
   const styles = useStyles();
+  const isAbove = frame.label === 0;
   return (
-    <View role="row" style={styles.row}>
+    <View role="row" style={[styles.row, isAbove && styles.stacked]}>
       <Pinned
         role="rowheader"
         scrollX={frame.scrollX}
-        style={[styles.cell, styles.label, { width: frame.label }]}
+        style={[
+          isAbove ? styles.labelAbove : styles.label,
+          { width: frame.label || frame.viewport },
+        ]}
       >
         <Text variant="small" tone="muted" room={frame.labelRoom}>
           {label}
         </Text>
       </Pinned>
-      {children}
+      <View style={styles.values}>{children}</View>
     </View>
   );
 }
@@ -59,7 +65,7 @@ function Band({
       <Pinned
         role="cell"
         scrollX={frame.scrollX}
-        style={[styles.cell, styles.band, { width: frame.viewport }]}
+        style={[styles.cell, frame.label > 0 && styles.band, { width: frame.viewport }]}
       >
         {children}
       </Pinned>
@@ -76,14 +82,15 @@ interface Props {
 
 export function TableBody({ comparison, sections, frame, choice }: Props) {
   const styles = useStyles();
-  const { scrollX, body, column } = frame;
+  const { scrollX, body, column, noteOffset } = frame;
   const names = comparison.makes.map(({ make }) => makeName(make));
   const onScroll = useMemo(
     () =>
       Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
         useNativeDriver: Platform.OS !== 'web',
+        listener: noteOffset,
       }),
-    [scrollX]
+    [noteOffset, scrollX]
   );
 
   const baselineRow = (
@@ -129,7 +136,13 @@ export function TableBody({ comparison, sections, frame, choice }: Props) {
         ))}
         {(hasDayField || note) && (
           <Band frame={frame}>
-            {hasDayField && <NearDayField day={comparison.day ?? 0} onChange={choice.setDay} />}
+            {hasDayField && (
+              <NearDayField
+                key={choice.ids.join()}
+                day={comparison.day ?? 0}
+                onChange={choice.setDay}
+              />
+            )}
             {note && (
               <Text variant="small" tone="muted">
                 {note}
@@ -177,9 +190,12 @@ const useStyles = themed((colour) => ({
   label: {
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
-    paddingTop: spacing.sm + 2,
+    paddingVertical: spacing.sm,
     backgroundColor: colour.card,
   },
+  stacked: { flexDirection: 'column' },
+  labelAbove: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
+  values: { flexDirection: 'row' },
   band: { paddingHorizontal: spacing.md },
   baseline: { paddingHorizontal: spacing.sm },
 }));

@@ -9,6 +9,8 @@ import { spacing } from '@/theme';
 import { themed } from '@/ui/styles';
 import { Text } from '@/ui/Text';
 
+import { OpensInFull } from './OpensInFull';
+
 const DIFFERS = '≠ ';
 
 interface Props extends Cell {
@@ -28,26 +30,30 @@ export const TableCell = memo(function TableCell({ label, make, width, ...cell }
       : cell.isMarked && t('trials.notBaseline'),
   ];
   const room = width - 2 * spacing.sm;
-  const remarks = [cell.note, cell.delta].filter(Boolean).join('\n');
-
   return (
     <View
-      accessible
+      accessible={cell.brief === cell.text}
       role="cell"
       aria-label={spoken.filter(Boolean).join(', ')}
       style={[styles.cell, cell.isMarked && styles.marked, { width }]}
     >
-      <Text
-        variant={cell.shown ? 'figure' : cell.isMissing ? 'small' : 'smallStrong'}
-        tone={cell.isMissing ? 'muted' : 'ink'}
-        numberOfLines={cell.shown ? undefined : 6}
-        room={room}
-      >
-        {cell.isMarked ? DIFFERS + cell.text : cell.text}
-      </Text>
-      {remarks !== '' && (
+      <OpensInFull cell={cell} title={`${label}: ${make}`}>
+        <Text
+          variant={cell.shown ? 'figure' : cell.isMissing ? 'small' : 'smallStrong'}
+          tone={cell.isMissing ? 'muted' : 'ink'}
+          room={room}
+        >
+          {cell.isMarked ? DIFFERS + cell.brief : cell.brief}
+        </Text>
+      </OpensInFull>
+      {cell.delta && (
         <Text variant="caption" tone="muted" room={room}>
-          {remarks}
+          {cell.delta}
+        </Text>
+      )}
+      {cell.note && (
+        <Text variant="caption" tone="muted" room={room} style={styles.note}>
+          {cell.note}
         </Text>
       )}
     </View>
@@ -55,6 +61,15 @@ export const TableCell = memo(function TableCell({ label, make, width, ...cell }
 }, isEqual);
 
 const useStyles = themed((colour) => ({
-  cell: { padding: spacing.sm },
+  cell: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'flex-start',
+    columnGap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs + 2,
+  },
+  note: { width: '100%' },
   marked: { backgroundColor: colour.marked },
 }));

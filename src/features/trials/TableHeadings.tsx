@@ -1,22 +1,20 @@
 // The makes across the top of the table. They slide with its body, and each opens its make.
+import map from 'lodash/map';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View, type ViewStyle } from 'react-native';
 
 import { useOpenInStack } from '@/frames/navigation';
-import { formatDay } from '@/lib/days';
-import { dotted } from '@/lib/figures';
+import { makeName } from '@/lib/recordNames';
 import type { Comparison } from '@/lib/trials/comparison';
-import { makeName } from '@/lib/trials/table';
+import { headingsOf, letterOf } from '@/lib/trials/names';
 import { corners, sizes, spacing } from '@/theme';
-import { Marker } from '@/ui/chart/Marker';
 import { themed } from '@/ui/styles';
 import { Text } from '@/ui/Text';
 import { Touch } from '@/ui/Touch';
 
+import { MakeBadge } from './MakeBadge';
+import { useHeadingSwipe } from './useHeadingSwipe';
 import type { TableFrame } from './useTableFrame';
-
-const MARKER_WIDTH = 18;
 
 // A browser would scroll an "overflow: hidden" box to show the focus, out of step with the body.
 const clipped = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
@@ -29,14 +27,15 @@ export function TableHeadings({
   frame: TableFrame;
 }) {
   const styles = useStyles();
-  const { t } = useTranslation();
   const openInStack = useOpenInStack();
   const { scrollX, body, label, column } = frame;
+  const swipe = useHeadingSwipe(frame);
+  const headings = headingsOf(map(comparison.makes, 'make'));
   const room = column - 2 * spacing.sm;
   const translateX = useMemo(() => Animated.multiply(scrollX, -1), [scrollX]);
 
   return (
-    <View style={styles.backing}>
+    <View style={styles.backing} {...swipe.handlers}>
       <View style={[styles.headings, clipped]}>
         <View style={[styles.window, clipped, { marginLeft: label }]}>
           <Animated.View
@@ -49,25 +48,24 @@ export function TableHeadings({
               <Touch
                 key={make.id}
                 role="link"
-                aria-label={makeName(make)}
-                onPress={() => openInStack({ kind: 'make', id: make.id })}
+                aria-label={`${letterOf(index)}, ${makeName(make)}`}
+                onPress={() => swipe.takeSwipe() || openInStack({ kind: 'make', id: make.id })}
                 onFocus={({ target }) =>
                   isKeyboardFocus(target) && body.current?.scrollTo({ x: index * column })
                 }
                 style={[styles.heading, { width: column }]}
               >
                 <View style={styles.name}>
-                  <Marker series={index} />
-                  <Text variant="subheading" numberOfLines={2} room={room - MARKER_WIDTH}>
-                    {make.recipeName}
+                  <MakeBadge index={index} />
+                  <Text variant="smallStrong" room={room}>
+                    {headings[index]?.day}
                   </Text>
                 </View>
-                <Text variant="caption" tone="muted" room={room}>
-                  {dotted(
-                    formatDay(make.date),
-                    index === comparison.baseline && t('trials.isBaseline')
-                  )}
-                </Text>
+                {headings[index]?.name && (
+                  <Text variant="caption" room={room}>
+                    {headings[index].name}
+                  </Text>
+                )}
               </Touch>
             ))}
           </Animated.View>
@@ -95,5 +93,11 @@ const useStyles = themed((colour) => ({
   window: { flexDirection: 'row' },
   row: { flexDirection: 'row' },
   heading: { justifyContent: 'flex-start', padding: spacing.sm },
-  name: { flexDirection: 'row', gap: 2, marginLeft: -spacing.xs },
+  name: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs + 2,
+    paddingVertical: 2,
+  },
 }));

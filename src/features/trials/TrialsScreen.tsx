@@ -3,9 +3,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { climateDuring } from '@/db/caveClimate';
 import type { Session } from '@/db/database';
 import { makeHistories } from '@/db/trials';
 import { Loaded } from '@/frames/detail/Loaded';
+import { staysOf } from '@/lib/trials/climate';
 import { compareMakes, type MakeHistory, TRIAL_SIZE, withBaseline } from '@/lib/trials/comparison';
 import { useRead } from '@/state/queries';
 import { EmptyState } from '@/ui/EmptyState';
@@ -35,9 +37,15 @@ function Trial({
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const [wantsPicker, setWantsPicker] = useState(false);
+  const [lastCompared, setLastCompared] = useState<string[]>();
   const { baselineId, day } = choice;
   const figures = useMemo(() => compareMakes(histories, day), [histories, day]);
-  const comparison = useMemo(() => withBaseline(figures, baselineId), [figures, baselineId]);
+  const stays = useMemo(() => staysOf(histories, figures.day), [histories, figures.day]);
+  const { data: climate } = useRead(climateDuring, stays, { keepPrevious: true });
+  const comparison = useMemo(
+    () => ({ ...withBaseline(figures, baselineId), climate }),
+    [figures, baselineId, climate]
+  );
 
   const isEnough = histories.length >= TRIAL_SIZE.least;
   const isChoosing = wantsPicker || !isEnough;
@@ -46,6 +54,10 @@ function Trial({
     choice.isOverfull && t('trials.overfull', TRIAL_SIZE),
   ].filter((notice) => notice !== false);
 
+  const reopenPicker = () => {
+    setLastCompared(choice.ids);
+    setWantsPicker(true);
+  };
   const picker = (
     <MakePicker
       ids={choice.ids.filter((id) => !gone.includes(id))}
@@ -54,7 +66,11 @@ function Trial({
         setWantsPicker(true);
         choice.setIds(ids);
       }}
-      onDone={() => setWantsPicker(false)}
+      isReopened={lastCompared !== undefined && wantsPicker}
+      onDone={() => {
+        if (lastCompared && choice.ids.length < TRIAL_SIZE.least) choice.setIds(lastCompared);
+        setWantsPicker(false);
+      }}
     />
   );
   return (
@@ -68,7 +84,7 @@ function Trial({
           comparison={comparison}
           choice={choice}
           notices={notices}
-          onChoose={isChoosing ? undefined : () => setWantsPicker(true)}
+          onChoose={isChoosing ? undefined : reopenPicker}
         />
       )}
       {!isEnough && isWide && (

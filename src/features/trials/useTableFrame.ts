@@ -1,32 +1,42 @@
 // The table's measures and sideways position, shared by its headings and its body.
-import { useRef, useState } from 'react';
-import { Animated, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { useCallback, useRef, useState } from 'react';
+import {
+  Animated,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+} from 'react-native';
 
 import { sizes, spacing } from '@/theme';
 import { useLayout } from '@/ui/useLayout';
 
 export const CHARTS_WIDTH = 420;
 
-const LABEL = { narrow: 104, wide: 148 };
+const LABEL = 148;
 const LABEL_PADDING = spacing.md + spacing.xs;
-const LEAST_COLUMN = 112;
+const LEAST_COLUMN = 108;
 const MARGINS = 2 * (spacing.lg + sizes.outline);
 
 /** Where not all fit, one is visibly cut at the edge, to show that there are more. */
 function columnsInView(room: number, makeCount: number): number {
   if (room >= makeCount) return makeCount;
-  return room < 3 ? room : Math.floor(room - 0.5) + 0.5;
+  return room < 4 ? room : Math.floor(room - 0.5) + 0.5;
 }
 
 export function useTableFrame(makeCount: number, { isBesidePicker }: { isBesidePicker: boolean }) {
-  const { width: windowWidth, fontScale, isWide, hasTwoColumns, listWidth } = useLayout();
+  const { width: windowWidth, fontScale, hasTwoColumns, listWidth } = useLayout();
   const [scrollX] = useState(() => new Animated.Value(0));
   const body = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  const noteOffset = useCallback(({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    offset.current = nativeEvent.contentOffset.x;
+  }, []);
   // The window gives the first frame its width; layout then takes off any notch.
   const [measured, setMeasured] = useState<number>();
   const page = measured ?? windowWidth - (isBesidePicker ? listWidth : 0);
 
-  const label = Math.min((isWide ? LABEL.wide : LABEL.narrow) * fontScale, 0.4 * page);
+  const label = page >= sizes.twoPanes ? Math.min(LABEL * fontScale, 0.4 * page) : 0;
   // However large the text, the edge of a second make shows.
   const leastColumn = Math.min(LEAST_COLUMN * fontScale, 0.85 * (page - MARGINS - label));
   const hasChartsBeside =
@@ -35,8 +45,11 @@ export function useTableFrame(makeCount: number, { isBesidePicker }: { isBesideP
   const column = (viewport - label) / columnsInView((viewport - label) / leastColumn, makeCount);
 
   return {
+    /** The width of the labels' column; 0 where they stand above their values. */
     label,
-    labelRoom: label - LABEL_PADDING,
+    labelRoom: (label || viewport) - LABEL_PADDING,
+    offset,
+    noteOffset,
     column,
     viewport,
     hasChartsBeside,

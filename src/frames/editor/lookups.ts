@@ -2,7 +2,7 @@
 import { findCave, listCaves } from '@/db/caves';
 import type { Session } from '@/db/database';
 import { findMakeRows, listMakes } from '@/db/makes';
-import { findLot, listLotsWithMilk } from '@/db/milkLots';
+import { findLot, listLotsWithMilk, type LotRow } from '@/db/milkLots';
 import { type PagedQuery, readRange } from '@/db/paging';
 import { findWheel, listWheels } from '@/db/wheels';
 import { t } from '@/i18n';
@@ -40,7 +40,9 @@ const lotLookupNamed = (name: (lot: LotRow) => string) =>
   lookup(listLotsWithMilk, (session, id, makeId) => findLot(session, { id, makeId }), name);
 const datedLotName = (lot: LotRow) => dotted(lotName(lot), formatDay(lot.date));
 
-export const lotLookup = lotLookupNamed((lot) => dotted(datedLotName(lot), t('milk.left', { litres: litres(lot.left) })));
+export const lotLookup = lotLookupNamed((lot) =>
+  dotted(datedLotName(lot), t('milk.left', { litres: litres(lot.left) }))
+);
 
 /** For a row that is editing its lot's volume, where the stored one would mislead. */
 export const ownLotLookup: Lookup = { ...lotLookupNamed(datedLotName), options: lotLookup.options };

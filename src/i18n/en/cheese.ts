@@ -26,7 +26,8 @@ export const cheese = {
     fat: '{{share}} fat',
     left: '{{litres}} left',
     taken: '{{litres}} from this lot',
-    gone: 'That lot has been deleted. Choose another, or new milk.', allUsed: 'all used',
+    gone: 'That lot has been deleted. Choose another, or new milk.',
+    allUsed: 'all used',
     leftTitle: 'Left in this lot',
     ofVolume: 'of {{volume}}',
     overdrawn:

@@ -12,6 +12,7 @@ import { mean, sum } from '../decimal';
 import type { CareType, Make, MilkLot, Status, TastingNote, Wheel } from '../model';
 import { totalChange } from '../weightChange';
 import { type Yield, yieldOf } from '../yield';
+import type { CaveClimate } from './climate';
 import { bestCoveredAge, type Weighing, weighingNear } from './sameAge';
 
 export const TRIAL_SIZE = { least: 2, most: 10 };
@@ -23,7 +24,8 @@ export interface MakeHistory {
   /** Weighings run from first to latest. */
   wheels: (Wheel & { caveName: string | null; weighings: { at: string; massG: number }[] })[];
   care: { type: CareType; count: number; lastAt: string }[];
-  tastings: Pick<TastingNote, 'score' | 'ageDays'>[];
+  /** From first to latest. */
+  tastings: TastingNote[];
 }
 
 export interface Span {
@@ -66,6 +68,7 @@ export interface ComparedMake {
   rennetPer10L: Big | null;
   care: Partial<Record<CareType, { count: number; lastOn: string }>>;
   tasting: { score: Big; count: number; ages: Span } | null;
+  latestTasting?: TastingNote;
 }
 
 export interface Comparison {
@@ -74,6 +77,8 @@ export interface Comparison {
   baseline: number;
   /** The age of the same-age row; null when nothing has been weighed. */
   day: number | null;
+  /** Absent until it has been read. */
+  climate?: CaveClimate[];
 }
 
 const spanOf = (ages: number[]): Span => ({ from: min(ages) ?? 0, to: max(ages) ?? 0 });
@@ -109,7 +114,7 @@ function composition(milk: MakeHistory['milk'], key: 'fatPct' | 'proteinPct'): C
   return { pct: weighted.div(litres), litres };
 }
 
-function tastingOf(tastings: MakeHistory['tastings']): ComparedMake['tasting'] {
+export function meanScoreOf(tastings: MakeHistory['tastings']): ComparedMake['tasting'] {
   const scored = tastings.filter((tasting) => tasting.score !== null);
   const score = mean(scored.map((tasting) => tasting.score ?? 0));
   const ages = spanOf(scored.map((tasting) => tasting.ageDays));
@@ -140,18 +145,21 @@ function figuresOf(history: MakeHistory, wheels: AgedWheel[], day: number | null
     care: Object.fromEntries(
       history.care.map(({ type, count, lastAt }) => [type, { count, lastOn: dayOf(lastAt) }])
     ),
-    tasting: tastingOf(history.tastings),
+    tasting: meanScoreOf(history.tastings),
+    latestTasting: history.tastings.at(-1),
   };
 }
 
-/** With no age chosen, the best-covered one is taken. The baseline is the oldest make. */
-export function compareMakes(histories: MakeHistory[], chosenDay?: number): Comparison {
+/** The age is the best-covered one, unless one is chosen or null. The baseline is the oldest make. */
+export function compareMakes(histories: MakeHistory[], chosenDay?: number | null): Comparison {
   const ordered = sortBy(histories, ['make.date', 'make.createdAt', 'make.id']).map((history) => ({
     history,
     wheels: agedWheels(history),
   }));
   const day =
-    chosenDay ?? bestCoveredAge(ordered.map(({ wheels }) => wheels.map((w) => w.weighings)));
+    chosenDay !== undefined
+      ? chosenDay
+      : bestCoveredAge(ordered.map(({ wheels }) => wheels.map((w) => w.weighings)));
   const makes = ordered.map(({ history, wheels }) => figuresOf(history, wheels, day));
   return { makes, baseline: 0, day };
 }

@@ -19,7 +19,7 @@ const number = (value: Amount | null | undefined, places?: number): string =>
 const text = (value: string): string => (/^(\s*[=+\-@]|[\t\r])/.test(value) ? `'${value}` : value);
 
 function rowOf(compared: ComparedMake, day: number | null): Record<string, string> {
-  const { make, yield: result, latest, nearDay, tasting } = compared;
+  const { make, yield: result, latest, nearDay, tasting, latestTasting } = compared;
   const hasWheels = compared.wheels.length > 0;
   return {
     date: make.date,
@@ -67,15 +67,25 @@ function rowOf(compared: ComparedMake, day: number | null): Record<string, strin
         [`${type}_last`, compared.care[type]?.lastOn ?? ''],
       ])
     ),
+    latest_tasting_day: number(latestTasting?.ageDays),
+    latest_tasting_score: number(latestTasting?.score),
+    latest_tasting_texture: text(latestTasting?.texture ?? ''),
+    latest_tasting_flavour: text(latestTasting?.flavour ?? ''),
+    latest_tasting_aroma: text(latestTasting?.aroma ?? ''),
     disclaimer: t('trials.disclaimer'),
   };
 }
 
-export function comparisonCsv({ makes, day }: Comparison): string {
+/** With `continues`, it gives rows to append to an earlier result. */
+export function comparisonCsv({ makes, day }: Comparison, { continues = false } = {}): string {
   const rows = makes.map((make) => rowOf(make, day));
   // A spreadsheet may be set to split on either separator, so a cell that holds one is quoted.
   const quotes = (cell: string) =>
     /[;\t]/.test(cell) || (/,/.test(cell) && !/^-?\d+,\d+$/.test(cell));
   const delimiter = region.decimalMark === ',' ? ';' : ',';
-  return `${BYTE_ORDER_MARK}${unparse(rows, { delimiter, quotes, newline: '\r\n' })}`;
+  const newline = '\r\n';
+  return (
+    (continues ? newline : BYTE_ORDER_MARK) +
+    unparse(rows, { delimiter, quotes, newline, header: !continues })
+  );
 }

@@ -1,53 +1,22 @@
 // The rows of a comparison: what each is called, and what it says of one make.
-import { Big } from 'big.js';
-
 import { t } from '@/i18n';
-import type { en } from '@/i18n/en';
-import { type Amount, formatNumber, rounded } from '@/i18n/numbers';
 
-import { formatDay } from '../days';
 import { UNITS } from '../entities';
-import { litres, measure, percent, percentChange, PLACES, yieldFigure } from '../figures';
-import { CARE_TYPES, STATUSES } from '../model';
-import type { AgedChange, ComparedMake, Comparison, Composition, Span } from './comparison';
+import { litres, percent, percentChange, PLACES, yieldFigure } from '../figures';
+import { careSection, climateSection, wheelSection } from './agingRows';
+import {
+  agesText,
+  type CellValue,
+  figure,
+  missing,
+  row,
+  type RowKey,
+  type RowSpec,
+  type SectionSpec,
+  words,
+} from './cells';
+import type { AgedChange, ComparedMake, Comparison, Composition } from './comparison';
 import { toleranceAt } from './sameAge';
-
-export interface CellValue {
-  text: string;
-  /** Set where there is nothing to compare: the text then says why. */
-  isMissing?: boolean;
-  /** The figure as shown, so that differences add up for the reader. */
-  shown?: { value: Big; places?: number; unit: string };
-  note?: string;
-}
-
-export interface RowSpec {
-  key: string;
-  label: string;
-  read(make: ComparedMake): CellValue;
-  /** A choice of milk or process, marked where it is not the baseline's. */
-  isInput?: boolean;
-}
-
-export interface SectionSpec {
-  key: keyof typeof en.trials.sections;
-  note?: string;
-  rows: RowSpec[];
-}
-
-const missing = (text: string = t('trials.notRecorded')): CellValue => ({ text, isMissing: true });
-
-const words = (...texts: string[]): CellValue =>
-  texts.some(Boolean) ? { text: texts.join(', ') } : missing();
-
-function figure(amount: Amount | null, unit: string, places?: number): CellValue {
-  if (amount === null) return missing();
-  const value = places === undefined ? new Big(amount) : rounded(amount, places);
-  return { text: measure(value, unit, places), shown: { value, places, unit } };
-}
-
-export const agesText = ({ from, to }: Span): string =>
-  from === to ? t('trials.day', { from }) : t('trials.days', { from, to });
 
 function change(aged: AgedChange | null, make: ComparedMake, whenNone: string): CellValue {
   if (!aged) return missing(whenNone);
@@ -69,14 +38,6 @@ function share(part: Composition | null, make: ComparedMake): CellValue {
     note: part.litres.eq(whole) ? undefined : note,
   };
 }
-
-type RowKey = keyof typeof en.trials.rows;
-
-const row = (key: RowKey, read: RowSpec['read']): RowSpec => ({
-  key,
-  label: t(`trials.rows.${key}`),
-  read,
-});
 
 const input = (key: RowKey, read: RowSpec['read']): RowSpec => ({
   ...row(key, read),
@@ -130,45 +91,13 @@ const inputRows = (): RowSpec[] => [
   input('notes', ({ make }) => words(make.notes)),
 ];
 
-/** Only the kinds of care that some make has had. */
-const careRows = (makes: ComparedMake[]): RowSpec[] =>
-  CARE_TYPES.filter((type) => makes.some(({ care }) => care[type])).map((type) => ({
-    key: type,
-    label: t(`careTypes.${type}`),
-    read: ({ care }) => ({
-      ...figure(care[type]?.count ?? 0, ''),
-      note: care[type] && t('trials.last', { day: formatDay(care[type].lastOn) }),
-    }),
-  }));
-
-const wheelRows = (): RowSpec[] => [
-  row('status', ({ statuses }) =>
-    words(
-      ...STATUSES.flatMap((status) => {
-        const count = statuses[status];
-        return count ? `${formatNumber(count)} ${t(`statuses.${status}`).toLowerCase()}` : [];
-      })
-    )
-  ),
-  row('caves', (make) => words(...make.caves)),
-  row('tasting', ({ tasting }) =>
-    tasting
-      ? {
-          ...figure(tasting.score, '', PLACES.score),
-          note: `${t('counted.tastingNotes', { count: tasting.count })}, ${agesText(tasting.ages)}`,
-        }
-      : missing()
-  ),
-];
-
-export function sectionsOf({ makes, day }: Comparison): SectionSpec[] {
-  const care = careRows(makes);
-  const careNote = `${care.length > 0 ? '' : `${t('trials.noCare')} `}${t('trials.careNote')}`;
+export function sectionsOf({ makes, day, climate }: Comparison): SectionSpec[] {
   return [
     { key: 'yield', rows: yieldRows() },
     { key: 'change', rows: changeRows(day) },
     { key: 'inputs', rows: inputRows() },
-    { key: 'care', note: careNote, rows: care },
-    { key: 'wheels', rows: wheelRows() },
+    careSection(makes),
+    wheelSection(makes),
+    ...(climate ? [climateSection(climate)] : []),
   ];
 }

@@ -1,9 +1,14 @@
 // The comparison as plain text, to be read in a message.
+import compact from 'lodash/compact';
+import map from 'lodash/map';
+
 import { t } from '@/i18n';
+import { makeName } from '@/lib/recordNames';
 
 import { formatDay } from '../days';
 import type { Comparison } from './comparison';
-import { type Cell, differingInputs, makeName, tableOf } from './table';
+import { letterOf } from './names';
+import { type Cell, differingInputs, tableOf } from './table';
 
 const oneLine = ({ text, note }: Cell): string =>
   (note ? `${text} (${note})` : text).replace(/\s+/g, ' ');
@@ -13,7 +18,7 @@ export function comparisonSummary(comparison: Comparison, today: string): string
   const outcomes = table.flatMap((section) => section.rows).filter((row) => !row.isInput);
 
   const makes = comparison.makes.map(({ make }, column) => [
-    `${column + 1}. ${makeName(make)}`,
+    `${letterOf(column)}. ${makeName(make)}`,
     ...outcomes.flatMap(({ label, cells }) => {
       const cell = cells[column];
       return cell && cell.text !== t('trials.notRecorded') ? `   ${label}: ${oneLine(cell)}` : [];
@@ -21,7 +26,7 @@ export function comparisonSummary(comparison: Comparison, today: string): string
   ]);
   const differences = differingInputs(table).map(
     ({ label, cells }) =>
-      `- ${label}: ${cells.map((cell, column) => `(${column + 1}) ${oneLine(cell)}`).join(', ')}`
+      `- ${label}: ${cells.map((cell, column) => `(${letterOf(column)}) ${oneLine(cell)}`).join(', ')}`
   );
 
   const paragraphs = [
@@ -30,7 +35,7 @@ export function comparisonSummary(comparison: Comparison, today: string): string
     differences.length > 0
       ? [t('trials.whatDiffers'), ...differences]
       : [t('trials.nothingDiffers')],
-    [t('trials.careNote'), t('trials.disclaimer')],
+    [...compact(map(table, 'note')), t('trials.disclaimer')],
   ];
   return `${paragraphs.map((lines) => lines.join('\n')).join('\n\n')}\n`;
 }

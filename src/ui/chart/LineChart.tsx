@@ -1,14 +1,23 @@
 // Lines through real points, on two linear axes. A screen reader gets `label` instead.
+import maxBy from 'lodash/maxBy';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
-import { textStyles } from '@/theme';
+import { fonts, textStyles } from '@/theme';
 
 import { useColours } from '../styles';
 import { useLayout } from '../useLayout';
-import { Marks } from './Marker';
-import { type Axis, type Domain, domainFor, extentOf, linear, roundTicks } from './scale';
+import { Marks } from './Marks';
+import {
+  type Axis,
+  type Domain,
+  domainFor,
+  extentOf,
+  linear,
+  roundTicks,
+  spreadOut,
+} from './scale';
 
 export interface Point {
   x: number;
@@ -19,6 +28,8 @@ export interface Series {
   /** Chooses the colour and the mark. */
   index: number;
   lines: Point[][];
+  /** Drawn after its last point. */
+  letter?: string;
   isDimmed?: boolean;
 }
 
@@ -58,12 +69,16 @@ export function LineChart({
   const values = series.flatMap(({ lines }) => lines.flat().map((point) => point.y));
   const yTicks = roundTicks(domainFor([...values, ...target], yAxis), 4);
   const left = EDGE + 0.56 * fontSize * Math.max(...yTicks.map((tick) => formatY(tick).length));
-  const right = Math.max(width - fontSize, left);
+  const right = Math.max(width - 1.5 * fontSize, left);
   const x = linear(extentOf(xTicks), left, right);
   const y = linear(extentOf(yTicks), height - 2 * fontSize - 4, EDGE);
   const [bandTop, bandBottom]: Domain = extentOf(target.map(y));
 
   const place = (point: Point) => ({ x: +x(point.x).toFixed(1), y: +y(point.y).toFixed(1) });
+  const ends = series.flatMap(({ index, letter, lines }) => {
+    const last = maxBy(lines.flat(), 'x');
+    return letter && last ? { ...place(last), index, letter } : [];
+  });
   // A long label at either end is tucked inside the chart.
   const anchor = (tick: number) => {
     if (formatX(tick).length <= 3) return 'middle';
@@ -119,6 +134,18 @@ export function LineChart({
             </G>
           );
         })}
+        {spreadOut(ends, fontSize, height - 2 * fontSize - 4).map((end) => (
+          <SvgText
+            key={end.index}
+            {...type}
+            fontFamily={fonts.strong}
+            fill={colour.series[end.index]}
+            x={end.x + 7}
+            y={end.y + fontSize / 3}
+          >
+            {end.letter}
+          </SvgText>
+        ))}
         {target.map((value, index) => (
           <Line
             key={index}

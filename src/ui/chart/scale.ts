@@ -1,6 +1,7 @@
 // Axes: round values to label, and the mapping from values to points on the screen.
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 
 export type Domain = [low: number, high: number];
 
@@ -38,6 +39,24 @@ export function roundTicks([low, high]: Domain, steps: number, smallestStep = 0.
   const first = Math.floor(low / step);
   const count = Math.min(Math.max(Math.ceil(high / step) - first, 1), 2 * steps);
   return range(count + 1).map((index) => Number(((first + index) * step).toPrecision(12)));
+}
+
+/** Moves labels of this size down, or at the `floor` to the left, until none lies on another. */
+export function spreadOut<Label extends { x: number; y: number }>(
+  labels: Label[],
+  size: number,
+  floor: number
+): Label[] {
+  const placed: Label[] = [];
+  for (const label of sortBy(labels, 'y')) {
+    const at = { ...label };
+    while (placed.some(({ x, y }) => Math.abs(x - at.x) < size && Math.abs(y - at.y) < size)) {
+      if (at.y < floor) at.y += 1;
+      else at.x -= 1;
+    }
+    placed.push(at);
+  }
+  return placed;
 }
 
 export const linear =

@@ -1,6 +1,5 @@
 // Ten marks that tell series apart without their colours: five shapes, solid and then hollow.
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { useColours } from '../styles';
 
@@ -31,17 +30,5 @@ export function Marks({ series, at, radius }: MarksProps) {
       strokeWidth={1.75}
       strokeLinejoin="round"
     />
-  );
-}
-
-/** One mark, to stand beside a series' name. Its own disc keeps it clear on any background. */
-export function Marker({ series }: { series: number }) {
-  const backgroundColor = useColours().card;
-  return (
-    <View aria-hidden style={{ backgroundColor, borderRadius: 10 }}>
-      <Svg width={20} height={20}>
-        <Marks series={series} at={[{ x: 10, y: 10 }]} radius={4.5} />
-      </Svg>
-    </View>
   );
 }
