@@ -48,7 +48,9 @@ test('acceptance check 9: a deleted make comes back, and the copy swaps with it'
 
   await openTab(page, 'More');
   await press(page, 'Restore this copy');
-  await expect(shown(page, '1 make and 2 milk links here are not in this copy')).toBeVisible();
+  await expect(
+    shown(page, '1 make and 2 milk links here are missing from this copy')
+  ).toBeVisible();
   await expect(shown(page, 'Gouda, 19 Dec 2026')).toBeVisible();
   await confirmReplace(page);
   await press(page, 'Restore this copy');
@@ -64,7 +66,7 @@ test('acceptance checks 10 and 11: each bad file is refused with its reason', as
   broken.wheels[0].makeId = 'missing';
 
   for (const [file, reason] of [
-    [backupText(broken), `wheels · ${broken.wheels[0].id} (T1-1) · makeId`],
+    [backupText(broken), `Wheel T1-1 (wheels · ${broken.wheels[0].id} · makeId)`],
     [paddedTo(17 * MB), 'too large'],
     [backupText(sample(), { schema: 2 }), 'schema 2, from a newer version'],
     [paddedTo(16 * MB + 1), '16,777,217 bytes'],

@@ -91,12 +91,17 @@ const STEPS = [
   ),
 ];
 
+/** Each just fills one of the model's limits. */
+const endingInHalfAnEmoji = fc
+  .constantFrom(39, 59, 79)
+  .map((letters) => `${'x'.repeat(letters)}\uD83E`);
+
 export const anyEdits = fc.array(
   fc.tuple(
     fc.nat(STEPS.length - 1),
     fc.nat(),
     fc.double({ min: 1, max: 40, noNaN: true }),
-    fc.string({ unit: 'binary', minLength: 1, maxLength: 12 })
+    fc.oneof(fc.string({ unit: 'binary', minLength: 1, maxLength: 12 }), endingInHalfAnEmoji)
   ),
   { minLength: 10, maxLength: 40 }
 );

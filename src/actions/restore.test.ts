@@ -141,7 +141,10 @@ describe('dropping the earlier copy', () => {
     const incoming = sample();
     incoming.wheels[0].originalMassG = 999;
     const seen = await preview(incoming);
-    expect(pickBy(seen.lostWithCopy)).toEqual({ wheels: 1 });
+    expect(seen.lostWithCopy).toMatchObject({
+      missing: { names: '' },
+      different: { names: 'Wheel T1-1 of Tomme, 5 Sep 2026' },
+    });
     await expect(restore(database, seen, { ...AGREED, discardCopy: false })).rejects.toThrow(
       'Discard that copy'
     );

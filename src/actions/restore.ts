@@ -6,14 +6,15 @@ import { Database, type Revisions, type Session } from '@/db/database';
 import { forgetEndedTasks } from '@/db/endedTasks';
 import { readWorkspace, replaceWorkspace } from '@/db/workspace';
 import { t } from '@/i18n';
-import { type Difference, differenceBetween, foundOnlyIn } from '@/lib/backup/difference';
+import { type Difference, differenceBetween } from '@/lib/backup/difference';
 import { Refusal } from '@/lib/backup/format';
 import type { Backup } from '@/lib/backup/verify';
-import { type Counts, totalOf, type Workspace } from '@/lib/entities';
+import type { Workspace } from '@/lib/entities';
 import { type OnProgress, progressBetween } from '@/lib/pace';
 import { RuleError } from '@/lib/problems';
 
 import { readCopy, replaceCopy } from './copy';
+import { type CopyLoss, lossWithCopy } from './copyBrowsing';
 import { forgetAllDrafts } from './drafts';
 
 export interface RestorePreview {
@@ -23,21 +24,10 @@ export interface RestorePreview {
   revisions: Revisions;
   difference: Difference;
   /** What would go for good with the copy that this restore drops; null if nothing would. */
-  lostWithCopy: Counts | 'unreadable' | null;
+  lostWithCopy: CopyLoss;
 }
 
 export class StalePreviewError extends Error {}
-
-async function lossWithCopy(session: Session, survivors: Workspace[], onProgress: OnProgress) {
-  try {
-    const copy = await readCopy(session, onProgress);
-    const counts = copy && (await foundOnlyIn(copy.workspace, survivors));
-    return counts && totalOf(counts) > 0 ? counts : null;
-  } catch (error) {
-    if (error instanceof Refusal) return 'unreadable';
-    throw error;
-  }
-}
 
 export async function previewRestore(
   session: Session,

@@ -1,11 +1,14 @@
 // The database file, through expo-sqlite. Only its async calls work on every platform.
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { DATABASE_NAME } from '@/device/storage.types';
+
 import type { Connection, SqlValue } from './database';
 
-export async function connect(): Promise<Connection> {
-  const sqlite = await openDatabaseAsync('cheese-log.db');
+export async function connect(): Promise<Connection & { close(): Promise<void> }> {
+  const sqlite = await openDatabaseAsync(DATABASE_NAME);
   return {
+    close: () => sqlite.closeAsync(),
     exec: (sql) => sqlite.execAsync(sql),
     async all<Row>(sql: string, params: SqlValue[]) {
       const statement = await sqlite.prepareAsync(sql);

@@ -1,8 +1,10 @@
 // One connection and one queue. Every read and write waits its turn, so nothing can land in the
 // middle of a transaction and every read is consistent.
 import { dayOf } from '@/lib/days';
+import { isDamage } from '@/lib/problems';
 
 import { type RowChange, startChangeLog, takeChanges } from './changeLog';
+import { noteUnexported } from './exportState';
 
 export type SqlValue = string | number | null;
 
@@ -62,6 +64,8 @@ export async function inTransaction<Result>(
 }
 
 export class Database {
+  /** Told of every turn that finds the file damaged. */
+  private readonly damageListeners = new Set<() => void>();
   private queue: Promise<unknown> = Promise.resolve();
   private readonly revisions: Revisions = { records: 0, copy: 0 };
 
@@ -69,6 +73,11 @@ export class Database {
     private readonly connection: Connection,
     private readonly environment: Environment
   ) {}
+
+  onDamage(listener: () => void): () => void {
+    this.damageListeners.add(listener);
+    return () => void this.damageListeners.delete(listener);
+  }
 
   read<Result>(job: Job<Result>): Promise<Result> {
     const run = () => Promise.reject(new Error('A read cannot write.'));
@@ -80,7 +89,10 @@ export class Database {
     return this.inTurn(async (session) => {
       const done = await inTransaction(this.connection, async () => {
         await startChangeLog(this.connection);
-        return { ...(await job(session)), changes: await takeChanges(this.connection) };
+        const result = await job(session);
+        const changes = await takeChanges(this.connection);
+        if (changes.length > 0) await noteUnexported(session);
+        return { ...result, changes };
       });
       if (done.changes.length > 0) this.revisions.records += 1;
       return { ...done, revision: this.revisions.records };
@@ -98,7 +110,9 @@ export class Database {
 
   private inTurn<Result>(job: Job<Result>): Promise<Result> {
     const turn = this.queue.then(() => job(this.session()));
-    this.queue = turn.catch(() => {});
+    this.queue = turn.catch((error: unknown) => {
+      if (isDamage(error)) this.damageListeners.forEach((listener) => listener());
+    });
     return turn;
   }
 

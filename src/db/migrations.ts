@@ -206,6 +206,8 @@ CREATE INDEX wheelsByCave ON wheels (caveId);
 // Neither holds records. endedTasks has no foreign key, so that it outlasts a delete that is undone.
 const appMemory = `
 CREATE TABLE appState (key TEXT PRIMARY KEY, json TEXT NOT NULL) STRICT;
+INSERT INTO appState SELECT 'unexportedSince', json_quote(strftime('%FT%H:%M:%fZ'))
+  WHERE EXISTS (SELECT 1 FROM makes);
 CREATE TABLE endedTasks (
   wheelId TEXT NOT NULL,
   taskId TEXT NOT NULL,

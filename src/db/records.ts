@@ -52,6 +52,16 @@ export async function recordsWith<E extends Entity>(
   return selectRecords(session, entity, clauses, JSON.stringify(ids));
 }
 
+/** Those of the ids that a record has. */
+export async function idsAmong(session: Session, entity: Entity, ids: string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const found = await session.first<{ json: string }>(
+    `SELECT json_group_array(id) AS json FROM ${entity} WHERE id ${IN_LIST}`,
+    JSON.stringify(ids)
+  );
+  return JSON.parse(found?.json ?? '[]') as string[];
+}
+
 export async function findRecord<E extends Entity>(session: Session, entity: E, id: string | null) {
   const [record] = await selectRecords(session, entity, 'WHERE id = ?', id);
   return record ?? null;

@@ -21,6 +21,16 @@ const BATCH = 2000;
 
 export const recordsRevision = async (session: Session) => session.revisions.records;
 
+export const revisionsOf = async (session: Session) => session.revisions;
+
+export const holdsRecords = async (session: Session) =>
+  (await session.count(
+    `SELECT ${['makes', 'milkLots', 'caves'].map((table) => `EXISTS (SELECT 1 FROM ${table})`).join(' OR ')}`
+  )) === 1;
+
+export const isIntact = async (session: Session) =>
+  (await session.first<{ quick_check: string }>('PRAGMA quick_check(1)'))?.quick_check === 'ok';
+
 /** SQLite's own JSON keeps 15 digits, which changes some numbers. This is exact from 1e-80 to 1e80. */
 const inFull = (column: string) =>
   `json(iif(${column} IS NULL, NULL, format('%!.20g', ${column})))`;

@@ -35,12 +35,12 @@ function unusedName(name: string, taken: Set<string>): string {
 }
 
 export const files: Files = {
-  write(name, kind, text) {
+  write(name, kind, content) {
     const folder = new Directory(outbox(), newId());
     folder.create({ intermediates: true });
     const file = new File(folder, name);
     file.create();
-    file.write(text);
+    file.write(content);
     return { name, kind, uri: file.uri };
   },
 

@@ -4,8 +4,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { type Files, MEDIA_TYPES } from './files.types';
 
 export const files: Files = {
-  write(name, kind, text) {
-    const blob = new Blob([text], { type: MEDIA_TYPES[kind].mimeType });
+  write(name, kind, content) {
+    const blob = new Blob([content], { type: MEDIA_TYPES[kind].mimeType });
     return { name, kind, uri: URL.createObjectURL(blob) };
   },
 

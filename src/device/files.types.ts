@@ -2,6 +2,7 @@ import type { PickedFile } from '@/lib/backup/read';
 
 export const MEDIA_TYPES = {
   json: { mimeType: 'application/json', UTI: 'public.json' },
+  db: { mimeType: 'application/octet-stream', UTI: 'public.data' },
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
   txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
 };
@@ -16,7 +17,7 @@ export interface OutgoingFile {
 }
 
 export interface Files {
-  write(name: string, kind: FileKind, text: string): OutgoingFile;
+  write(name: string, kind: FileKind, content: string | Uint8Array<ArrayBuffer>): OutgoingFile;
   /** Resolves on a cancel too, so it never shows that the file was kept. */
   share(file: OutgoingFile): Promise<void>;
   /** Resolves to false if no folder was chosen. Absent where there are no folders. */

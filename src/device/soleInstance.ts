@@ -1,7 +1,9 @@
 // Only one browser tab can have the database open. Others wait, and take over when it closes.
+import once from 'lodash/once';
+
 const LOCK = 'cheese-log-database';
 
-export function becomeSoleInstance(onWaiting: () => void): Promise<void> {
+export const becomeSoleInstance = once((onWaiting: () => void): Promise<void> => {
   return new Promise((resolve, reject) => {
     // A reload briefly overlaps the old page, which is no reason to show a message.
     const patience = setTimeout(onWaiting, 400);
@@ -12,4 +14,4 @@ export function becomeSoleInstance(onWaiting: () => void): Promise<void> {
     };
     navigator.locks.request(LOCK, holdUntilClosed).catch(reject);
   });
-}
+});

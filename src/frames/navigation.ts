@@ -41,6 +41,8 @@ export function openFromList(list: ListPath, id: string): void {
   open(() => router.push({ pathname: `${list}/[id]`, params: { id } }));
 }
 
+export const openBackup = (): void => router.navigate('/more/backup', { withAnchor: true });
+
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/makes');

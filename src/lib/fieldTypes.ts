@@ -26,8 +26,26 @@ export function between(min: number, max: number) {
 export const optional = <Schema extends z.ZodType>(schema: Schema) =>
   schema.nullable().default(null);
 
-// SQLite would cut the text short at a NUL.
-export const text = z.string().regex(/^[^\0]*$/, { error: () => t('problems.nul') });
+const UNREADABLE = '\uFFFD';
+
+// What is checked must be what is stored. SQLite would cut the text short at a NUL, and would turn
+// half an emoji into three characters.
+export const text = z
+  .string()
+  .regex(/^[^\0]*$/, { error: () => t('problems.nul') })
+  .overwrite((value) =>
+    value.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g, (found) =>
+      found.length === 2 ? found : UNREADABLE
+    )
+  );
+
+/** Release 1.0.0 did store half an emoji as three characters, which can put a text over its limit. */
+export const textUpTo = (limit: number) =>
+  text
+    .overwrite((value) =>
+      value.length > limit ? value.replaceAll(UNREADABLE.repeat(3), UNREADABLE) : value
+    )
+    .max(limit);
 export const freeText = (schema = text) => z.preprocess((value) => value ?? '', schema).default('');
 
 export const id = z.string().regex(/^[\w-]{1,64}$/, { error: () => t('problems.id') });

@@ -1,11 +1,11 @@
 // Figures with their units, as every screen and report shows them.
-import truncate from 'lodash/truncate';
+import pick from 'lodash/pick';
 import union from 'lodash/union';
 
 import { t } from '@/i18n';
 import { type Amount, formatNumber, formatSigned, rounded } from '@/i18n/numbers';
 
-import { type Counts, ENTITIES, type Entity } from './entities';
+import { type Counts, ENTITIES, type Entity, totalOf } from './entities';
 import type { MilkLot } from './model';
 import type { WeightChange } from './weightChange';
 import type { Yield } from './yield';
@@ -64,10 +64,6 @@ export const describeReading = ({
 }: Record<'tempC' | 'humidityPct', Amount | null>): string =>
   dotted(tempC !== null && celsius(tempC), humidityPct !== null && measure(humidityPct, '%'));
 
-/** The start of a long text, as one paragraph. */
-export const excerpt = (text: string, length = 140): string =>
-  truncate(text.replace(/\s*\n\s*/g, ' · '), { length, omission: '…' });
-
 /** "a, b and c" */
 export function listed(phrases: string[]): string {
   if (phrases.length < 2) return phrases.join('');
@@ -81,16 +77,27 @@ export function firstOf(shown: string[], total: number, separator = ', '): strin
   return count > 0 ? t('common.andMore', { names, count }) : names;
 }
 
-const LEADING: Entity[] = ['makes', 'wheels', 'weightRecords'];
+/** Starting with what people care about most. */
+export const BY_WEIGHT = union<Entity>(['makes', 'wheels', 'weightRecords'], ENTITIES);
 
-/** "4 makes", "31 weighings" and so on, starting with what people care about most. */
+/** "4 makes", "31 weighings" and so on. */
 export const countPhrases = (counts: Partial<Counts>): string[] =>
-  union(LEADING, ENTITIES).flatMap((entity) => {
+  BY_WEIGHT.flatMap((entity) => {
     const count = counts[entity];
     return count ? t(`counted.${entity}`, { count }) : [];
   });
 
 export const countedRecords = (counts: Partial<Counts>): string => listed(countPhrases(counts));
+
+/** "1 make, 3 wheels and 6 other records" */
+export function countedBriefly(counts: Counts): string {
+  const leading = countPhrases(pick(counts, 'makes', 'wheels'));
+  if (leading.length === 0 || countPhrases(counts).length <= 3) return countedRecords(counts);
+  return listed([
+    ...leading,
+    t('counted.others', { count: totalOf(counts) - counts.makes - counts.wheels }),
+  ]);
+}
 
 export const lotName = (lot: Pick<MilkLot, 'source' | 'animal'>): string =>
   lot.source || t(`milk.ofAnimal.${lot.animal}`);

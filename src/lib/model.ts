@@ -14,6 +14,7 @@ import {
   positive,
   quantity,
   text,
+  textUpTo,
   timestamp,
 } from './fieldTypes';
 
@@ -30,31 +31,31 @@ const record = <Shape extends z.ZodRawShape>(fields: Shape) =>
 
 export const milkLot = record({
   date: day,
-  source: freeText(text.max(80)),
+  source: freeText(textUpTo(80)),
   animal: z.enum(ANIMALS),
   volumeL: quantity('L', positive.max(10_000)),
   fatPct: quantity('%', optional(between(0, 20))),
   proteinPct: quantity('%', optional(between(0, 20))),
   treatment: z.enum(TREATMENTS),
-  notes: freeText(text.max(2000)),
+  notes: freeText(textUpTo(2000)),
 });
 
 export const make = record({
   date: day,
-  recipeName: text.min(1).max(80),
+  recipeName: textUpTo(80).min(1),
   cultureNotes: freeText(),
   rennetMl: quantity('mL', optional(z.number())),
   setTempC: quantity('°C', optional(z.number())),
   cutMinutes: quantity('min', optional(z.number())),
   cookTempC: quantity('°C', optional(z.number())),
   millingPh: quantity('', optional(between(3, 8))),
-  notes: freeText(text.max(4000)),
+  notes: freeText(textUpTo(4000)),
 });
 
 export const makeMilk = record({ makeId: id, milkLotId: id, litresUsed: quantity('L', positive) });
 
 export const cave = record({
-  name: text.min(1).max(60),
+  name: textUpTo(60).min(1),
   targetTempC: quantity('°C', optional(z.number())),
   targetHumidityMin: quantity('%', optional(between(0, 100))),
   targetHumidityMax: quantity('%', optional(between(0, 100))),
@@ -77,7 +78,7 @@ export const climateReading = record({
 export const wheel = record({
   makeId: id,
   caveId: optional(id),
-  label: text.min(1).max(40),
+  label: textUpTo(40).min(1),
   shape: optional(text),
   originalMassG: quantity('g', positive.max(200_000)),
   formedOn: day,
@@ -118,7 +119,7 @@ export const observation = record({
   makeId: optional(id),
   wheelId: optional(id),
   at: instant,
-  text: freeText(text.max(4000)),
+  text: freeText(textUpTo(4000)),
   ph: quantity('', optional(z.number())),
   tempC: quantity('°C', optional(z.number())),
 });

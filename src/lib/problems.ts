@@ -60,10 +60,19 @@ export function requireValid<Value>(schema: z.ZodType<Value>, input: unknown): V
   throw new RuleError(problem ?? t('problems.invalid'), field);
 }
 
+/** SQLite's words for a file that it cannot make sense of. */
+export const isDamage = (error: unknown): boolean =>
+  /disk image is malformed|file is not a database|malformed database schema|unsupported file format/.test(
+    String(error)
+  );
+
 /** For a failure that no rule explains, such as a full disk. */
 export function explainFailure(error: unknown): string {
   if (error instanceof RuleError) return error.message;
+  if (isDamage(error)) return t('damage.failure');
   const detail = error instanceof Error ? error.message : String(error);
+  // In a browser, this is all that SQLite says of full storage.
+  if (/disk I\/O error/.test(detail)) return t('failures.unwritable');
   return /disk is full|no space|not enough space|quota/i.test(detail)
     ? t('failures.diskFull')
     : t('failures.unexpected', { detail });

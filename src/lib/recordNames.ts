@@ -6,7 +6,7 @@ import type { Entity, Fields } from './entities';
 import { lotName } from './figures';
 import type { Make, MilkLot } from './model';
 
-function ownName(entity: Entity, record: Fields): string | undefined {
+export function ownName(entity: Entity, record: Fields): string | undefined {
   if (entity === 'milkLots') return lotName(record as MilkLot);
   return (record.recipeName ?? record.label ?? record.name) as string | undefined;
 }

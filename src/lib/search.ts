@@ -37,6 +37,14 @@ export function meaningsOf(search: string): Meaning[] {
   return [{ words: fold(search), day: ANY_DAY }, ...dated];
 }
 
+/** The same search, over rows that are in memory. `text` must be folded. */
+export const isFound = (meanings: Meaning[], text: string, date = ''): boolean =>
+  meanings.some(
+    ({ words, day }) =>
+      text.includes(words) &&
+      [...day].every((digit, at) => '?-'.includes(digit) || digit === date[at])
+  );
+
 /** The animals and treatments whose names start with the words. */
 export function kindsOfMilkIn(words: string): string[] {
   const isMeant = (name: string) => fold(name).startsWith(words.replace("'", '’'));

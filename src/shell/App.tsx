@@ -7,14 +7,17 @@ import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 
 import '@/device/browserHistory';
+import { DamageDialog } from '@/features/backup/DamageDialog';
 import { RestoreInProgress } from '@/features/backup/RestoreInProgress';
+import { openBackup } from '@/frames/navigation';
 import { i18n } from '@/i18n';
 import { MemoryProvider } from '@/state/memory';
+import { useOpening, useRecordsNoted } from '@/state/opening';
 import { useCatchUp } from '@/state/queries';
 import { ReminderKeeper } from '@/state/reminders';
 import { RestoreProvider } from '@/state/restoreFlow';
 import { TodayProvider } from '@/state/today';
-import { useOpening, WorkspaceProvider } from '@/state/WorkspaceProvider';
+import { WorkspaceProvider } from '@/state/WorkspaceProvider';
 import { DialogHost } from '@/ui/Dialogs';
 import { ColoursProvider, useColours } from '@/ui/styles';
 import { useAppFonts } from '@/ui/useAppFonts';
@@ -34,6 +37,7 @@ const sheetOptions = { presentation: 'transparentModal', animation: 'none' } as 
 
 function Screens() {
   useCatchUp();
+  useRecordsNoted();
   return (
     <ThemeProvider value={seeThrough}>
       <DialogHost>
@@ -51,17 +55,21 @@ function Screens() {
 }
 
 function Launch() {
-  const opening = useOpening();
+  const launch = useOpening();
+  const { opening } = launch;
   const isReady = useAppFonts() && opening.status !== 'opening';
   const backgroundColor = useColours().page;
 
   useEffect(() => {
     if (isReady) void hideAsync();
   }, [isReady]);
+  useEffect(() => {
+    if (opening.status === 'open' && opening.isFreshStart) openBackup();
+  }, [opening]);
 
   return (
     <View style={{ flex: 1, backgroundColor }}>
-      {isReady && opening.status !== 'open' && <CannotOpen opening={opening} />}
+      {isReady && opening.status !== 'open' && <CannotOpen {...launch} />}
       {isReady && opening.status === 'open' && (
         <WorkspaceProvider database={opening.database}>
           <TodayProvider>
@@ -69,6 +77,7 @@ function Launch() {
               <RestoreProvider>
                 <ReminderKeeper>
                   <Screens />
+                  <DamageDialog onStartAgain={launch.startAgain} />
                 </ReminderKeeper>
               </RestoreProvider>
             </MemoryProvider>

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { describeLastExport } from '@/actions/lastExport';
 import { appVersion } from '@/device/system';
+import { useRead } from '@/state/queries';
 import { ListRow } from '@/ui/ListRow';
 import { Page } from '@/ui/Page';
 import { Text } from '@/ui/Text';
@@ -15,6 +18,7 @@ const ENTRIES = [
 
 export function MoreMenu() {
   const { t } = useTranslation();
+  const { data: lastExport } = useRead(describeLastExport, null);
   const place = Platform.select({ web: 'browser', ios: 'ios', default: 'android' } as const);
   return (
     <Page title={t('tabs.more')}>
@@ -23,7 +27,7 @@ export function MoreMenu() {
           key={name}
           icon={icon}
           title={t(`${name}.title`)}
-          lines={[t(`more.${name}`)]}
+          lines={compact([t(`more.${name}`), name === 'backup' && lastExport])}
           onPress={() => router.navigate(`/more/${name}`)}
         />
       ))}

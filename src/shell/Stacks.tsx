@@ -5,6 +5,7 @@ import { type ComponentProps, type ComponentType, memo } from 'react';
 
 import type { ListProps } from '@/frames/list/ListScreen';
 import { type ListPath, StackContext, type StackPath } from '@/frames/navigation';
+import { useMemory } from '@/state/memory';
 import { Panes } from '@/ui/Panes';
 import { useLayout } from '@/ui/useLayout';
 import { useReducedMotion } from '@/ui/useReducedMotion';
@@ -36,7 +37,7 @@ type WithList = { List: ComponentType<ListProps> };
 
 /** The stack's layout runs on every step in the stack, and most leave the list as it is. */
 const SteadyList = memo(function SteadyList({ List, openId }: WithList & ListProps) {
-  return <List openId={openId} />;
+  return <List key={useMemory().id} openId={openId} />;
 });
 
 export function ListStack({ path, List }: WithList & { path: ListPath }) {

@@ -1,49 +1,13 @@
-// Opens the database and hands it to the app, with the cache through which screens read it.
+// Hands the database to the app, with the cache through which screens read it.
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import isEqual from 'lodash/isEqual';
-import memoize from 'lodash/memoize';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { connect } from '@/db/connection';
 import type { Database } from '@/db/database';
-import { NewerDatabaseError, openDatabase } from '@/db/open';
-import { newId } from '@/device/ids';
-import { keepStorage } from '@/device/keepStorage';
-import { becomeSoleInstance } from '@/device/soleInstance';
-import { adoptRegion, now } from '@/device/system';
+import { adoptRegion } from '@/device/system';
 import { i18n } from '@/i18n';
 import { region } from '@/i18n/region';
-
-export type Opening =
-  | { status: 'opening' | 'elsewhere' | 'newer' }
-  | { status: 'failed'; error: unknown }
-  | { status: 'open'; database: Database };
-
-/** Once for each launch: a browser's Back can remount even the root, which must not open it again. */
-export const openOnce = memoize(
-  async (onWaiting: () => void) => {
-    adoptRegion();
-    await becomeSoleInstance(onWaiting);
-    keepStorage();
-    return openDatabase(await connect(), { now, newId });
-  },
-  () => 'database'
-);
-
-export function useOpening(): Opening {
-  const [opening, setOpening] = useState<Opening>({ status: 'opening' });
-  useEffect(() => {
-    openOnce(() => setOpening({ status: 'elsewhere' })).then(
-      (database) => setOpening({ status: 'open', database }),
-      (error: unknown) =>
-        setOpening(
-          error instanceof NewerDatabaseError ? { status: 'newer' } : { status: 'failed', error }
-        )
-    );
-  }, []);
-  return opening;
-}
 
 const DatabaseContext = createContext<Database | null>(null);
 

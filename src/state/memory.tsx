@@ -1,17 +1,33 @@
 // A list's search, filter and place. They are kept above the navigator, because the browser's
 // Back can remount a layout.
-import { createContext, type ReactNode, use, useCallback, useState } from 'react';
+import noop from 'lodash/noop';
+import uniqueId from 'lodash/uniqueId';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useMemo,
+  useReducer,
+  useState,
+} from 'react';
 
-const MemoryContext = createContext(new Map<string, unknown>());
+const blank = () => ({ id: uniqueId(), memory: new Map<string, unknown>() });
+
+const MemoryContext = createContext({ ...blank(), forgetAll: noop });
+
+/** `id` changes when all is forgotten. A list takes it as its key, and so starts afresh. */
+export const useMemory = () => use(MemoryContext);
 
 export function MemoryProvider({ children }: { children: ReactNode }) {
-  const [memory] = useState(() => new Map<string, unknown>());
-  return <MemoryContext value={memory}>{children}</MemoryContext>;
+  const [current, forgetAll] = useReducer(blank, null, blank);
+  const value = useMemo(() => ({ ...current, forgetAll }), [current]);
+  return <MemoryContext value={value}>{children}</MemoryContext>;
 }
 
 /** For a value that changes too often to render on, such as a scroll offset. */
 export function useMemorySlot<Value>(key: string, initial: Value) {
-  const memory = use(MemoryContext);
+  const { memory } = useMemory();
   const recall = () => (memory.get(key) as Value | undefined) ?? initial;
   const remember = useCallback((value: Value) => void memory.set(key, value), [memory, key]);
   return { recall, remember };

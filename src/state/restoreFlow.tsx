@@ -1,10 +1,10 @@
 // The steps from choosing a backup to having restored it. They live above the navigator, because
 // they start on one screen and are shown on another.
-import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useState, useSyncExternalStore } from 'react';
 
 import { previewRestore, restore, type RestorePreview, StalePreviewError } from '@/actions/restore';
-import type { Database } from '@/db/database';
+import type { Database, Revisions } from '@/db/database';
 import { reminders } from '@/device/reminders';
 import { appVersion } from '@/device/system';
 import type { Difference } from '@/lib/backup/difference';
@@ -15,6 +15,7 @@ import { type Backup, verifyBackup } from '@/lib/backup/verify';
 import { explainFailure } from '@/lib/problems';
 import { hideToast } from '@/ui/Toasts';
 
+import { useMemory } from './memory';
 import { useDatabase } from './WorkspaceProvider';
 
 export type RestoreStep =
@@ -35,7 +36,7 @@ class RestoreFlow {
 
   constructor(
     private readonly database: Database,
-    private readonly cache: QueryClient
+    private readonly onRestored: () => void
   ) {}
 
   current = (): RestoreStep => this.state;
@@ -74,6 +75,15 @@ class RestoreFlow {
     if (show) await this.preview('copy', show);
   }
 
+  /** Previews the same backup again, if anything has changed since. */
+  async refreshFor(revisions: Revisions): Promise<void> {
+    if (this.state.step !== 'preview') return;
+    const { revisions: seen, isCopy, backup } = this.state.preview;
+    const isStale = revisions.records > seen.records || revisions.copy > seen.copy;
+    const show = isStale && this.begin({ step: 'comparing', done: 0 });
+    if (show) await this.preview(isCopy ? 'copy' : backup, show);
+  }
+
   async confirm(discardCopy: boolean): Promise<void> {
     if (this.state.step !== 'preview') return;
     const { preview } = this.state;
@@ -88,10 +98,7 @@ class RestoreFlow {
       }
       return show({ step: 'preview', preview, failure: explainFailure(error) });
     }
-    hideToast();
-    // With the cache reset, the reminder keeper schedules afresh from the restored tasks.
-    reminders.keepOnly([]).catch(console.warn);
-    void this.cache.resetQueries();
+    this.onRestored();
     show({ step: 'restored', difference: preview.difference });
   }
 
@@ -134,7 +141,17 @@ const FlowContext = createContext<RestoreFlow | null>(null);
 export function RestoreProvider({ children }: { children: ReactNode }) {
   const database = useDatabase();
   const cache = useQueryClient();
-  const [flow] = useState(() => new RestoreFlow(database, cache));
+  const { forgetAll } = useMemory();
+  const [flow] = useState(
+    () =>
+      new RestoreFlow(database, () => {
+        hideToast();
+        forgetAll();
+        // With the cache reset, the reminder keeper schedules afresh from the restored tasks.
+        reminders.keepOnly([]).catch(console.warn);
+        void cache.resetQueries();
+      })
+  );
   return <FlowContext value={flow}>{children}</FlowContext>;
 }
 

@@ -69,7 +69,17 @@ export function ButtonRow({ buttons, endsRight }: RowProps) {
   );
 }
 
+/** Buttons of one width, one above the other. */
+export function ButtonColumn({ buttons }: Pick<RowProps, 'buttons'>) {
+  return (
+    <View style={styles.column}>
+      {buttons.map((button) => button && <Button key={button.label} {...button} />)}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  column: { gap: spacing.md, maxWidth: 400, marginTop: spacing.xs },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

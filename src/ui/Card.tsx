@@ -10,13 +10,15 @@ import { Text } from './Text';
 interface Props {
   title?: string;
   isFilled?: boolean;
+  /** As the one that is open beside its list. */
+  isMarked?: boolean;
   children: ReactNode;
 }
 
-export function Card({ title, isFilled, children }: Props) {
+export function Card({ title, isFilled, isMarked, children }: Props) {
   const styles = useStyles();
   return (
-    <View style={[styles.card, isFilled && styles.filled]}>
+    <View style={[styles.card, isFilled && styles.filled, isMarked && styles.marked]}>
       {title && (
         <Text variant="overline" tone={isFilled ? 'onFill' : 'muted'} heading={2}>
           {title}
@@ -36,5 +38,6 @@ const useStyles = themed((colour) => ({
     borderColor: colour.edge,
     backgroundColor: colour.card,
   },
+  marked: { backgroundColor: colour.marked },
   filled: { backgroundColor: colour.rind },
 }));

@@ -10,12 +10,13 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 
 import { holdPage } from '@/device/browserHistory';
 import { corners, sizes, spacing } from '@/theme';
 
 import { ButtonRow } from './Button';
+import { KeyboardScroll } from './KeyboardScroll';
 import { Overlay, type OverlayProps } from './Overlay';
 import { themed } from './styles';
 import { Text } from './Text';
@@ -40,14 +41,21 @@ const AskContext = createContext<(content: DialogContent) => Promise<Answer>>(as
 export const useConfirm = () => use(AskContext);
 
 /** A card over a dimmed screen. Every kind of Back dismisses it, and leaves the screen alone. */
-export function DialogFrame({ label, onDismiss, children }: OverlayProps) {
+export function DialogFrame({
+  label,
+  onDismiss,
+  allowsReload = true,
+  children,
+}: OverlayProps & { allowsReload?: boolean }) {
   const styles = useStyles();
-  useEffect(() => holdPage(onDismiss), [onDismiss]);
+  useEffect(() => holdPage(onDismiss, { allowsReload }), [allowsReload, onDismiss]);
   return (
     <Overlay label={label} onDismiss={onDismiss}>
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
-        <View style={styles.dialog}>{children}</View>
-      </ScrollView>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <KeyboardScroll contentContainerStyle={styles.centre}>
+          <View style={styles.dialog}>{children}</View>
+        </KeyboardScroll>
+      </KeyboardAvoidingView>
     </Overlay>
   );
 }

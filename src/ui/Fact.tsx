@@ -15,16 +15,19 @@ export interface FactProps {
   label: string;
   detail?: string;
   figure?: string | null;
+  /** It heads its card. */
+  isTitle?: boolean;
   onPress?(): void;
 }
 
-export function Fact({ label, detail, figure, onPress }: FactProps) {
+export function Fact({ label, detail, figure, isTitle, onPress }: FactProps) {
+  const variant = isTitle ? 'subheading' : 'body';
   const styles = useStyles();
-  const flexBasis = longestWordWidth(`${label} ${detail ?? ''}`, 'body', useFontScale());
+  const flexBasis = longestWordWidth(`${label} ${detail ?? ''}`, variant, useFontScale());
   const content = (
     <View style={styles.content}>
       <View style={[styles.words, { flexBasis }]}>
-        <Text>{label}</Text>
+        <Text variant={variant}>{label}</Text>
         {detail ? (
           <Text variant="small" tone="muted">
             {detail}

@@ -6,7 +6,7 @@ import { AppState, Dimensions, Modal, Platform } from 'react-native';
 
 import { openDatabase } from '@/db/open';
 import { readWorkspace, replaceWorkspace } from '@/db/workspace';
-import { openOnce } from '@/state/WorkspaceProvider';
+import { openOnce } from '@/state/opening';
 
 import { phone } from './standIns';
 

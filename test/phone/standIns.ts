@@ -28,8 +28,12 @@ export const phone = fresh();
 
 export const resetPhone = () => Object.assign(phone, fresh());
 
+export const DATABASE_FILE = 'file:///documents/SQLite/cheese-log.db';
+
 export const sqlite = {
+  defaultDatabaseDirectory: '/documents/SQLite',
   openDatabaseAsync: async () => ({
+    closeAsync: async () => {},
     execAsync: (sql) => phone.connection.exec(sql),
     prepareAsync: async (sql) => ({
       async executeAsync(params) {
@@ -79,6 +83,11 @@ class File extends Entry {
     phone.disk.set(this.uri, Buffer.from(content));
   }
 
+  async move(destination) {
+    destination.write(this.read());
+    this.delete();
+    if (this.uri === DATABASE_FILE) phone.connection = sqliteConnection();
+  }
   async bytes() {
     return new Uint8Array(this.read());
   }
@@ -102,7 +111,11 @@ class Directory extends Entry {
   }
 }
 
-export const fileSystem = { File, Directory, Paths: { cache: 'file:///cache' } };
+export const fileSystem = {
+  File,
+  Directory,
+  Paths: { cache: 'file:///cache', document: 'file:///documents' },
+};
 
 export const sharing = {
   async shareAsync(uri, options) {

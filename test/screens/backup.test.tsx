@@ -8,12 +8,13 @@ import {
   importBackup,
   launch,
   press,
+  relaunch,
   screen,
   sees,
   settle,
   type,
 } from '../phone/app';
-import { phone } from '../phone/standIns';
+import { DATABASE_FILE, phone } from '../phone/standIns';
 import { sample, sampleText } from '../sample';
 import { backupText, synthetic } from '../synthetic';
 
@@ -55,7 +56,7 @@ test('acceptance check 10: a broken reference is named, and restore is disabled'
   data.wheels[0].makeId = 'missing';
   await launch('/more/backup');
   await importBackup(backupText(data));
-  expect(sees(`wheels · ${data.wheels[0].id} (T1-1) · makeId`)).toBe(true);
+  expect(sees(`Wheel T1-1 (wheels · ${data.wheels[0].id} · makeId)`)).toBe(true);
   expect(replaceButton()).toBeDisabled();
 });
 
@@ -72,10 +73,10 @@ test('acceptance check 11: 17 MB and schema 2 are refused, and nothing changes',
 test('a workspace changed since the preview gets a fresh one', async () => {
   await launch('/more/backup', { data: sample() });
   await importBackup(backupText(synthetic({ makes: 1 })));
-  expect(sees('5 makes, 8 wheels, 16 weighings')).toBe(true);
+  expect(sees('5 makes, 8 wheels and')).toBe(true);
+  await type('Type REPLACE to confirm', 'REPLACE');
   await deleteGouda();
-  await confirmReplace();
-  expect([sees('fresh preview'), sees('4 makes, 8 wheels')]).toEqual([true, true]);
+  expect(sees('4 makes, 8 wheels and')).toBe(true);
   expect(replaceButton()).toBeDisabled();
 });
 
@@ -89,7 +90,10 @@ test('a second restore waits until the real data in the copy is given up', async
   await type('Type REPLACE to confirm', 'replace');
   expect(sees('That copy holds 5 makes')).toBe(true);
   expect(replaceButton()).toBeDisabled();
+  await press('Look through it');
+  await press('Back');
   await press('Export this copy');
+  expect(phone.shared[0].name).toMatch(/^cheese-log-previous-/);
   expect(JSON.parse(phone.shared[0].text).data).toEqual(sample());
   await press('Discard that copy', 'checkbox');
   expect(replaceButton()).toBeEnabled();
@@ -113,6 +117,58 @@ test('Delete this copy asks first, and leaves the records and an exported set al
   await press('Delete');
   expect([sees('None yet'), sees('Export part 2')]).toEqual([true, true]);
   expect((await dump()).milkLots).toHaveLength(2001);
+});
+
+test('a make in the copy is found by its wheel, read, and brought back', async () => {
+  await launch('/makes', { data: sample() });
+  await type('Search', 'gouda');
+  await press('More', 'tab');
+  await press(/Backup/);
+  await importBackup(backupText(synthetic({})));
+  await confirmReplace();
+  await press('Finish');
+  await press('Look through it');
+  await type('Search', 't1-2');
+  await press(/^Tomme/);
+  expect([sees('Supple · Nutty'), sees('965 g')]).toEqual([true, true]);
+  await press('Bring back');
+  await press('Bring back');
+  await press('Makes', 'tab');
+  expect(control(/Tomme/)).toHaveTextContent(/1.10/);
+});
+
+test('a month of unexported changes gets one line, until it is put off or all is exported', async () => {
+  await launch('/edit/cave', { data: synthetic({ makes: 1, lots: 2001 }) });
+  await type('Name', 'Fridge');
+  await press('Save');
+  const isOverdueOn = async (day) => {
+    await relaunch('/makes', { now: `${day}T09:00:00.000Z` });
+    return sees('have not been exported');
+  };
+  expect([await isOverdueOn('2027-02-04'), await isOverdueOn('2027-02-05')]).toEqual([false, true]);
+  await press('Later');
+  expect([await isOverdueOn('2027-03-06'), await isOverdueOn('2027-03-07')]).toEqual([false, true]);
+  await press(/have not been exported/, 'link');
+  await press('Export backup');
+  await press('Export part 1');
+  expect(sees('Last exported')).toBe(false);
+  await press('Export part 2');
+  expect(sees('Last exported 7 Mar 2027, 09:00. Nothing has changed since.')).toBe(true);
+});
+
+test('a damaged database is set aside, and can still be saved', async () => {
+  phone.disk.set(DATABASE_FILE, Buffer.from('scrambled'));
+  phone.connection.exec = () => Promise.reject(new Error('file is not a database'));
+  const app = await launch();
+  await press('Start again');
+  await type('Type REPLACE to confirm', 'REPLACE');
+  await press('Start again');
+  expect(app.getPathname()).toBe('/more/backup');
+  phone.folderToPick = 'content://documents';
+  await press('Save the damaged file');
+  expect(String(phone.disk.get('content://documents/cheese-log-damaged-2027-01-06-0900.db'))).toBe(
+    'scrambled'
+  );
 });
 
 test('a full disk is explained, and nothing changes', async () => {

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeLastExport } from '@/actions/lastExport';
 import { goBack } from '@/frames/navigation';
-import { ButtonRow } from '@/ui/Button';
+import { useRead } from '@/state/queries';
+import { ButtonColumn } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Page } from '@/ui/Page';
 import { Text } from '@/ui/Text';
 
 import { CopyCard } from './CopyCard';
+import { DamagedFiles } from './DamagedFiles';
 import { ExportControls } from './ExportControls';
 import { exportWorkspace } from './exports';
 import { useStartRestore } from './useStartRestore';
@@ -14,10 +17,12 @@ import { useStartRestore } from './useStartRestore';
 export function BackupScreen() {
   const { t } = useTranslation();
   const { chooseFile } = useStartRestore();
+  const { data: lastExport } = useRead(describeLastExport, null);
   return (
     <Page title={t('backup.title')} onBack={goBack}>
       <Card title={t('backup.exportTitle')}>
         <Text>{t('backup.exportWhy')}</Text>
+        <Text variant="strong">{lastExport}</Text>
         <ExportControls
           exporter={exportWorkspace}
           label={t('backup.export')}
@@ -27,11 +32,12 @@ export function BackupScreen() {
       </Card>
       <Card title={t('backup.importTitle')}>
         <Text>{t('backup.importWhy')}</Text>
-        <ButtonRow
+        <ButtonColumn
           buttons={[{ label: t('backup.import'), icon: 'download', onPress: chooseFile }]}
         />
       </Card>
       <CopyCard />
+      <DamagedFiles />
     </Page>
   );
 }

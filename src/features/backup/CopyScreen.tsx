@@ -1,59 +1,96 @@
-// A look through the previous workspace: how it differs from this one, and each of its makes.
+// A look through the previous workspace: what is only there comes first, and can be brought back.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-import { browseCopy, type CopiedMake } from '@/actions/copyBrowsing';
+import { browseCopy } from '@/actions/copyBrowsing';
 import { Loaded } from '@/frames/detail/Loaded';
 import { ListScreen } from '@/frames/list/ListScreen';
+import { NoMatches } from '@/frames/list/PagedList';
 import { goBack } from '@/frames/navigation';
-import { formatDay, formatInstant } from '@/lib/days';
-import { dotted, fileSize, firstOf, grams, litres, yieldWithUnit } from '@/lib/figures';
-import { fold } from '@/lib/fold';
-import { yieldOf } from '@/lib/yield';
+import { useOwnBack } from '@/frames/useOwnBack';
+import { formatInstant } from '@/lib/days';
+import { countedBriefly } from '@/lib/figures';
+import { isFound, meaningsOf } from '@/lib/search';
 import { useRead } from '@/state/queries';
-import { ButtonRow } from '@/ui/Button';
-import { Card } from '@/ui/Card';
-import { Fact } from '@/ui/Fact';
+import { FigureCard } from '@/ui/FigureCard';
 import { SearchBox } from '@/ui/form/SearchBox';
 import { Page } from '@/ui/Page';
+import { Panes } from '@/ui/Panes';
 import { ProgressBar } from '@/ui/ProgressBar';
-import { Text } from '@/ui/Text';
+import { useLayout } from '@/ui/useLayout';
 
-import { DifferenceTable } from './DifferenceTable';
-import { useStartRestore } from './useStartRestore';
+import { FamilyCard } from './FamilyCard';
+import { FamilyDetail } from './FamilyDetail';
 
-const WHEELS_NAMED = 6;
-
-function CopiedMakeCard({ copied }: { copied: CopiedMake }) {
+function Families({
+  takenAt,
+  families,
+  onlyHere,
+}: NonNullable<Awaited<ReturnType<typeof browseCopy>>>) {
   const { t } = useTranslation();
-  const { make, wheels, standing } = copied;
-  const result = yieldOf(copied.milk, wheels);
-  const named = wheels
-    .slice(0, WHEELS_NAMED)
-    .map((wheel) => `${wheel.label} ${grams(wheel.originalMassG)}`);
-  return (
-    <Card>
-      {standing && (
-        <Text variant="overline" tone="wax">
-          {t(`backup.copy.standing.${standing}`)}
-        </Text>
+  const { isWide } = useLayout();
+  const [search, setSearch] = useState('');
+  const [openId, setOpenId] = useState<string>();
+  const opened = families.find(({ id }) => id === openId) ?? (isWide ? families[0] : undefined);
+  const close = () => setOpenId(undefined);
+  useOwnBack(!isWide && opened !== undefined, close);
+
+  const meanings = meaningsOf(search);
+  const found = search
+    ? families.filter((family) =>
+        isFound(meanings, family.searchText(), family.root.record.date as string | undefined)
+      )
+    : families;
+  // The list compares its rows in depth, and a family leads to both whole workspaces.
+  const rows = found.map((family) => ({ id: family.id, family: () => family }));
+
+  const list = (
+    <ListScreen
+      name={`copy ${takenAt}`}
+      rows={rows}
+      header={{
+        title: t('backup.copy.title'),
+        status: t('backup.taken', { time: formatInstant(takenAt) }),
+        onBack: goBack,
+      }}
+      controls={
+        <>
+          <FigureCard
+            title={t('backup.copy.marks.onlyHere')}
+            figure={null}
+            reason={countedBriefly(onlyHere) || t('backup.copy.nothing')}
+          />
+          {families.length > 0 && (
+            <SearchBox placeholder={t('backup.copy.search')} onSearch={setSearch} />
+          )}
+        </>
+      }
+      empty={search ? <NoMatches /> : null}
+      renderRow={({ id, family }) => (
+        <FamilyCard
+          family={family()}
+          isOpen={isWide && id === opened?.id}
+          onOpen={() => {
+            Keyboard.dismiss();
+            setOpenId(id);
+          }}
+        />
       )}
-      <Fact
-        label={make.recipeName}
-        detail={dotted(formatDay(make.date), litres(result.litres), firstOf(named, wheels.length))}
-        figure={yieldWithUnit(result)}
-      />
-    </Card>
+    />
+  );
+  return (
+    <Panes list={list} front={opened ? 'detail' : 'list'}>
+      {opened && (
+        <FamilyDetail key={opened.id} family={opened} onBack={isWide ? undefined : close} />
+      )}
+    </Panes>
   );
 }
 
 export function CopyScreen() {
   const { t } = useTranslation();
   const query = useRead(browseCopy, null);
-  const { restoreCopyButton } = useStartRestore();
-  const [search, setSearch] = useState('');
-  const folded = fold(search);
-
   if (query.isPending) {
     return (
       <Page title={t('backup.copy.title')} onBack={goBack}>
@@ -63,30 +100,7 @@ export function CopyScreen() {
   }
   return (
     <Loaded query={query} what="copy">
-      {(copy) => (
-        <ListScreen
-          name="copy"
-          rows={copy.makes.filter((copied) => copied.search.includes(folded))}
-          header={{
-            title: t('backup.copy.title'),
-            status: dotted(formatInstant(copy.takenAt), fileSize(copy.size)),
-            onBack: goBack,
-          }}
-          controls={
-            <>
-              <Text>{t('backup.copy.differs')}</Text>
-              <DifferenceTable difference={copy.difference} isCopy />
-              <ButtonRow buttons={[restoreCopyButton]} />
-              <Text variant="heading" heading={2}>
-                {t('backup.copy.makes')}
-              </Text>
-              {copy.makes.length > 0 && <SearchBox onSearch={setSearch} />}
-            </>
-          }
-          empty={<Text tone="muted">{t('backup.copy.noMakes')}</Text>}
-          renderRow={(copied) => <CopiedMakeCard copied={copied} />}
-        />
-      )}
+      {(copy) => <Families {...copy} />}
     </Loaded>
   );
 }

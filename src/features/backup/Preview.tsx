@@ -5,80 +5,25 @@ import { useTranslation } from 'react-i18next';
 import type { RestorePreview } from '@/actions/restore';
 import { SCHEMA } from '@/lib/backup/format';
 import { formatInstant } from '@/lib/days';
-import { countedRecords, dotted, fileSize, firstOf } from '@/lib/figures';
+import { dotted, fileSize, firstOf } from '@/lib/figures';
 import { useRestoreFlow } from '@/state/restoreFlow';
-import { ButtonRow } from '@/ui/Button';
+import { ButtonColumn } from '@/ui/Button';
 import { Checkbox } from '@/ui/Checkbox';
-import { Labelled } from '@/ui/form/Labelled';
-import { TextBox } from '@/ui/form/TextBox';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 
+import { browseButton } from './browseButton';
+import { describeCopyLoss } from './describeLoss';
 import { DifferenceTable } from './DifferenceTable';
 import { ExportCopy } from './ExportCopy';
 import { LossCard } from './LossCard';
+import { TypedConfirmation } from './TypedConfirmation';
 
 const UNKNOWN_NAMED = 20;
 
-/** Shown disabled, with no `onPress`, wherever a restore cannot go ahead. */
-export function ReplaceButton({ onPress }: { onPress?(): void }) {
-  const { t } = useTranslation();
-  return (
-    <ButtonRow
-      buttons={[
-        {
-          label: t('backup.replace'),
-          look: 'danger',
-          disabled: !onPress,
-          onPress: () => onPress?.(),
-        },
-      ]}
-    />
-  );
-}
-
-function Confirmation({ lostWithCopy }: Pick<RestorePreview, 'lostWithCopy'>) {
-  const { t } = useTranslation();
-  const flow = useRestoreFlow();
-  const [typed, setTyped] = useState('');
-  const [discardCopy, setDiscardCopy] = useState(false);
-  const word = t('backup.word');
-  const label = t('backup.typeWord', { word });
-  const isConfirmed = typed.trim().toUpperCase() === word && (!lostWithCopy || discardCopy);
-  return (
-    <>
-      {lostWithCopy && (
-        <Notice
-          kind="problem"
-          message={
-            lostWithCopy === 'unreadable'
-              ? t('backup.drop.unreadable')
-              : t('backup.drop.holds', { records: countedRecords(lostWithCopy) })
-          }
-        >
-          <ExportCopy />
-          <Checkbox
-            label={t('backup.drop.tick')}
-            isTicked={discardCopy}
-            onChange={setDiscardCopy}
-          />
-        </Notice>
-      )}
-      <Labelled label={label}>
-        <TextBox
-          aria-label={label}
-          value={typed}
-          onChangeText={setTyped}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      </Labelled>
-      <ReplaceButton onPress={isConfirmed ? () => flow.confirm(discardCopy) : undefined} />
-    </>
-  );
-}
-
 export function Preview({ preview }: { preview: RestorePreview }) {
+  const flow = useRestoreFlow();
+  const [discardCopy, setDiscardCopy] = useState(false);
   const { t } = useTranslation();
   const { backup, difference, isCopy, lostWithCopy } = preview;
   const exported = formatInstant(backup.exportedAt);
@@ -86,7 +31,16 @@ export function Preview({ preview }: { preview: RestorePreview }) {
   const names = firstOf(unknown, backup.unknown.length);
   return (
     <>
-      <LossCard difference={difference} isCopy={isCopy} />
+      {lostWithCopy && (
+        <Notice
+          kind="problem"
+          message={`${t('backup.drop.why')}\n\n${describeCopyLoss(lostWithCopy)}`}
+        >
+          {lostWithCopy !== 'unreadable' && <ButtonColumn buttons={[browseButton()]} />}
+          <ExportCopy />
+        </Notice>
+      )}
+      <LossCard loss={difference.loss} isCopy={isCopy} />
       {backup.exportedAt < difference.lastSavedAt && (
         <Notice
           message={t(isCopy ? 'backup.olderCopy' : 'backup.olderFile', {
@@ -103,7 +57,20 @@ export function Preview({ preview }: { preview: RestorePreview }) {
           fileSize(backup.size)
         )}
       </Text>
-      <Confirmation lostWithCopy={lostWithCopy} />
+      {lostWithCopy && (
+        <>
+          <Text>{t('backup.drop.reminder')}</Text>
+          <Checkbox
+            label={t('backup.drop.tick')}
+            isTicked={discardCopy}
+            onChange={setDiscardCopy}
+          />
+        </>
+      )}
+      <TypedConfirmation
+        label={t('backup.replace')}
+        onConfirm={!lostWithCopy || discardCopy ? () => flow.confirm(discardCopy) : undefined}
+      />
     </>
   );
 }

@@ -13,7 +13,7 @@ export function RestoreInProgress() {
   if (state.step !== 'restoring') return null;
   const label = t('backup.progress.restoring');
   return (
-    <DialogFrame label={label} onDismiss={noop}>
+    <DialogFrame label={label} onDismiss={noop} allowsReload={false}>
       <ProgressBar label={label} done={state.done} />
     </DialogFrame>
   );

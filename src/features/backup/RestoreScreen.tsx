@@ -2,14 +2,17 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { revisionsOf } from '@/db/workspace';
 import { goBack } from '@/frames/navigation';
 import type { Difference } from '@/lib/backup/difference';
 import type { Refusal } from '@/lib/backup/format';
 import { describeMissing, missingParts } from '@/lib/backup/parts';
 import type { BackupFile } from '@/lib/backup/read';
+import { totalOf } from '@/lib/entities';
 import { countedRecords } from '@/lib/figures';
+import { useRead } from '@/state/queries';
 import { type RestoreStep, useRestoreFlow, useRestoreStep } from '@/state/restoreFlow';
-import { ButtonRow } from '@/ui/Button';
+import { ButtonColumn } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { Facts } from '@/ui/Fact';
@@ -19,7 +22,8 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/Toasts';
 
-import { Preview, ReplaceButton } from './Preview';
+import { Preview } from './Preview';
+import { DangerButton } from './TypedConfirmation';
 import { useStartRestore } from './useStartRestore';
 
 function RefusalNotice({ refusal }: { refusal: Refusal }) {
@@ -68,11 +72,13 @@ function Restored({ difference }: { difference: Difference }) {
         </Text>
         <Text tone="onFill">{t('backup.broughtIn', holding('after'))}</Text>
       </Card>
-      <Card title={t('backup.copy.title')}>
-        <Text>{t('backup.wayBack', holding('before'))}</Text>
-        <ButtonRow buttons={[restoreCopyButton]} />
-      </Card>
-      <ButtonRow buttons={[{ label: t('backup.finish'), look: 'main', onPress: goBack }]} />
+      {totalOf(difference.before) > 0 && (
+        <Card title={t('backup.copy.title')}>
+          <Text>{t('backup.wayBack', holding('before'))}</Text>
+          <ButtonColumn buttons={[restoreCopyButton]} />
+        </Card>
+      )}
+      <ButtonColumn buttons={[{ label: t('backup.finish'), look: 'main', onPress: goBack }]} />
     </>
   );
 }
@@ -90,10 +96,10 @@ function Step({ state }: { state: RestoreStep }) {
         <>
           {state.refusal && <RefusalNotice refusal={state.refusal} />}
           <Parts chosen={state.chosen} />
-          <ButtonRow
+          <ButtonColumn
             buttons={[{ label: t('backup.nextPart'), look: 'main', onPress: chooseFile }]}
           />
-          <ReplaceButton />
+          <DangerButton label={t('backup.replace')} />
         </>
       );
     case 'refused':
@@ -101,8 +107,8 @@ function Step({ state }: { state: RestoreStep }) {
         <>
           <RefusalNotice refusal={state.refusal} />
           <Text>{t('backup.untouched')}</Text>
-          <ButtonRow buttons={[importButton]} />
-          <ReplaceButton />
+          <ButtonColumn buttons={[importButton]} />
+          <DangerButton label={t('backup.replace')} />
         </>
       );
     case 'preview':
@@ -130,6 +136,8 @@ export function RestoreScreen() {
   const flow = useRestoreFlow();
   const state = useRestoreStep();
   useEffect(() => () => flow.leave(), [flow]);
+  const { data: revisions } = useRead(revisionsOf, null);
+  useEffect(() => void (revisions && flow.refreshFor(revisions)), [flow, revisions]);
 
   const name =
     state.step === 'preview'

@@ -3,12 +3,12 @@ import { entriesOf, type Log } from '@/frames/detail/log';
 import { formatInstant } from '@/lib/days';
 import { describeReading } from '@/lib/figures';
 
-export const readingLog: Log = {
+export const readingLog = {
   name: 'readings',
   owners: ['cave'],
   opens: { editor: 'reading' },
-  entries: entriesOf(listReadings, (reading) => ({
+  ...entriesOf(listReadings, (reading) => ({
     label: formatInstant(reading.at),
     figure: describeReading(reading),
   })),
-};
+} satisfies Log;

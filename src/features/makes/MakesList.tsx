@@ -1,18 +1,18 @@
 // The app's first screen: every make, with its yield.
-import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countListedMakes, countMakes, listMakes, type MakeRow } from '@/db/makes';
 import type { ListProps } from '@/frames/list/ListScreen';
 import { NoMatches, PagedList } from '@/frames/list/PagedList';
-import { openEditor, openFromList } from '@/frames/navigation';
+import { openBackup, openEditor, openFromList } from '@/frames/navigation';
 import { useRemembered } from '@/state/memory';
 import { useRead } from '@/state/queries';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
 import { SearchBox } from '@/ui/form/SearchBox';
 
+import { ExportOverdue } from './ExportOverdue';
 import { MakeListRow } from './MakeListRow';
 
 export function MakesList({ openId }: ListProps) {
@@ -49,7 +49,7 @@ export function MakesList({ openId }: ListProps) {
       {...t('makes.empty', { returnObjects: true })}
       action={{
         label: t('makes.restore'),
-        onPress: () => router.navigate('/more/backup', { withAnchor: true }),
+        onPress: openBackup,
       }}
     />
   );
@@ -63,7 +63,14 @@ export function MakesList({ openId }: ListProps) {
         title: t('tabs.makes'),
         status: count && listed !== undefined ? t('counted.makes', { count: listed }) : undefined,
       }}
-      controls={count !== 0 && controls}
+      controls={
+        count !== 0 && (
+          <>
+            {controls}
+            <ExportOverdue />
+          </>
+        )
+      }
       empty={count === 0 ? noMakes : count ? <NoMatches /> : null}
       action={{ label: t('makes.new'), onPress: () => openEditor('make') }}
       renderRow={renderRow}

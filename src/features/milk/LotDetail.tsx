@@ -7,12 +7,11 @@ import { Loaded } from '@/frames/detail/Loaded';
 import { LogCard } from '@/frames/detail/LogCard';
 import { formatNumber } from '@/i18n/numbers';
 import { formatDay } from '@/lib/days';
-import { litres, lotName, measure } from '@/lib/figures';
+import { litres, lotName } from '@/lib/figures';
 import { useRead } from '@/state/queries';
-import { Card } from '@/ui/Card';
-import { Facts } from '@/ui/Fact';
 import { FigureCard } from '@/ui/FigureCard';
 
+import { LotCard } from './LotCard';
 import { makeLog } from './makeLog';
 
 export function LotDetail({ id }: { id: string }) {
@@ -33,23 +32,7 @@ export function LotDetail({ id }: { id: string }) {
             unit="L"
             note={t('milk.ofVolume', { volume: litres(lot.volumeL) })}
           />
-          <Card title={t('records.details')}>
-            <Facts
-              facts={[
-                { label: t('fields.animal'), figure: t(`animals.${lot.animal}`) },
-                { label: t('fields.treatment'), figure: t(`treatments.${lot.treatment}`) },
-                lot.fatPct !== null && {
-                  label: t('fields.fatPct'),
-                  figure: measure(lot.fatPct, '%'),
-                },
-                lot.proteinPct !== null && {
-                  label: t('fields.proteinPct'),
-                  figure: measure(lot.proteinPct, '%'),
-                },
-                lot.notes && { label: t('fields.notes'), detail: lot.notes },
-              ]}
-            />
-          </Card>
+          <LotCard lot={lot} />
         </DetailPage>
       )}
     </Loaded>

@@ -5,13 +5,13 @@ import { t } from '@/i18n';
 import { formatDay } from '@/lib/days';
 import { dotted, litres, yieldWithUnit } from '@/lib/figures';
 
-export const makeLog: Log = {
+export const makeLog = {
   name: 'makes',
   owners: ['lot'],
   opens: { kind: 'make' },
-  entries: entriesOf(listMakesOfLot, (make) => ({
+  ...entriesOf(listMakesOfLot, (make) => ({
     label: make.recipeName,
     detail: dotted(formatDay(make.date), t('milk.taken', { litres: litres(make.taken) })),
     figure: yieldWithUnit(make.yield),
   })),
-};
+} satisfies Log;

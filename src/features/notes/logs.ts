@@ -6,11 +6,11 @@ import { t } from '@/i18n';
 import { dayOf, formatDay, formatInstant } from '@/lib/days';
 import { celsius, dotted } from '@/lib/figures';
 
-export const observationLog: Log = {
+export const observationLog = {
   name: 'observations',
   owners: ['make', 'wheel'],
   opens: { editor: 'observation' },
-  entries: entriesOf(listObservations, ({ text, at, label, ph, tempC }, owner) => ({
+  ...entriesOf(listObservations, ({ text, at, label, ph, tempC }, owner) => ({
     label: text || t('notes.observation'),
     detail: dotted(
       owner.kind === 'make' && label,
@@ -19,13 +19,13 @@ export const observationLog: Log = {
       tempC !== null && celsius(tempC)
     ),
   })),
-};
+} satisfies Log;
 
-export const tastingLog: Log = {
+export const tastingLog = {
   name: 'tastings',
   owners: ['make', 'wheel'],
   opens: { editor: 'tasting' },
-  entries: entriesOf(listTastings, (tasting, owner) => ({
+  ...entriesOf(listTastings, (tasting, owner) => ({
     label: dotted(tasting.texture, tasting.flavour, tasting.aroma) || t('notes.tasting'),
     detail: dotted(
       owner.kind === 'make' && tasting.label,
@@ -34,4 +34,4 @@ export const tastingLog: Log = {
     ),
     figure: tasting.score === null ? null : t('notes.score', { score: tasting.score }),
   })),
-};
+} satisfies Log;

@@ -3,13 +3,13 @@ import { entriesOf, type Log } from '@/frames/detail/log';
 import { t } from '@/i18n';
 import { dotted, grams, measure, saltGrams } from '@/lib/figures';
 
-export const saltLog: Log = {
+export const saltLog = {
   name: 'salt',
   owners: ['make', 'wheel'],
   opens: { editor: 'salt' },
-  entries: entriesOf(listSaltCalcs, ({ mode, baseMassG, pct, resultG, label }, owner) => ({
+  ...entriesOf(listSaltCalcs, ({ mode, baseMassG, pct, resultG, label }, owner) => ({
     label: dotted(t(`salt.${mode}.name`), owner.kind === 'make' && label),
     detail: t(`salt.${mode}.entry`, { mass: grams(baseMassG), share: measure(pct, '%') }),
     figure: saltGrams(resultG),
   })),
-};
+} satisfies Log;

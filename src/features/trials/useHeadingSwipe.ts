@@ -25,6 +25,7 @@ export function useHeadingSwipe({ body, offset }: TableFrame) {
       },
       onMoveShouldSetResponderCapture: (event: GestureResponderEvent) =>
         Math.abs(distanceOf(event)) > LEAST_SWIPE,
+      onResponderTerminationRequest: () => false,
       onResponderMove(event: GestureResponderEvent) {
         start.current.hasMoved = true;
         scrollTo(start.current.offset + distanceOf(event));

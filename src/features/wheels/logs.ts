@@ -7,11 +7,11 @@ import { daysBetween, formatDay } from '@/lib/days';
 import { changeFigure, dotted, grams } from '@/lib/figures';
 import { changeOf } from '@/lib/weightChange';
 
-export const wheelLog: Log = {
+export const wheelLog = {
   name: 'wheels',
   owners: ['make', 'cave'],
   opens: { kind: 'wheel' },
-  entries: entriesOf(listWheelsOf, (wheel, owner) => ({
+  ...entriesOf(listWheelsOf, (wheel, owner) => ({
     label: dotted(wheel.label, grams(wheel.originalMassG)),
     detail: dotted(
       owner.kind === 'cave' && wheel.recipeName,
@@ -19,13 +19,13 @@ export const wheelLog: Log = {
     ),
     figure: changeFigure(wheel.change),
   })),
-};
+} satisfies Log;
 
-export const weighingLog: Log = {
+export const weighingLog = {
   name: 'weighings',
   owners: ['wheel'],
   opens: { editor: 'weighing' },
-  entries: entriesOf(listWeighings, (weighing) => ({
+  ...entriesOf(listWeighings, (weighing) => ({
     label: grams(weighing.massG),
     detail: dotted(
       formatDay(weighing.at),
@@ -33,4 +33,4 @@ export const weighingLog: Log = {
     ),
     figure: changeFigure(changeOf(weighing)),
   })),
-};
+} satisfies Log;

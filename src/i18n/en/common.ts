@@ -12,14 +12,39 @@ export const common = {
     },
     failed: {
       title: 'Your records could not be opened',
+      message: 'Nothing has been deleted. Check that the device has free space, then try again.',
+    },
+    lost: {
+      title: 'This browser has lost your records',
       message:
-        'Nothing has been deleted. Check that the device has free space, then close the app and open it again.',
+        'It held records for this app, and has since cleared or lost them. A backup can bring them back.',
+      proceed: 'Go to Backup',
     },
     crashed: {
       title: 'This screen could not be shown',
       message: 'Your records are unchanged, and More › Backup can still export them.',
     },
     notFound: { title: 'There is no such page', message: 'The link may be old or mistyped.' },
+  },
+  damage: {
+    title: 'Your records are damaged',
+    message:
+      'The file that holds them cannot be read in full. Nothing has been deleted. Start again to restore a backup.',
+    failure: 'The file that holds your records is damaged.',
+    still: 'The file is still damaged.',
+    save: 'Save the damaged file',
+    startAgain: 'Start again',
+    startWhy:
+      'This sets the damaged file aside and opens an empty workspace. Under Backup, you can still save or delete that file.',
+    notNow: 'Not now',
+    setAside: 'Damaged file',
+    setAsideOn: 'Set aside on {{time}}. A SQLite recovery tool may still read some of it.',
+    delete: 'Delete the damaged file',
+    deleteQuestion: {
+      title: 'Delete the damaged file?',
+      message: 'Anything that is only in it goes for good.',
+      proceed: 'Delete',
+    },
   },
   tabs: { makes: 'Makes', wheels: 'Wheels', caves: 'Caves', tasks: 'Tasks', more: 'More' },
   common: {
@@ -42,6 +67,8 @@ export const common = {
   failures: {
     title: 'That did not work',
     diskFull: 'The device’s storage is full. Free some space, then try again.',
+    unwritable:
+      'Nothing could be written, most likely because the storage is full. Free some space, then try again.',
     gone: 'That record is no longer here.',
     unexpected: 'Something went wrong ({{detail}}). Try again.',
   },

@@ -29,6 +29,7 @@ export const vocabulary = {
     tastingNotes: 'Tastings',
   },
   counted: {
+    others: '{{count, number}} other records',
     milkLots_one: '{{count, number}} milk lot',
     milkLots_other: '{{count, number}} milk lots',
     makes_one: '{{count, number}} make',
@@ -135,6 +136,10 @@ export const vocabulary = {
     repeatDays: 'Repeat every',
     notify: 'Reminder at 08:00',
     note: 'Note',
+    state: 'State',
+    taskId: 'Task',
+    resultG: 'Salt to weigh out',
+    ageDays: 'Age in days',
     mode: 'Mode',
     baseMassG: 'Mass',
     pct: 'Salt',

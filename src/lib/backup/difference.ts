@@ -1,15 +1,16 @@
 // What replacing one workspace with another would add, remove and change, compared by id.
-import {
-  type AnyRecord,
-  byEntity,
-  type Counts,
-  countsOf,
-  type Entity,
-  sameValues,
-  type Workspace,
-} from '../entities';
-import type { Make } from '../model';
-import { eachBatch } from '../pace';
+import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
+
+import { laterOf } from '@/lib/days';
+import { byEntity, type Counts, countsOf, type Workspace, workspaceOf } from '@/lib/entities';
+import { eachBatch } from '@/lib/pace';
+
+import { countLocated, type Index, indexed, type Located, standingIn } from './lineage';
+import { nameFirstFew } from './naming';
+
+/** The records that would be lost: how many, and the first few by name. */
+export type Loss = Record<'missing' | 'different', { counts: Counts; names: string }>;
 
 export interface Difference {
   before: Counts;
@@ -17,65 +18,48 @@ export interface Difference {
   added: Counts;
   removed: Counts;
   changed: Counts;
-  removedMakes: Make[];
-  changedMakes: Make[];
+  loss: Loss | null;
   /** When a record of the first workspace was last saved; "" if it has none. */
   lastSavedAt: string;
 }
 
-type Index = Record<Entity, Map<string, AnyRecord>>;
+/** The records of `workspace` whose values are found in none of the others; null if all are. */
+export async function foundOnlyIn(workspace: Workspace, others: Workspace[]): Promise<Loss | null> {
+  const indexes: Index[] = [];
+  for (const other of others) indexes.push(await indexed(other));
+  const found = { missing: [] as Located[], different: [] as Located[] };
+  await eachBatch(workspace, (entity, records) => {
+    for (const record of records) {
+      const standing = standingIn(indexes, { entity, record });
+      if (standing !== 'same') found[standing].push({ entity, record });
+    }
+  });
+  if (found.missing.length + found.different.length === 0) return null;
 
-async function indexed(workspace: Workspace): Promise<Index> {
-  const index: Index = byEntity(() => new Map());
-  await eachBatch(workspace, (entity, records) =>
-    records.forEach((record) => index[entity].set(record.id, record))
-  );
-  return index;
+  const parents = await indexed({
+    ...workspaceOf(() => []),
+    ...pick(workspace, 'makes', 'wheels', 'caves'),
+  });
+  return mapValues(found, (records) => ({
+    counts: countLocated(records),
+    names: nameFirstFew(parents, records),
+  }));
 }
 
 export async function differenceBetween(before: Workspace, after: Workspace): Promise<Difference> {
-  const incoming = await indexed(after);
-  const removed = byEntity<AnyRecord[]>(() => []);
-  const changed = byEntity<AnyRecord[]>(() => []);
+  const loss = await foundOnlyIn(before, [after]);
+  const removed = loss?.missing.counts ?? countLocated([]);
   let lastSavedAt = '';
-
-  const compare = (entity: Entity, records: AnyRecord[]) => {
-    for (const record of records) {
-      const replacement = incoming[entity].get(record.id);
-      if (!replacement) removed[entity].push(record);
-      else if (!sameValues(entity, record, replacement)) changed[entity].push(record);
-      if (record.updatedAt > lastSavedAt) lastSavedAt = record.updatedAt;
-    }
-  };
-  await eachBatch(before, compare);
-
-  const kept = (entity: Entity) => before[entity].length - removed[entity].length;
+  await eachBatch(before, (_, records) =>
+    records.forEach(({ updatedAt }) => (lastSavedAt = laterOf(lastSavedAt, updatedAt)))
+  );
   return {
     before: countsOf(before),
     after: countsOf(after),
-    added: byEntity((entity) => after[entity].length - kept(entity)),
-    removed: byEntity((entity) => removed[entity].length),
-    changed: byEntity((entity) => changed[entity].length),
-    removedMakes: removed.makes as Make[],
-    changedMakes: changed.makes as Make[],
+    added: byEntity((entity) => after[entity].length - before[entity].length + removed[entity]),
+    removed,
+    changed: loss?.different.counts ?? countLocated([]),
+    loss,
     lastSavedAt,
   };
-}
-
-/** Counts the records of `workspace` whose values are found in none of the others. */
-export async function foundOnlyIn(workspace: Workspace, others: Workspace[]): Promise<Counts> {
-  const indexes: Index[] = [];
-  for (const other of others) indexes.push(await indexed(other));
-
-  const counts = byEntity(() => 0);
-  await eachBatch(workspace, (entity, records) => {
-    for (const record of records) {
-      const isElsewhere = indexes.some((index) => {
-        const twin = index[entity].get(record.id);
-        return twin !== undefined && sameValues(entity, record, twin);
-      });
-      if (!isElsewhere) counts[entity] += 1;
-    }
-  });
-  return counts;
 }

@@ -7,6 +7,7 @@ export const APP = 'cheese-log';
 export const SCHEMA = 1;
 export const MOST_BYTES = 16 * 1024 * 1024;
 
+export const MOST_PARTS = 200;
 export const MOST_RECORDS: Counts = {
   ...byEntity(() => 50_000),
   milkLots: 2000,
@@ -39,9 +40,14 @@ const MOST_PROBLEMS = 20;
 export class ProblemList {
   private readonly lines: string[] = [];
 
-  add(place: { entity: string; id: string; field: string }, problem: string): void {
+  add(
+    { name = '', ...place }: { name?: string; entity: string; id: string; field: string },
+    problem: string
+  ): void {
     if (this.lines.length === MOST_PROBLEMS) this.refuseIfAny(true);
-    this.lines.push(t('backup.problemLine', { ...place, problem }));
+    this.lines.push(
+      t(name ? 'backup.namedProblem' : 'backup.problemLine', { name, ...place, problem })
+    );
   }
 
   refuseIfAny(hasMore = false): void {

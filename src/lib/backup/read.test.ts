@@ -22,6 +22,8 @@ test.each([
   ['a truncated file', () => sampleText.slice(0, 5000), 'not JSON'],
   ['a photo', () => Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0x10, 0x4a, 0x46]), 'not JSON'],
   ['Windows-1252 text', () => Buffer.from(sampleText, 'latin1'), 'save it as UTF-8'],
+  ['a CSV', () => 'date,recipe\r\n', /^This file is not a backup/],
+  ['one of 201 parts', () => backupText(sample(), { part: { index: 1, of: 201 } }), 'at most 200'],
   ['other JSON', () => '{"schema":1,"app":"bread-log"}', 'not a backup from this app'],
   ['a list', () => '[1]', 'not a backup from this app'],
   ['nested brackets', () => '['.repeat(MOST_BYTES), 'not a backup from this app'],

@@ -9,7 +9,7 @@ import { ENTITIES, type Entity, type Fields, totalOf } from '../entities';
 import { timestamp } from '../fieldTypes';
 import { pacer } from '../pace';
 import { check } from '../problems';
-import { APP, MOST_BYTES, MOST_RECORDS, type Part, Refusal, SCHEMA } from './format';
+import { APP, MOST_BYTES, MOST_PARTS, MOST_RECORDS, type Part, Refusal, SCHEMA } from './format';
 
 export interface PickedFile {
   name: string;
@@ -34,7 +34,7 @@ const ENVELOPE_KEYS = ['schema', 'exportedAt', 'app', 'appVersion', 'part', 'dat
 const envelope = z.object({
   exportedAt: timestamp,
   part: z
-    .object({ index: z.number().int().positive(), of: z.number().int().positive().max(9999) })
+    .object({ index: z.number().int().positive(), of: z.number().int().positive() })
     .refine(({ index, of }) => index <= of)
     .nullish(),
 });
@@ -70,7 +70,8 @@ function parse(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new Refusal(t('backup.refusals.notJson'), [(error as SyntaxError).message]);
+    if (!text.trimStart().startsWith('{')) throw new Refusal(t('backup.refusals.notJson'));
+    throw new Refusal(t('backup.refusals.brokenJson'), [(error as SyntaxError).message]);
   }
 }
 
@@ -109,12 +110,15 @@ export function readBackupText(text: string, name: string, size: number): Backup
     const lines = Object.entries(head.problems).map(([field, problem]) => `${field}: ${problem}`);
     throw new Refusal(t('backup.refusals.envelope'), lines);
   }
+  const part = head.value.part ?? { index: 1, of: 1 };
+  if (part.of > MOST_PARTS)
+    throw new Refusal(t('backup.refusals.tooManyParts', { of: part.of, limit: MOST_PARTS }));
   const data = isObject(json.data) ? json.data : {};
   return {
     name,
     size,
     exportedAt: head.value.exportedAt,
-    part: head.value.part ?? { index: 1, of: 1 },
+    part,
     data: listsIn(data),
     unknown: [
       ...Object.keys(json).filter((key) => !ENVELOPE_KEYS.includes(key)),

@@ -26,7 +26,7 @@ test.each([
   data[entity][0][field] = value;
   const { problems } = await refusalOf(data);
   expect(problems).toEqual([
-    expect.stringMatching(`^${entity} · ${data[entity][0].id}.* · ${field}: .*${words}`),
+    expect.stringMatching(`${entity} · ${data[entity][0].id} · ${field}\\)?: .*${words}`),
   ]);
 });
 
@@ -52,6 +52,18 @@ test.each([
   data.makes.forEach((make) => (make.millingPh = 14));
   const refusal = await refusalOf(data);
   expect([refusal.problems.length, refusal.hasMore]).toEqual([20, hasMore]);
+});
+
+test('text that half an emoji put over its limit is mended, and longer text is still refused', async () => {
+  const data = sample();
+  data.makes[0].recipeName = 'x'.repeat(79) + '\uFFFD'.repeat(3);
+  data.makes[1].recipeName = '\uFFFD'.repeat(3);
+  const { makes } = (await importFiles(backupText(data))).workspace;
+  expect([makes[0].recipeName.length, makes[1].recipeName.length]).toEqual([80, 3]);
+  data.makes[0].recipeName += 'x';
+  expect((await refusalOf(data)).problems).toEqual([
+    expect.stringMatching(/^Make x+….*80 characters/),
+  ]);
 });
 
 test('import adds no rules of its own', async () => {

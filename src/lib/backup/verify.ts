@@ -1,8 +1,15 @@
 // Checks a whole backup against the model: each record, then ids, references and milk use across
 // all of its files. Only what passes here can be restored.
+import isString from 'lodash/isString';
+import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
+import upperFirst from 'lodash/upperFirst';
+import { z } from 'zod';
 
 import { t } from '@/i18n';
+import { formatDay } from '@/lib/days';
+import { excerpt } from '@/lib/excerpt';
+import { litres, lotName } from '@/lib/figures';
 
 import {
   byEntity,
@@ -15,7 +22,6 @@ import {
   type Workspace,
   workspaceOf,
 } from '../entities';
-import { litres } from '../figures';
 import { groupedBy } from '../grouped';
 import { litresLeft } from '../milkUse';
 import { eachBatch, type OnProgress } from '../pace';
@@ -35,10 +41,18 @@ export interface Backup {
 
 const KNOWN_FIELDS = byEntity((entity) => new Set(FIELDS[entity]));
 
-function idShown(record: unknown, position: number): string {
-  const { id, label } = isObject(record) ? record : ({} as Fields);
-  const shown = typeof id === 'string' && id ? id : t('backup.position', { number: position + 1 });
-  return shown.slice(0, 64) + (typeof label === 'string' ? ` (${label.slice(0, 40)})` : '');
+/** Compiling costs a few milliseconds, and repays them many times over on a phone's interpreter. */
+const compiledSchemaOf = memoize((entity: Entity) => z.compile(schemaOf(entity)));
+
+/** The record is unchecked, so any part of it may be anything. */
+function placeOf(entity: Entity, record: unknown, position: number) {
+  const { id, recipeName, label, name, source } = isObject(record) ? record : ({} as Fields);
+  const ownName = [recipeName, label, name, source].find(isString);
+  return {
+    entity,
+    id: isString(id) && id ? id.slice(0, 64) : t('backup.position', { number: position + 1 }),
+    name: ownName && `${upperFirst(t(`singular.${entity}`))} ${excerpt(ownName.slice(0, 80), 40)}`,
+  };
 }
 
 function checkMilkUse({ milkLots, makeMilks }: Workspace, problems: ProblemList): void {
@@ -48,7 +62,12 @@ function checkMilkUse({ milkLots, makeMilks }: Workspace, problems: ProblemList)
     const left = litresLeft(lot, uses);
     if (left.gte(0)) continue;
     problems.add(
-      { entity: 'makeMilks', id: uses.at(-1)?.id ?? '', field: 'litresUsed' },
+      {
+        name: `${lotName(lot)}, ${formatDay(lot.date)}`,
+        entity: 'makeMilks',
+        id: uses.at(-1)?.id ?? '',
+        field: 'litresUsed',
+      },
       t('problems.overdrawn', {
         lot: lot.id,
         volume: litres(lot.volumeL),
@@ -70,10 +89,10 @@ export async function verifyBackup(files: BackupFile[], onProgress?: OnProgress)
 
   const verify = (entity: Entity, record: unknown, position: number) => {
     const report = (field: string, problem: string) =>
-      problems.add({ entity, id: idShown(record, position), field }, problem);
+      problems.add({ ...placeOf(entity, record, position), field }, problem);
     if (!isObject(record)) return report('id', t('problems.notRecord'));
 
-    const checked = check(schemaOf(entity), record);
+    const checked = check(compiledSchemaOf(entity), record);
     if (checked.problems) Object.entries(checked.problems).forEach((found) => report(...found));
     else accepted[entity].push(checked.value);
 

@@ -1,5 +1,7 @@
 // A workspace as backup text: one file if it fits the import limits, and otherwise a numbered set
 // in which every file does. Records are serialised in batches, and the batches packed into files.
+import compact from 'lodash/compact';
+
 import { wallTime } from '../days';
 import { type AnyRecord, byEntity, ENTITIES, type Entity, type Workspace } from '../entities';
 import { eachBatch, type OnProgress } from '../pace';
@@ -113,6 +115,6 @@ export async function writeBackup(
 export const fileTime = (instant: string): string =>
   wallTime(instant).replace('T', '-').replace(':', '');
 
-export function backupFileName(exportedAt: string, { index, of }: Part): string {
-  return `${APP}-${fileTime(exportedAt)}${of > 1 ? `-part-${index}-of-${of}` : ''}.json`;
+export function backupFileName(exportedAt: string, { index, of }: Part, kind?: 'previous'): string {
+  return `${compact([APP, kind, fileTime(exportedAt), of > 1 && `part-${index}-of-${of}`]).join('-')}.json`;
 }

@@ -7,11 +7,11 @@ import reject from 'lodash/reject';
 import uniq from 'lodash/uniq';
 
 import { formatSigned } from '@/i18n/numbers';
+import { cutApart } from '@/lib/excerpt';
 
 import { withUnit } from '../figures';
 import type { CellValue, RowSpec, SectionSpec } from './cells';
 import type { Comparison } from './comparison';
-import { cutApart } from './names';
 import { sectionsOf } from './rows';
 
 export interface Cell extends CellValue {

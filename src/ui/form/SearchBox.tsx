@@ -14,11 +14,12 @@ const PAUSE_MS = 120;
 
 interface Props {
   initial?: string;
+  placeholder?: string;
   /** Must keep its identity between renders. */
   onSearch(text: string): void;
 }
 
-export function SearchBox({ initial = '', onSearch }: Props) {
+export function SearchBox({ initial = '', placeholder, onSearch }: Props) {
   const { t } = useTranslation();
   const [text, setText] = useState(initial);
   const report = useMemo(() => debounce(onSearch, PAUSE_MS, { leading: true }), [onSearch]);
@@ -32,7 +33,7 @@ export function SearchBox({ initial = '', onSearch }: Props) {
     <View style={styles.search}>
       <TextBox
         aria-label={t('common.search')}
-        placeholder={t('common.search')}
+        placeholder={placeholder ?? t('common.search')}
         value={text}
         onChangeText={change}
         autoCapitalize="none"

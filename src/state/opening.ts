@@ -1,0 +1,79 @@
+// Opening the database, and starting again when it is damaged or lost.
+import { useQuery } from '@tanstack/react-query';
+import memoize from 'lodash/memoize';
+import noop from 'lodash/noop';
+import { useEffect, useState } from 'react';
+
+import { connect } from '@/db/connection';
+import type { Database } from '@/db/database';
+import { NewerDatabaseError, openDatabase } from '@/db/open';
+import { holdsRecords } from '@/db/workspace';
+import { newId } from '@/device/ids';
+import { becomeSoleInstance } from '@/device/soleInstance';
+import { storage } from '@/device/storage';
+import { adoptRegion, now } from '@/device/system';
+import { isDamage } from '@/lib/problems';
+
+import { useDatabase } from './WorkspaceProvider';
+
+export type Opening =
+  | { status: 'opening' | 'elsewhere' | 'newer' | 'damaged' | 'lost' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'open'; database: Database; isFreshStart: boolean };
+
+/** Once for each launch: a browser's Back can remount even the root, which must not open it again. */
+export const openOnce = memoize(
+  async (onWaiting: () => void) => {
+    adoptRegion();
+    await becomeSoleInstance(onWaiting);
+    await storage.prepare();
+    const connection = await connect();
+    return { connection, opened: openDatabase(connection, { now, newId }) };
+  },
+  () => 'database'
+);
+
+async function open(onWaiting: () => void, isFreshStart = false): Promise<Opening> {
+  try {
+    const database = await (await openOnce(onWaiting)).opened;
+    const isLost = storage.heldRecords() && !(await database.read(holdsRecords));
+    return isLost ? { status: 'lost' } : { status: 'open', database, isFreshStart };
+  } catch (error) {
+    if (error instanceof NewerDatabaseError) return { status: 'newer' };
+    return isDamage(error) ? { status: 'damaged' } : { status: 'failed', error };
+  }
+}
+
+export function useOpening() {
+  const [opening, setOpening] = useState<Opening>({ status: 'opening' });
+  useEffect(() => void open(() => setOpening({ status: 'elsewhere' })).then(setOpening), []);
+
+  async function openEmpty(): Promise<void> {
+    setOpening({ status: 'opening' });
+    storage.noteRecords(false);
+    setOpening(await open(noop, true));
+  }
+
+  async function startAgain(): Promise<void> {
+    const { connection, opened } = await openOnce(noop);
+    await opened.catch(noop);
+    await connection.close();
+    openOnce.cache.clear?.();
+    await storage.setAside(String(Date.parse(now())));
+    await openEmpty();
+  }
+
+  return { opening, openEmpty, startAgain };
+}
+
+/** Call it once, at the root. It is how a later launch can tell that records have been lost. */
+export function useRecordsNoted(): void {
+  const database = useDatabase();
+  useQuery({
+    queryKey: ['holds records'],
+    async queryFn() {
+      storage.noteRecords(await database.read(holdsRecords));
+      return null;
+    },
+  });
+}
