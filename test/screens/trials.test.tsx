@@ -61,8 +61,9 @@ test('choices outlast a tab switch and the picker, but an age does not outlast i
 
   await press('Change');
   await press('Untick all');
-  await press(/Gouda.*no wheels/, 'checkbox');
+  await press(/Gouda/, 'checkbox');
   await press(/Chèvre/, 'checkbox');
+  await press('Compare 2 makes');
   expect(app.getSearchParams().day).toBeUndefined();
 });
 

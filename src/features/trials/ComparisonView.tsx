@@ -22,7 +22,7 @@ import { MakesKey } from './MakesKey';
 import { TableBody } from './TableBody';
 import { TableHeadings } from './TableHeadings';
 import { useReportButtons } from './useReportButtons';
-import { CHARTS_WIDTH, useTableFrame } from './useTableFrame';
+import { useTableFrame } from './useTableFrame';
 import { type TrialChoice, VIEWS } from './useTrialChoice';
 import { WhatDiffers } from './WhatDiffers';
 
@@ -84,8 +84,8 @@ export function ComparisonView({ comparison, choice, notices, onChoose }: Props)
           <MakesKey {...comparison} />
         </View>
         <View style={half}>
-          <WhatDiffers rows={differingInputs(table)} makes={comparison.makes} />
-        </View>
+          <WhatDiffers rows={differingInputs(table)} />{' '}
+        </View>{' '}
       </View>
       <Choices
         label={t('trials.view')}
@@ -125,7 +125,7 @@ export function ComparisonView({ comparison, choice, notices, onChoose }: Props)
         {frame.hasChartsBeside && (
           <ScrollView
             tabIndex={0}
-            style={styles.beside}
+            style={[styles.beside, { flexBasis: frame.chartsWidth }]}
             contentContainerStyle={[styles.after, styles.end]}
           >
             {charts}
@@ -151,7 +151,7 @@ const useStyles = themed((colour) => ({
   // Slides over the stuck headings once the table has gone by.
   after: { zIndex: 11, gap: spacing.md, paddingTop: spacing.md, backgroundColor: colour.page },
   panes: { flex: 1, flexDirection: 'row' },
-  beside: { flexGrow: 0, flexShrink: 0, flexBasis: CHARTS_WIDTH, paddingRight: spacing.lg },
+  beside: { flexGrow: 0, flexShrink: 0, paddingRight: spacing.lg },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   half: { flexGrow: 1, flexShrink: 1 },
   footer: {

@@ -64,7 +64,7 @@ export function MakePicker({ ids, notices, onChange, isReopened, onDone }: Props
           {notices.map((notice) => (
             <Notice key={notice} message={notice} />
           ))}
-          <SearchBox onSearch={setSearch} />{' '}
+          <SearchBox onSearch={setSearch} />
           <ExportAllMakes search={search}>
             {count > 0 && <Chip label={t('trials.untickAll')} onPress={() => onChange([])} />}
           </ExportAllMakes>

@@ -1,4 +1,4 @@
-// Around a cell's text. If that was cut, a tap shows all of it.
+// Around the text of some cells. If any was cut, a tap shows the `message` with all of it.
 import type { ReactNode } from 'react';
 
 import { t } from '@/i18n';
@@ -7,18 +7,19 @@ import { useConfirm } from '@/ui/Dialogs';
 import { Touch } from '@/ui/Touch';
 
 interface Props {
-  cell: Cell;
+  cells: Cell[];
   title: string;
+  message: string;
   children: ReactNode;
 }
 
-export function OpensInFull({ cell, title, children }: Props) {
+export function OpensInFull({ cells, children, ...dialog }: Props) {
   const confirm = useConfirm();
-  if (cell.brief === cell.text) return children;
+  if (cells.every(({ brief, text }) => brief === text)) return children;
   return (
     <Touch
       accessibilityHint={t('trials.readInFull')}
-      onPress={() => void confirm({ title, message: cell.text })}
+      onPress={() => void confirm(dialog)}
       style={{ flexShrink: 1, justifyContent: 'flex-start' }}
     >
       {children}

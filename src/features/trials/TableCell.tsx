@@ -37,7 +37,7 @@ export const TableCell = memo(function TableCell({ label, make, width, ...cell }
       aria-label={spoken.filter(Boolean).join(', ')}
       style={[styles.cell, cell.isMarked && styles.marked, { width }]}
     >
-      <OpensInFull cell={cell} title={`${label}: ${make}`}>
+      <OpensInFull cells={[cell]} message={cell.text} title={`${label}: ${make}`}>
         <Text
           variant={cell.shown ? 'figure' : cell.isMissing ? 'small' : 'smallStrong'}
           tone={cell.isMissing ? 'muted' : 'ink'}

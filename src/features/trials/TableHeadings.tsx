@@ -81,7 +81,7 @@ const isKeyboardFocus = (target: unknown): boolean =>
 
 const useStyles = themed((colour) => ({
   // Hides the rows that pass beneath the rounded corners.
-  backing: { backgroundColor: colour.page },
+  backing: { userSelect: 'none', backgroundColor: colour.page },
   headings: {
     borderWidth: sizes.outline,
     borderBottomWidth: 1,

@@ -69,6 +69,7 @@ function Trial({
       isReopened={lastCompared !== undefined && wantsPicker}
       onDone={() => {
         if (lastCompared && choice.ids.length < TRIAL_SIZE.least) choice.setIds(lastCompared);
+        else choice.setDay(day);
         setWantsPicker(false);
       }}
     />

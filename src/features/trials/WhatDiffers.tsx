@@ -1,10 +1,10 @@
 // The milk and process that are not the same in every make, each value after its make's letter.
+import groupBy from 'lodash/groupBy';
+import map from 'lodash/map';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { dotted } from '@/lib/figures';
-import { makeName } from '@/lib/recordNames';
-import type { ComparedMake } from '@/lib/trials/comparison';
 import { letterOf } from '@/lib/trials/names';
 import type { TableRow } from '@/lib/trials/table';
 import { spacing } from '@/theme';
@@ -15,12 +15,59 @@ import { useFontScale } from '@/ui/textSize';
 
 import { OpensInFull } from './OpensInFull';
 
-export function WhatDiffers({ rows, makes }: { rows: TableRow[]; makes: ComparedMake[] }) {
-  const { t } = useTranslation();
+const MOST_SIDE_BY_SIDE = 4;
+
+/** Makes with nothing recorded share one entry, and among many makes so do those with one value. */
+function entriesIn({ cells, differs }: TableRow) {
+  const lettered = cells.map((cell, index) => ({
+    ...cell,
+    index,
+    words: dotted(cell.brief, !differs && cell.note),
+  }));
+  const groups = groupBy(lettered, ({ isMissing, index, words }) =>
+    isMissing || cells.length > MOST_SIDE_BY_SIDE ? `of ${words}` : letterOf(index)
+  );
+  return Object.values(groups).flatMap((group) =>
+    group[0] ? { ...group[0], makes: map(group, 'index') } : []
+  );
+}
+
+function Difference({ row }: { row: TableRow }) {
   const { series } = useColours();
   const fontScale = useFontScale();
-  const names = makes.map(({ make }) => makeName(make));
+  const inFull = row.cells.map(({ text }, index) => `${letterOf(index)}: ${text}`).join('\n\n');
+  return (
+    <OpensInFull cells={row.cells} title={row.label} message={inFull}>
+      <View style={styles.wrapping}>
+        <Text variant="small" tone="muted" style={{ width: 84 * fontScale }}>
+          {row.label}
+        </Text>
+        <View style={[styles.wrapping, styles.values, { flexBasis: 150 * fontScale }]}>
+          {entriesIn(row).map(({ index, makes, isMissing, words }) => (
+            <Text
+              key={index}
+              variant={isMissing ? 'small' : 'smallStrong'}
+              tone={isMissing ? 'muted' : 'ink'}
+              style={{ minWidth: 68 * fontScale }}
+            >
+              {makes.map((make) => (
+                <Text
+                  key={make}
+                  variant="smallStrong"
+                  style={{ color: series[make] }}
+                >{`${letterOf(make)} `}</Text>
+              ))}
+              {words}
+            </Text>
+          ))}
+        </View>
+      </View>
+    </OpensInFull>
+  );
+}
 
+export function WhatDiffers({ rows }: { rows: TableRow[] }) {
+  const { t } = useTranslation();
   return (
     <Card title={t('trials.differs')}>
       {rows.length === 0 && (
@@ -28,29 +75,8 @@ export function WhatDiffers({ rows, makes }: { rows: TableRow[]; makes: Compared
           {t('trials.nothingDiffers')}
         </Text>
       )}
-      {rows.map(({ key, label, cells, differs }) => (
-        <View key={key} style={styles.wrapping}>
-          <Text variant="small" tone="muted" style={{ width: 84 * fontScale }}>
-            {label}
-          </Text>
-          <View style={[styles.wrapping, styles.values, { flexBasis: 150 * fontScale }]}>
-            {cells.map((cell, index) => (
-              <View key={index} style={[styles.value, { minWidth: 68 * fontScale }]}>
-                <OpensInFull cell={cell} title={`${label}: ${names[index]}`}>
-                  <Text
-                    variant={cell.isMissing ? 'small' : 'smallStrong'}
-                    tone={cell.isMissing ? 'muted' : 'ink'}
-                  >
-                    <Text variant="tab" style={{ color: series[index] }}>
-                      {letterOf(index)}
-                    </Text>{' '}
-                    {dotted(cell.brief, !differs && cell.note)}
-                  </Text>
-                </OpensInFull>
-              </View>
-            ))}
-          </View>
-        </View>
+      {rows.map((row) => (
+        <Difference key={row.key} row={row} />
       ))}
     </Card>
   );
@@ -59,5 +85,4 @@ export function WhatDiffers({ rows, makes }: { rows: TableRow[]; makes: Compared
 const styles = StyleSheet.create({
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   values: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 // The table's measures and sideways position, shared by its headings and its body.
+import clamp from 'lodash/clamp';
 import { useCallback, useRef, useState } from 'react';
 import {
   Animated,
@@ -11,9 +12,9 @@ import {
 import { sizes, spacing } from '@/theme';
 import { useLayout } from '@/ui/useLayout';
 
-export const CHARTS_WIDTH = 420;
+const CHARTS = { share: 0.36, least: 280, most: 420 };
 
-const LABEL = 148;
+const LABEL = 128;
 const LABEL_PADDING = spacing.md + spacing.xs;
 const LEAST_COLUMN = 108;
 const MARGINS = 2 * (spacing.lg + sizes.outline);
@@ -25,7 +26,7 @@ function columnsInView(room: number, makeCount: number): number {
 }
 
 export function useTableFrame(makeCount: number, { isBesidePicker }: { isBesidePicker: boolean }) {
-  const { width: windowWidth, fontScale, hasTwoColumns, listWidth } = useLayout();
+  const { width: windowWidth, fontScale, listWidth } = useLayout();
   const [scrollX] = useState(() => new Animated.Value(0));
   const body = useRef<ScrollView>(null);
   const offset = useRef(0);
@@ -39,9 +40,10 @@ export function useTableFrame(makeCount: number, { isBesidePicker }: { isBesideP
   const label = page >= sizes.twoPanes ? Math.min(LABEL * fontScale, 0.4 * page) : 0;
   // However large the text, the edge of a second make shows.
   const leastColumn = Math.min(LEAST_COLUMN * fontScale, 0.85 * (page - MARGINS - label));
+  const chartsWidth = clamp(page * CHARTS.share, CHARTS.least, CHARTS.most);
   const hasChartsBeside =
-    hasTwoColumns && label + makeCount * leastColumn + MARGINS + CHARTS_WIDTH <= page;
-  const viewport = page - MARGINS - (hasChartsBeside ? CHARTS_WIDTH : 0);
+    label > 0 && label + makeCount * leastColumn + MARGINS + chartsWidth <= page;
+  const viewport = page - MARGINS - (hasChartsBeside ? chartsWidth : 0);
   const column = (viewport - label) / columnsInView((viewport - label) / leastColumn, makeCount);
 
   return {
@@ -53,6 +55,7 @@ export function useTableFrame(makeCount: number, { isBesidePicker }: { isBesideP
     column,
     viewport,
     hasChartsBeside,
+    chartsWidth,
     scrollX,
     body,
     onLayout: ({ nativeEvent }: LayoutChangeEvent) => {

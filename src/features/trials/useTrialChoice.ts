@@ -2,7 +2,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import intersection from 'lodash/intersection';
 import uniq from 'lodash/uniq';
-import { useRef } from 'react';
+import { useState } from 'react';
 
 import { TRIAL_SIZE } from '@/lib/trials/comparison';
 import { readAge } from '@/lib/trials/sameAge';
@@ -22,26 +22,22 @@ export function useTrialChoice() {
       .filter(Boolean)
   );
   const ids = named.slice(0, TRIAL_SIZE.most);
-  const dayTypedFor = useRef(ids);
+  const [dayTypedFor, setDayTypedFor] = useState(ids);
+  // A typed age does not carry over to a wholly new set of makes.
+  const day =
+    intersection(ids, dayTypedFor).length > 0 ? readAge(String(params.day ?? '')) : undefined;
 
   return {
     ids,
     view: VIEWS.find((view) => view === params.view) ?? 'all',
     isOverfull: named.length > TRIAL_SIZE.most,
     baselineId: params.baseline,
-    day: readAge(String(params.day ?? '')),
-    setIds(next: string[]) {
-      const isWhollyNew =
-        next.length >= TRIAL_SIZE.least && intersection(next, dayTypedFor.current).length === 0;
-      router.setParams({
-        makes: next.join(',') || undefined,
-        ...(isWhollyNew && { day: undefined }),
-      });
-    },
+    day,
+    setIds: (next: string[]) => router.setParams({ makes: next.join(',') || undefined }),
     setView: (view: string) => router.setParams({ view: view === 'all' ? undefined : view }),
     setBaseline: (baseline: string) => router.setParams({ baseline }),
     setDay(day?: number) {
-      dayTypedFor.current = ids;
+      setDayTypedFor(ids);
       router.setParams({ day: day?.toString() });
     },
   };

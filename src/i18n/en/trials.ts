@@ -9,7 +9,7 @@ export const trials = {
   },
   chosen_zero: 'Choose {{least}} to {{most}}',
   chosen_one: '1 chosen, choose another',
-  chosen_other: '{{count}} of {{most}} chosen',
+  chosen_other: '{{count}} chosen',
   chooseTitle: 'Choose {{least}} to {{most}} makes',
   chooseMessage: 'What was done differently, and how each turned out, appears here.',
   compare: 'Compare {{count}} makes',

@@ -63,7 +63,7 @@ function rowOf(compared: ComparedMake, day: number | null): Record<string, strin
 
     ...Object.fromEntries(
       CARE_TYPES.flatMap((type) => [
-        [`${type}_count`, number(compared.care[type]?.count ?? 0)],
+        [`${type}_count`, number(hasWheels ? (compared.care[type]?.count ?? 0) : null)],
         [`${type}_last`, compared.care[type]?.lastOn ?? ''],
       ])
     ),
