@@ -15,7 +15,7 @@ export async function tap(control: Locator) {
   await control.scrollIntoViewIfNeeded();
   const box = await control.boundingBox();
   const [x, y] = box ? [box.x + box.width / 2, box.y + box.height / 2] : [last.x, last.y];
-  const pause = Math.hypot(x - last.x, y - last.y) < 44 ? last.time + 500 - Date.now() : 0;
+  const pause = Math.hypot(x - last.x, y - last.y) < 80 ? last.time + 500 - Date.now() : 0;
   if (pause > 0) await control.page().waitForTimeout(pause);
   await control.click();
   Object.assign(last, { x, y, time: Date.now() });

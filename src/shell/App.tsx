@@ -9,7 +9,6 @@ import { View } from 'react-native';
 import '@/device/browserHistory';
 import { DamageDialog } from '@/features/backup/DamageDialog';
 import { RestoreInProgress } from '@/features/backup/RestoreInProgress';
-import { openBackup } from '@/frames/navigation';
 import { i18n } from '@/i18n';
 import { MemoryProvider } from '@/state/memory';
 import { useOpening, useRecordsNoted } from '@/state/opening';
@@ -63,9 +62,6 @@ function Launch() {
   useEffect(() => {
     if (isReady) void hideAsync();
   }, [isReady]);
-  useEffect(() => {
-    if (opening.status === 'open' && opening.isFreshStart) openBackup();
-  }, [opening]);
 
   return (
     <View style={{ flex: 1, backgroundColor }}>

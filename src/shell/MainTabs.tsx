@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { openBackup } from '@/frames/navigation';
+import { useFreshStart } from '@/state/opening';
 import { useReminderTaps } from '@/state/reminders';
 import type { IconName } from '@/ui/Icon';
 import { useColours } from '@/ui/styles';
@@ -52,6 +54,7 @@ export function MainTabs() {
   const { top, left, right } = useSafeAreaInsets();
   const backgroundColor = useColours().page;
   useReminderTaps();
+  useFreshStart(openBackup);
   return (
     <Tabs
       backBehavior="fullHistory"

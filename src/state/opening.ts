@@ -19,7 +19,7 @@ import { useDatabase } from './WorkspaceProvider';
 export type Opening =
   | { status: 'opening' | 'elsewhere' | 'newer' | 'damaged' | 'lost' }
   | { status: 'failed'; error: unknown }
-  | { status: 'open'; database: Database; isFreshStart: boolean };
+  | { status: 'open'; database: Database };
 
 /** Once for each launch: a browser's Back can remount even the root, which must not open it again. */
 export const openOnce = memoize(
@@ -33,15 +33,25 @@ export const openOnce = memoize(
   () => 'database'
 );
 
-async function open(onWaiting: () => void, isFreshStart = false): Promise<Opening> {
+async function open(onWaiting: () => void): Promise<Opening> {
   try {
     const database = await (await openOnce(onWaiting)).opened;
     const isLost = storage.heldRecords() && !(await database.read(holdsRecords));
-    return isLost ? { status: 'lost' } : { status: 'open', database, isFreshStart };
+    return isLost ? { status: 'lost' } : { status: 'open', database };
   } catch (error) {
     if (error instanceof NewerDatabaseError) return { status: 'newer' };
     return isDamage(error) ? { status: 'damaged' } : { status: 'failed', error };
   }
+}
+
+let isFreshStart = false;
+
+/** Runs once after starting again. Call it from within the tabs, after the redirect to Makes. */
+export function useFreshStart(onFreshStart: () => void): void {
+  useEffect(() => {
+    if (isFreshStart) onFreshStart();
+    isFreshStart = false;
+  }, [onFreshStart]);
 }
 
 export function useOpening() {
@@ -51,7 +61,8 @@ export function useOpening() {
   async function openEmpty(): Promise<void> {
     setOpening({ status: 'opening' });
     storage.noteRecords(false);
-    setOpening(await open(noop, true));
+    isFreshStart = true;
+    setOpening(await open(noop));
   }
 
   async function startAgain(): Promise<void> {

@@ -22,7 +22,7 @@ export function BackupScreen() {
     <Page title={t('backup.title')} onBack={goBack}>
       <Card title={t('backup.exportTitle')}>
         <Text>{t('backup.exportWhy')}</Text>
-        <Text variant="strong">{lastExport}</Text>
+        <Text variant="strong">{lastExport ?? ' '}</Text>
         <ExportControls
           exporter={exportWorkspace}
           label={t('backup.export')}
