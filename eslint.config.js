@@ -3,7 +3,18 @@ const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-plugin-prettier/recommended');
 
 // Top to bottom. A layer may import only from those after it, so features cannot form a cycle.
-const features = ['backup', 'trials', 'caves', 'makes', 'milk', 'wheels', 'notes', 'salt', 'tasks'];
+const features = [
+  'backup',
+  'rounds',
+  'trials',
+  'caves',
+  'makes',
+  'milk',
+  'wheels',
+  'notes',
+  'salt',
+  'tasks',
+];
 const screens = [
   'app',
   'src/shell',

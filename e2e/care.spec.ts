@@ -22,7 +22,7 @@ test('acceptance check 6: a repeating task logs its care once, and comes round a
   await save(page);
   await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
   await button(page, 'Done').dblclick();
-  await expect(shown(page, 'Due 8 Jan 2027 · every 2 days')).toBeVisible();
+  await expect(shown(page, 'Tomme · Cellar · 8 Jan')).toBeVisible();
   await page.goto(`/wheels/${IDS.wheel}`);
   await expect(button(page, /^Turn 6 Jan 2027, 09:0/)).toHaveCount(1);
 });

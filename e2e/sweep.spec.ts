@@ -73,6 +73,7 @@ const ROUTES = {
   'edit/wheel': [`/edit/wheel?makeId=${tomme}`],
   'edit/move': [`/edit/move?id=${wheel}`],
   'edit/weighing': [`/edit/weighing?id=${sample().weightRecords[0].id}`],
+  'edit/round': ['/edit/round', '/edit/round?step=weigh'],
   'edit/lot': ['/edit/lot'],
   'edit/cave': ['/edit/cave'],
   'edit/reading': [`/edit/reading?caveId=${cave}`],

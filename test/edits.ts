@@ -84,6 +84,7 @@ const STEPS = [
   (s, any, n) => closeTasks(s, [any('careTasks')], n > 10 ? 'done' : 'skipped'),
   (s, any, _, note) =>
     edit('careEvents')(s, { wheelId: any('wheels') }, { note, caveId: any('caves') }),
+  (s, any) => edit('careEvents')(s, { caveId: any('caves') }, { type: 'turn' }),
   (s, any, ph, text) => edit('observations')(s, { makeId: any('makes') }, { text, ph }),
   (s, any, n) => edit('saltCalcs')(s, { wheelId: any('wheels') }, { pct: 2, resultG: n / 3 }),
   ...ENTITIES.filter((entity) => entity !== 'makeMilks').map(

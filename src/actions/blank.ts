@@ -10,6 +10,11 @@ export interface EditorRequest {
   caveId?: string;
   /** The day to start on, where that is not today. */
   day?: string;
+  /** A round takes the search and status of the list that it was started from. */
+  search?: string;
+  status?: string;
+  /** For an editor that has several. */
+  step?: string;
 }
 
 /** Stands in for a new record's timestamps, and so tells it from one that has been deleted. */

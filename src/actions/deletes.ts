@@ -6,7 +6,7 @@ import map from 'lodash/map';
 import omit from 'lodash/omit';
 import uniqBy from 'lodash/uniqBy';
 
-import { careOfCavesAlone } from '@/db/careEvents';
+import { careOfCavesAlone, wheelTurnsOf } from '@/db/careEvents';
 import type { Session } from '@/db/database';
 import { countWithDependants, type IdsByEntity } from '@/db/dependants';
 import { whollyUsedLotsOf } from '@/db/ownMilk';
@@ -20,6 +20,7 @@ import { RuleError } from '@/lib/problems';
 import { nameOfRecords } from '@/lib/recordNames';
 
 import type { Outcome } from './action';
+import { isCaveTurn } from './caveTurns';
 
 interface Consequences {
   alsoTakes?: IdsByEntity;
@@ -38,6 +39,10 @@ const RULES: Partial<Record<Entity, DeleteRule>> = {
     return { alsoTakes: { milkLots }, remark };
   },
 
+  async careEvents(session, ids) {
+    const turns = (await recordsWith(session, 'careEvents', 'id', ids)).filter(isCaveTurn);
+    return { alsoTakes: { careEvents: map(await wheelTurnsOf(session, turns), 'id') } };
+  },
   async milkLots(session, ids) {
     const count = uniqBy(
       await recordsWith(session, 'makeMilks', 'milkLotId', ids),

@@ -23,14 +23,16 @@ test('completing logs the care once, and counts the next from today', async () =
 test('skipping logs nothing, and schedules the next', async () => {
   const { write, dump } = await testDatabase(sample());
   expect(await write(closeTasks, [overdue.id], 'skipped')).toMatchObject({
-    next: [{ dueOn: '2027-01-20' }],
+    summary: 'Skipped Brush · T1-1 · next on 20 Jan 2027',
   });
   expect((await dump()).careEvents).toHaveLength(30);
 });
 
 test('a cave’s task that does not repeat logs the cave’s own event and ends', async () => {
   const { write, dump } = await testDatabase(sample());
-  expect(await write(closeTasks, [sample().careTasks[2].id], 'done')).toMatchObject({ next: [] });
+  expect(await write(closeTasks, [sample().careTasks[2].id], 'done')).toMatchObject({
+    summary: 'Inspected Cellar',
+  });
   expect((await dump()).careEvents.at(-1)).toMatchObject({ caveId: IDS.cave, wheelId: null });
 });
 

@@ -3,6 +3,10 @@
 //
 // Every foreign key has an index, without which a cascade scans the table once for each row.
 // A `search` column holds the folded name; it is derived on each write and never exported.
+import { labelOrder } from '@/lib/wheelLabels';
+
+import type { Connection } from './database';
+
 const firstRelease = `
 CREATE TABLE milkLots (
   id TEXT PRIMARY KEY,
@@ -215,4 +219,36 @@ CREATE TABLE endedTasks (
 ) STRICT;
 `;
 
-export const MIGRATIONS = [firstRelease, activeWheelIndexes, appMemory];
+const labelOrderColumn = `
+ALTER TABLE wheels ADD COLUMN labelOrder TEXT NOT NULL DEFAULT '';
+CREATE INDEX wheelsInLabelOrder ON wheels (labelOrder, id, status, caveId);
+DROP INDEX wheelsByDate;
+CREATE INDEX wheelsByDate ON wheels (formedOn DESC, labelOrder, id, status, search, makeId, caveId);
+DROP INDEX activeWheelsByCave;
+CREATE INDEX activeWheelsByCave ON wheels (caveId, formedOn DESC, labelOrder, id, status)
+  WHERE status IN ('pressing', 'brining', 'aging');
+DROP INDEX activeWheelsByDate;
+CREATE INDEX activeWheelsByDate ON wheels (formedOn DESC, labelOrder, id, status, search, makeId, caveId)
+  WHERE status IN ('pressing', 'brining', 'aging');
+`;
+
+async function fillLabelOrder(connection: Connection): Promise<void> {
+  const wheels = await connection.all<{ id: string; label: string }>(
+    'SELECT id, label FROM wheels',
+    []
+  );
+  await connection.all(
+    'UPDATE wheels SET labelOrder = value ->> 1 FROM json_each(?) WHERE wheels.id = value ->> 0',
+    [JSON.stringify(wheels.map(({ id, label }) => [id, labelOrder(label)]))]
+  );
+}
+
+export type Migration = string | ((connection: Connection) => Promise<void>);
+
+export const MIGRATIONS: Migration[] = [
+  firstRelease,
+  activeWheelIndexes,
+  appMemory,
+  labelOrderColumn,
+  fillLabelOrder,
+];

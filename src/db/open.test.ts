@@ -1,10 +1,12 @@
 import { createHash } from 'node:crypto';
 
+import { ALL, sqliteConnection, testDatabase } from '@test/database';
+import { IDS, sample } from '@test/sample';
+import without from 'lodash/without';
+
 import { readCopy, replaceCopy } from '@/actions/copy';
 import { deleteRecords } from '@/actions/deletes';
 import { ENTITIES, FIELDS, REFERENCES } from '@/lib/entities';
-import { ALL, sqliteConnection, testDatabase } from '@test/database';
-import { IDS, sample } from '@test/sample';
 
 import { listCaves } from './caves';
 import { keyColumnOf } from './dependants';
@@ -26,7 +28,7 @@ test('there is a table for each entity, with a column for every field', async ()
   ]);
   for (const entity of ENTITIES) {
     const columns = await names(`PRAGMA table_info(${entity})`);
-    expect(columns.filter((name) => name !== 'search').sort()).toEqual([...FIELDS[entity]].sort());
+    expect(without(columns, 'search', 'labelOrder').sort()).toEqual([...FIELDS[entity]].sort());
   }
 });
 

@@ -1,6 +1,8 @@
 // Brings a database up to this version's schema. One that cannot be is left exactly as it was.
+import isString from 'lodash/isString';
+
 import { type Connection, Database, type Environment, inTransaction } from './database';
-import { MIGRATIONS } from './migrations';
+import { type Migration, MIGRATIONS } from './migrations';
 
 export class NewerDatabaseError extends Error {}
 
@@ -16,11 +18,11 @@ export const SETTINGS = [
  * As https://sqlite.org/lang_altertable.html sets out. With foreign keys on, rebuilding a table would
  * delete its children, and they can be turned off only outside a transaction.
  */
-async function migrate(connection: Connection, steps: string[], version: number): Promise<void> {
+async function migrate(connection: Connection, steps: Migration[], version: number): Promise<void> {
   await connection.exec('PRAGMA foreign_keys = OFF');
   try {
     await inTransaction(connection, async () => {
-      for (const step of steps) await connection.exec(step);
+      for (const step of steps) await (isString(step) ? connection.exec(step) : step(connection));
       const [broken] = await connection.all<{ table: string }>('PRAGMA foreign_key_check', []);
       if (broken) throw new Error(`foreign_key_check failed in ${broken.table}`);
       await connection.exec(`PRAGMA user_version = ${version}`);

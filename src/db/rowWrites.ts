@@ -1,15 +1,20 @@
 // The statements that change records. They check nothing, so only src/actions may call them.
 import { type Entity, type Fields, FIELDS } from '@/lib/entities';
 import { fold } from '@/lib/fold';
+import { labelOrder } from '@/lib/wheelLabels';
 
 import type { Session } from './database';
 import { IN_LIST } from './records';
 
-const SEARCHED_FIELD: Partial<Record<Entity, string>> = {
-  milkLots: 'source',
-  makes: 'recipeName',
-  caves: 'name',
-  wheels: 'label',
+const from = (field: string, derive: (text: string) => string) => (record: Fields) =>
+  derive(String(record[field]));
+
+/** Columns that are filled on every write, and never exported. */
+const DERIVED: Partial<Record<Entity, Record<string, (record: Fields) => string>>> = {
+  milkLots: { search: from('source', fold) },
+  makes: { search: from('recipeName', fold) },
+  caves: { search: from('name', fold) },
+  wheels: { search: from('label', fold), labelOrder: from('label', labelOrder) },
 };
 
 /** Inserts or updates. One JSON parameter is many times quicker than binding each value. */
@@ -20,12 +25,13 @@ export async function writeRows(
   fields = FIELDS[entity]
 ) {
   if (records.length === 0) return;
-  const searched = SEARCHED_FIELD[entity];
-  const columns = searched ? [...fields, 'search'] : fields;
-  const rows = records.map((record) => {
-    const values = fields.map((field) => record[field]);
-    return searched ? [...values, fold(String(record[searched]))] : values;
-  });
+  const derived = DERIVED[entity] ?? {};
+  const columns = [...fields, ...Object.keys(derived)];
+  const readers = [
+    ...fields.map((field) => (record: Fields) => record[field]),
+    ...Object.values(derived),
+  ];
+  const rows = records.map((record) => readers.map((read) => read(record)));
   const updates = columns
     .filter((name) => name !== 'id')
     .map((name) => `${name} = excluded.${name}`);

@@ -22,7 +22,7 @@ const TARGET_NAME = `coalesce(
 const WANTS_REMINDER = `state = 'open' AND notify = 1`;
 
 /** With no owner, everyone's. */
-const ownedBy = (owner: Owner | null) =>
+export const ownedBy = (owner: Owner | null) =>
   owner
     ? { condition: `${owner.kind}Id = ?`, params: [owner.id] }
     : { condition: 'true', params: [] };

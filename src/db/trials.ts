@@ -10,7 +10,7 @@ import { listMakes, type MakeFilter, milkUsedBy } from './makes';
 import type { RowRange } from './paging';
 import { columnsOf, IN_LIST, recordsWith } from './records';
 import { weighingOrder } from './weighings';
-import { AS_ADDED } from './wheels';
+import { BY_LABEL } from './wheels';
 
 type Of<Key extends string, Rows extends unknown[]> = Record<Key, string> & Rows[number];
 
@@ -45,7 +45,7 @@ export async function makeHistories(
     milkUsedBy(session, ids),
     session.all<Wheel & { caveName: string | null }>(
       `SELECT ${columnsOf('wheels')}, (SELECT name FROM caves WHERE id = caveId) AS caveName
-       FROM wheels WHERE makeId ${IN_LIST} ${AS_ADDED}`,
+       FROM wheels WHERE makeId ${IN_LIST} ${BY_LABEL}`,
       list
     ),
     session.all<Pick<WeightRecord, 'wheelId' | 'at' | 'massG'>>(

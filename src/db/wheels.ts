@@ -1,4 +1,8 @@
 // Wheels as lists and details read them, each with its latest weight change.
+import { Big } from 'big.js';
+import map from 'lodash/map';
+
+import { sum } from '@/lib/decimal';
 import { fold } from '@/lib/fold';
 import { ACTIVE_STATUSES, type Status, type Wheel } from '@/lib/model';
 import { changeOf, type WeightChange } from '@/lib/weightChange';
@@ -21,13 +25,22 @@ export interface WheelFilter {
   /** "active" is every wheel not yet consumed or discarded. */
   status: Status | 'active' | 'all';
   makeId?: string;
+  caveId?: string;
+  order?: WheelOrder;
 }
 
 /** A cave holds only these; a finished wheel keeps its cave as history. */
 export const IS_ACTIVE = `status IN (${ACTIVE_STATUSES.map((status) => `'${status}'`).join(', ')})`;
 
-const NEWEST_FIRST = 'ORDER BY formedOn DESC, createdAt, id';
-export const AS_ADDED = 'ORDER BY createdAt, rowid';
+const ORDERS = {
+  newest: 'ORDER BY formedOn DESC, labelOrder, id',
+  oldest: 'ORDER BY formedOn, labelOrder, id',
+  label: 'ORDER BY labelOrder, id',
+};
+export type WheelOrder = keyof typeof ORDERS;
+export const BY_LABEL = ORDERS.label;
+
+const LATEST_MASS = `(SELECT massG FROM weightRecords WHERE wheelId = wheels.id ${weighingOrder('DESC')})`;
 
 export async function selectWheels(session: Session, clauses: string, ...params: SqlValue[]) {
   const rows = await session.all<Omit<WheelRow, 'change'> & { massG: number | null }>(
@@ -35,7 +48,7 @@ export async function selectWheels(session: Session, clauses: string, ...params:
        (SELECT recipeName FROM makes WHERE id = makeId) AS recipeName,
        (SELECT date FROM makes WHERE id = makeId) AS makeDate,
        (SELECT name FROM caves WHERE id = caveId) AS caveName,
-       (SELECT massG FROM weightRecords WHERE wheelId = wheels.id ${weighingOrder('DESC')}) AS massG
+       ${LATEST_MASS} AS massG
      FROM wheels ${clauses}`,
     ...params
   );
@@ -45,7 +58,7 @@ export async function selectWheels(session: Session, clauses: string, ...params:
   });
 }
 
-function matching({ search, status, makeId }: WheelFilter): Condition {
+export function matching({ search, status, makeId, caveId }: WheelFilter): Condition {
   const conditions = [status === 'active' ? IS_ACTIVE : 'true'];
   const params: SqlValue[] = [];
   const add = (condition: string, ...values: SqlValue[]) => {
@@ -55,6 +68,7 @@ function matching({ search, status, makeId }: WheelFilter): Condition {
   const folded = fold(search);
   if (status !== 'active' && status !== 'all') add('status = ?', status);
   if (makeId) add('makeId = ?', makeId);
+  if (caveId) add('caveId = ?', caveId);
   if (folded) {
     const byRecipe = 'makeId IN (SELECT id FROM makes WHERE instr(makes.search, ?))';
     const byCave = 'caveId IN (SELECT id FROM caves WHERE instr(caves.search, ?))';
@@ -65,7 +79,11 @@ function matching({ search, status, makeId }: WheelFilter): Condition {
 
 export function listWheels(session: Session, filter: WheelFilter, range: RowRange) {
   const [where, ...params] = matching(filter);
-  return selectWheels(session, `${where} ${NEWEST_FIRST} ${limitedTo(range)}`, ...params);
+  return selectWheels(
+    session,
+    `${where} ${ORDERS[filter.order ?? 'newest']} ${limitedTo(range)}`,
+    ...params
+  );
 }
 
 export const countWheels = (session: Session) => session.count('SELECT count(*) FROM wheels');
@@ -75,12 +93,35 @@ export function countListedWheels(session: Session, filter: WheelFilter) {
   return session.count(`SELECT count(*) FROM wheels ${where}`, ...params);
 }
 
-export function listWheelsOf(session: Session, owner: Owner, range: RowRange) {
-  const clauses =
-    owner.kind === 'cave'
-      ? `WHERE caveId = ? AND ${IS_ACTIVE} ${NEWEST_FIRST}`
-      : `WHERE makeId = ? ${AS_ADDED}`;
-  return selectWheels(session, `${clauses} ${limitedTo(range)}`, owner.id);
+/** The latest mass of the active ones, in grams. SQL only tallies, since its sums are not exact. */
+export async function massOfListedWheels(session: Session, filter: WheelFilter): Promise<Big> {
+  const [where, ...params] = matching(filter);
+  const tally = await session.all<{ massG: number; wheels: number }>(
+    `SELECT coalesce(${LATEST_MASS}, originalMassG) AS massG, count(*) AS wheels
+     FROM wheels ${where} AND ${IS_ACTIVE} GROUP BY 1`,
+    ...params
+  );
+  return sum(tally.map(({ massG, wheels }) => new Big(massG).times(wheels)));
+}
+
+const OF_OWNER: Partial<Record<Owner['kind'], string>> = {
+  cave: `caveId = ? AND ${IS_ACTIVE} ${ORDERS.newest}`,
+  make: `makeId = ? ${BY_LABEL}`,
+  lot: `makeId IN (SELECT makeId FROM makeMilks WHERE milkLotId = ?) ${ORDERS.newest}`,
+};
+
+export const listWheelsOf = (session: Session, owner: Owner, range: RowRange) =>
+  selectWheels(session, `WHERE ${OF_OWNER[owner.kind]} ${limitedTo(range)}`, owner.id);
+
+export async function finishedAmong(session: Session, ids: string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
+  return map(
+    await session.all<{ id: string }>(
+      `SELECT id FROM wheels WHERE id ${IN_LIST} AND NOT ${IS_ACTIVE}`,
+      JSON.stringify(ids)
+    ),
+    'id'
+  );
 }
 
 export const findWheel = async (session: Session, id: string) =>

@@ -14,6 +14,7 @@ export type EditorName =
   | 'make'
   | 'wheel'
   | 'move'
+  | 'round'
   | 'weighing'
   | 'lot'
   | 'cave'

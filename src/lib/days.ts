@@ -56,6 +56,10 @@ export const formatDay = (day: string): string => format(parseISO(day), 'd MMM y
 
 export const formatDayOfYear = (day: string): string => format(parseISO(day), 'd MMM');
 
+/** Without its year, where that is plain enough. */
+export const formatNearDay = (day: string, today: string): string =>
+  Math.abs(daysBetween(today, day)) < 180 ? formatDayOfYear(day) : formatDay(day);
+
 export function formatInstant(instant: string): string {
   const wall = wallTime(instant);
   return `${formatDay(wall.slice(0, 10))}, ${wall.slice(11)}`;

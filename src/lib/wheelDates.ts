@@ -5,8 +5,8 @@ import { formatDay } from './days';
 import type { Wheel } from './model';
 import { RuleError } from './problems';
 
-export function requireWithinLife(day: string, { formedOn }: Wheel, today: string): void {
+export function requireWithinLife(day: string, { formedOn, label }: Wheel, today: string): void {
   if (day > today) throw new RuleError(t('wheels.inFuture'), 'at');
   if (day < formedOn)
-    throw new RuleError(t('wheels.beforeFormed', { day: formatDay(formedOn) }), 'at');
+    throw new RuleError(t('wheels.beforeFormed', { label, day: formatDay(formedOn) }), 'at');
 }

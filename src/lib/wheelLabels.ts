@@ -3,6 +3,10 @@ import { fold } from './fold';
 
 export const recipeInitial = (recipeName: string): string => [...fold(recipeName)][0] ?? '';
 
+/** Sorts as text in the order W1, W2, W10. */
+export const labelOrder = (label: string): string =>
+  fold(label).replace(/\d+/g, (digits) => digits.padStart(10, '0'));
+
 export const firstLabel = (initial: string, makeNumber: number): string =>
   `${initial.toUpperCase()}${makeNumber}-1`;
 

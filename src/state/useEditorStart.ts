@@ -1,6 +1,7 @@
 // What an editor starts from. It is read once, past the cache, so that it is never out of date and
 // never changes under the person's hands.
 import { useLocalSearchParams, useRoute } from 'expo-router';
+import pick from 'lodash/pick';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { EditorRequest } from '@/actions/blank';
@@ -16,32 +17,32 @@ export type StartLoader<Start> = (
 ) => Promise<Start | null>;
 
 export function useEditorRequest(): EditorRequest {
-  const { id, makeId, wheelId, caveId } = useLocalSearchParams<Record<string, string>>();
-  return { id, makeId, wheelId, caveId };
+  const params = useLocalSearchParams<Record<string, string>>();
+  return pick(params, 'id', 'makeId', 'wheelId', 'caveId', 'search', 'status', 'step');
 }
 
 export function useEditorStart<Start>(load: StartLoader<Start>) {
   const database = useDatabase();
   const opened = useEditorRequest();
   const [request, setRequest] = useState(opened);
-  const draftName = `${useRoute().name} ${JSON.stringify(opened)}`;
+  const draftName = `${useRoute().name} ${JSON.stringify({ ...opened, step: request.step })}`;
   const [loaded, setLoaded] = useState<{
     start: Start | null;
+    draftName: string;
     draft: Draft | null;
     error?: unknown;
   }>();
+
   const read = useEffectEvent((asked: EditorRequest) =>
-    database.read(async (session) => ({
-      start: await load(session, asked),
-      draft: await readDraft(session, draftName),
-    }))
+    database
+      .read(async (session) => ({
+        start: await load(session, asked),
+        draftName,
+        draft: await readDraft(session, draftName),
+      }))
+      .catch((error: unknown) => ({ start: null, draftName, draft: null, error }))
   );
+  useEffect(() => void read(request).then(setLoaded), [request]);
 
-  useEffect(() => {
-    read(request).then(setLoaded, (error: unknown) =>
-      setLoaded({ start: null, draft: null, error })
-    );
-  }, [request]);
-
-  return { loaded, draftName, startAgain: setRequest };
+  return { loaded, startAgain: setRequest };
 }

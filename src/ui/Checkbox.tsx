@@ -8,11 +8,11 @@ import { Text } from './Text';
 import { Touch } from './Touch';
 
 /** Round, where only one of several can be ticked. */
-export function Tick({ isTicked, isRound }: { isTicked: boolean; isRound?: boolean }) {
+export function Tick({ isTicked, isRound }: { isTicked: boolean | 'mixed'; isRound?: boolean }) {
   const styles = useStyles();
   return (
     <View style={[styles.box, isRound && styles.round, isTicked && styles.ticked]}>
-      {isTicked && <Icon name="check" tone="onFill" size={18} />}
+      {isTicked && <Icon name={isTicked === 'mixed' ? 'minus' : 'check'} tone="onFill" size={18} />}
     </View>
   );
 }

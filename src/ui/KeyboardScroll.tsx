@@ -16,7 +16,7 @@ export const DISMISS_ON_DRAG = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 type Reveal = (part: HostInstance | null) => void;
 
-const RevealContext = createContext<Reveal>(() => {});
+export const RevealContext = createContext<Reveal>(() => {});
 
 /** Gives a way to scroll a part of the nearest KeyboardScroll into sight. */
 export const useReveal = () => use(RevealContext);

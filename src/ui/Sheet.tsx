@@ -38,13 +38,18 @@ function useRise(): Animated.Value {
   return offset;
 }
 
-interface Props {
+export interface SheetProps {
   title: string;
+  status?: string;
+  /** It takes all the height that there is, as a long list needs. */
+  isTall?: boolean;
+  /** To an earlier step in the same sheet. */
+  onBack?(): void;
   onClose(): void;
   children: ReactNode;
 }
 
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, status, isTall, onBack, onClose, children }: SheetProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isWide } = useLayout();
@@ -73,6 +78,7 @@ export function Sheet({ title, onClose, children }: Props) {
             <Animated.View
               style={[
                 styles.panel,
+                isTall && styles.fill,
                 isWide
                   ? [styles.floating, { marginBottom: bottom + spacing.sm }]
                   : { paddingBottom: bottom },
@@ -80,9 +86,21 @@ export function Sheet({ title, onClose, children }: Props) {
               ]}
             >
               <View style={[styles.top, isCramped && styles.hidden]}>
-                <Text variant="heading" heading={1} style={styles.title}>
-                  {title}
-                </Text>
+                {onBack && (
+                  <Touch aria-label={t('common.back')} onPress={onBack} style={styles.back}>
+                    <Icon name="arrow-left" size={24} />
+                  </Touch>
+                )}
+                <View style={styles.fill}>
+                  {status && (
+                    <Text variant="overline" tone="muted">
+                      {status}
+                    </Text>
+                  )}
+                  <Text variant="heading" heading={1}>
+                    {title}
+                  </Text>
+                </View>
                 <Touch aria-label={t('common.close')} onPress={onClose} style={styles.close}>
                   <Icon name="x" size={24} />
                 </Touch>
@@ -97,14 +115,26 @@ export function Sheet({ title, onClose, children }: Props) {
 }
 
 /** The sheet's scrolling content, with `footer` pinned below it and above the keyboard. */
-export function SheetBody({ footer, children }: { footer?: ReactNode; children: ReactNode }) {
+export function SheetBody({
+  footer,
+  isList,
+  children,
+}: {
+  footer?: ReactNode;
+  isList?: boolean;
+  children: ReactNode;
+}) {
   const styles = useStyles();
   const isCramped = use(CrampedContext);
   return (
     <>
-      <KeyboardScroll style={styles.scroll} contentContainerStyle={styles.content}>
-        {children}
-      </KeyboardScroll>
+      {isList ? (
+        <View style={styles.list}>{children}</View>
+      ) : (
+        <KeyboardScroll style={styles.scroll} contentContainerStyle={styles.content}>
+          {children}
+        </KeyboardScroll>
+      )}
       {footer && <View style={[styles.footer, isCramped && styles.hidden]}>{footer}</View>}
     </>
   );
@@ -132,7 +162,9 @@ const useStyles = themed((colour) => ({
     borderBottomWidth: sizes.outline,
   },
   top: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xl, padding: spacing.sm },
-  title: { flex: 1 },
+  fill: { flex: 1 },
+  back: { alignItems: 'center', marginLeft: -spacing.md },
+  list: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   close: { alignItems: 'center' },
   scroll: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xs },

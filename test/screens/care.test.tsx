@@ -39,7 +39,7 @@ test('acceptance check 6: a repeating task logs its care and comes round again',
     fireEvent.press(control('Done'), { timeStamp, nativeEvent: { pageX: 300, pageY: 200 } });
     await settle();
   }
-  expect(sees('Due 8 Jan 2027 · every 2 days')).toBe(true);
+  expect(sees('Tomme · Cellar · 8 Jan')).toBe(true);
   expect((await dump()).careEvents).toMatchObject([{ type: 'turn', wheelId: IDS.wheel }]);
   expect(phone.haptics).toBe(1);
 });

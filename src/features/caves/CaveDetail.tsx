@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { findCave } from '@/db/caves';
+import { roundButton } from '@/features/wheels/roundButton';
 import { DetailPage } from '@/frames/detail/DetailPage';
 import { Loaded } from '@/frames/detail/Loaded';
 import { LogCard } from '@/frames/detail/LogCard';
@@ -16,7 +17,7 @@ import { Text } from '@/ui/Text';
 import { CareCards } from '../tasks/CareCards';
 import { wheelLog } from '../wheels/logs';
 import { ClimateCharts } from './ClimateCharts';
-import { describeTarget } from './describeClimate';
+import { describeTarget, offTarget } from './describeClimate';
 import { readingLog } from './readingLog';
 
 export function CaveDetail({ id }: { id: string }) {
@@ -46,6 +47,11 @@ export function CaveDetail({ id }: { id: string }) {
             <Text variant="figureLarge" tone="onFill">
               {cave.readAt ? describeReading(cave) : '—'}
             </Text>
+            {offTarget(cave).map((words) => (
+              <Text key={words} variant="strong" tone="onFill">
+                {words}
+              </Text>
+            ))}
             <Text tone="onFill">
               {cave.readAt && `${formatInstant(cave.readAt)}\n`}
               {describeTarget(cave)}
@@ -58,6 +64,7 @@ export function CaveDetail({ id }: { id: string }) {
                 look: 'main',
                 onPress: () => openEditor('reading', { caveId: id }),
               },
+              cave.wheelCount > 0 && roundButton({ caveId: id }),
             ]}
           />
           <ClimateCharts cave={cave} />

@@ -10,7 +10,7 @@ import { useRead } from '@/state/queries';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 
-import { describeTarget } from './describeClimate';
+import { describeTarget, offTarget } from './describeClimate';
 
 export function CavesList({ openId }: ListProps) {
   const { t } = useTranslation();
@@ -34,6 +34,7 @@ export function CavesList({ openId }: ListProps) {
                   time: formatInstant(cave.readAt),
                 })
               : t('logs.readings.none'),
+            ...offTarget(cave),
           ]}
           isOpen={cave.id === openId}
           onPress={() => openFromList('/caves', cave.id)}

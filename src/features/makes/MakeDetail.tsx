@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findMake } from '@/db/makes';
 import { withSameRecipe } from '@/db/trials';
+import { roundButton } from '@/features/wheels/roundButton';
 import { DetailPage } from '@/frames/detail/DetailPage';
 import { Loaded } from '@/frames/detail/Loaded';
 import { LogCard } from '@/frames/detail/LogCard';
@@ -11,6 +12,7 @@ import { useRunOnce } from '@/frames/useRunOnce';
 import { formatDay } from '@/lib/days';
 import { useRead } from '@/state/queries';
 import { useDatabase } from '@/state/WorkspaceProvider';
+import { ButtonRow } from '@/ui/Button';
 
 import { NotesCards } from '../notes/NotesCards';
 import { wheelLog } from '../wheels/logs';
@@ -40,8 +42,9 @@ export function MakeDetail({ id }: { id: string }) {
             owner={record}
             shown={12}
             add={{ label: t('wheels.add'), look: 'main', editor: 'wheel' }}
-            otherButton={{ label: t('makes.compare'), onPress: compare }}
+            otherButton={make.wheelCount > 0 && roundButton({ makeId: id })}
           />
+          <ButtonRow buttons={[{ label: t('makes.compare'), onPress: compare }]} />
           <MilkCard make={make} onOpen={(lotId) => openInStack({ kind: 'lot', id: lotId })} />
           <ProcessCard make={make} />
         </DetailPage>

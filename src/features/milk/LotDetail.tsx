@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { findLot } from '@/db/milkLots';
+import { wheelLog } from '@/features/wheels/logs';
 import { DetailPage } from '@/frames/detail/DetailPage';
 import { Loaded } from '@/frames/detail/Loaded';
 import { LogCard } from '@/frames/detail/LogCard';
@@ -24,7 +25,12 @@ export function LotDetail({ id }: { id: string }) {
           record={record}
           title={lotName(lot)}
           status={formatDay(lot.date)}
-          aside={<LogCard log={makeLog} owner={record} />}
+          aside={
+            <>
+              <LogCard log={makeLog} owner={record} />
+              <LogCard log={wheelLog} owner={record} />
+            </>
+          }
         >
           <FigureCard
             title={t('milk.leftTitle')}

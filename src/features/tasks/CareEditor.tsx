@@ -1,23 +1,21 @@
-// Care that was given without a task, or a correction to any that was logged.
+// Care that was given, or a correction to any that was logged.
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, DateField, TextField } from '@/frames/editor/fields';
-import { RecordEditor } from '@/frames/editor/RecordEditor';
-import { CARE_TYPES } from '@/lib/model';
+import { recordToEdit } from '@/actions/editable';
+import { EditorSheet } from '@/frames/editor/EditorSheet';
+import { useEditorRequest } from '@/state/useEditorStart';
 
-export function CareTypeField() {
-  const { t } = useTranslation();
-  return (
-    <ChoiceField name="type" options={CARE_TYPES} labelOf={(type) => t(`careTypes.${type}`)} />
-  );
-}
+import { CareForm } from './CareForm';
 
 export function CareEditor() {
+  const { t } = useTranslation();
+  const { id } = useEditorRequest();
   return (
-    <RecordEditor entity="careEvents">
-      <CareTypeField />
-      <DateField name="at" />
-      <TextField name="note" multiline />
-    </RecordEditor>
+    <EditorSheet
+      title={t(id ? 'editor.edit' : 'editor.new', { kind: t('singular.careEvents') })}
+      load={(session, request) => recordToEdit(session, 'careEvents', request)}
+    >
+      {(start) => <CareForm start={start} />}
+    </EditorSheet>
   );
 }

@@ -1,16 +1,19 @@
+import { router } from 'expo-router';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, DateField, NumberField, useFormField } from '@/frames/editor/fields';
+import { ENTITY_OF } from '@/db/records';
+import { ChoiceField } from '@/frames/editor/fields';
 import { LookupField } from '@/frames/editor/LookupField';
 import { caveLookup, wheelLookup } from '@/frames/editor/lookups';
 import { RecordEditor } from '@/frames/editor/RecordEditor';
+import { screenOf } from '@/frames/editor/recordScreens';
 import { type CareTask, TARGET_TYPES } from '@/lib/model';
-import { useReminderPermission } from '@/state/reminders';
-import { Checkbox } from '@/ui/Checkbox';
-import { FieldRow } from '@/ui/form/Labelled';
+import { useEditorRequest } from '@/state/useEditorStart';
+import { Chip, ChipRow } from '@/ui/Chip';
 
-import { CareTypeField } from './CareEditor';
+import { CareTypeField } from './CareForm';
+import { ScheduleFields, useAskForReminder } from './ScheduleFields';
 
 function TargetFields() {
   const { t } = useTranslation();
@@ -37,26 +40,26 @@ function TargetFields() {
   );
 }
 
-function NotifyField() {
-  const { value, label, setValue } = useFormField<boolean>({ name: 'notify' });
-  return <Checkbox label={label} isTicked={value} onChange={setValue} />;
+function TargetLink() {
+  const { t } = useTranslation();
+  const { targetType, targetId: id } = useFormikContext<CareTask>().initialValues;
+  const open = () =>
+    router.dismissTo(screenOf(ENTITY_OF[targetType], { id }), { withAnchor: true });
+  return (
+    <ChipRow>
+      <Chip role="link" label={t(`tasks.goTo.${targetType}`)} icon="arrow-right" onPress={open} />
+    </ChipRow>
+  );
 }
 
 export function TaskEditor() {
-  const { t } = useTranslation();
-  const { permission, ask } = useReminderPermission();
+  const { id } = useEditorRequest();
   return (
-    <RecordEditor
-      entity="careTasks"
-      afterSave={(task) => task.notify && permission === 'askable' && void ask()}
-    >
+    <RecordEditor entity="careTasks" afterSave={useAskForReminder()}>
       <CareTypeField />
       <TargetFields />
-      <FieldRow>
-        <DateField name="dueOn" />
-        <NumberField name="repeatDays" hint={t('tasks.repeatHint')} />
-      </FieldRow>
-      <NotifyField />
+      {id && <TargetLink />}
+      <ScheduleFields />
     </RecordEditor>
   );
 }

@@ -11,9 +11,8 @@ import { usePagedRows } from '@/state/queries';
 import { useEditorRequest } from '@/state/useEditorStart';
 import { Notice } from '@/ui/Notice';
 
-function CaveChoice() {
+export function CaveChoice({ wheelId }: { wheelId?: string }) {
   const { t } = useTranslation();
-  const { id } = useEditorRequest();
   const { setFieldValue } = useFormikContext();
   const caves = usePagedRows(listCaves, { search: '' }, 1).rows;
   const isAdding = useRef(false);
@@ -22,7 +21,7 @@ function CaveChoice() {
   }, [caves, setFieldValue]);
   const addCave = () => {
     isAdding.current = true;
-    openEditor('cave', { wheelId: id });
+    openEditor('cave', { wheelId });
   };
 
   if (!caves) return null;
@@ -37,7 +36,7 @@ export function MoveEditor() {
   const { t } = useTranslation();
   return (
     <RecordEditor entity="wheels" title={t('wheels.move')}>
-      <CaveChoice />
+      <CaveChoice wheelId={useEditorRequest().id} />
     </RecordEditor>
   );
 }

@@ -20,6 +20,7 @@ import { FigureCard } from '@/ui/FigureCard';
 import { NotesCards } from '../notes/NotesCards';
 import { CareCards } from '../tasks/CareCards';
 import { weighingLog } from './logs';
+import { WeightCurve } from './WeightCurve';
 import { wheelAge } from './wheelAge';
 
 function ChangeCard({ wheel: { change, originalMassG } }: { wheel: WheelRow }) {
@@ -98,6 +99,7 @@ export function WheelDetail({ id }: { id: string }) {
             owner={record}
             add={{ label: t('wheels.addWeighing'), look: 'main', editor: 'weighing' }}
           />
+          <WeightCurve wheel={wheel} />
           <AboutCard wheel={wheel} />
         </DetailPage>
       )}

@@ -3,38 +3,51 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Session } from '@/db/database';
 import { countMakes } from '@/db/makes';
 import {
   countListedWheels,
   countWheels,
   listWheels,
+  massOfListedWheels,
   type WheelFilter,
   type WheelRow,
 } from '@/db/wheels';
 import type { ListProps } from '@/frames/list/ListScreen';
 import { NoMatches, PagedList } from '@/frames/list/PagedList';
 import { openEditor, openFromList } from '@/frames/navigation';
-import { dotted, gramsChange, percentChange } from '@/lib/figures';
-import { STATUSES } from '@/lib/model';
+import { t } from '@/i18n';
+import { dotted, gramsChange, kilograms, percentChange } from '@/lib/figures';
 import { useRemembered } from '@/state/memory';
 import { useRead } from '@/state/queries';
 import { useToday } from '@/state/today';
-import { ChipStrip, Choices } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
-import { SearchBox } from '@/ui/form/SearchBox';
 import { ListRow } from '@/ui/ListRow';
 
 import { wheelAge } from './wheelAge';
+import { type Narrowing, WheelFilters } from './WheelFilters';
 
-const FILTERS = ['active', 'all', ...STATUSES] as const;
+/** "24 wheels · 31.20 kg" */
+async function describeListed(session: Session, filter: WheelFilter): Promise<string> {
+  const [count, massG] = await Promise.all([
+    countListedWheels(session, filter),
+    massOfListedWheels(session, filter),
+  ]);
+  const mass = kilograms(massG.div(1000));
+  return dotted(
+    t('counted.wheels', { count }),
+    massG.gt(0) && (filter.status === 'all' ? t('wheels.activeMass', { mass }) : mass)
+  );
+}
 
 export function WheelsList({ openId }: ListProps) {
   const { t } = useTranslation();
   const today = useToday();
   const [search, setSearch] = useRemembered('wheels search', '');
-  const [status, setStatus] = useRemembered<WheelFilter['status']>('wheels status', 'active');
+  const [narrowing, setNarrowing] = useRemembered<Narrowing>('wheels filter', { status: 'active' });
+  const filter = { search, ...narrowing };
   const { data: count } = useRead(countWheels, null);
-  const { data: listed } = useRead(countListedWheels, { search, status }, { keepPrevious: true });
+  const { data: listed } = useRead(describeListed, filter, { keepPrevious: true });
   const { data: makes } = useRead(countMakes, null);
 
   const renderRow = useCallback(
@@ -54,18 +67,12 @@ export function WheelsList({ openId }: ListProps) {
     [openId, t, today]
   );
   const controls = (
-    <>
-      <SearchBox initial={search} onSearch={setSearch} />
-      <ChipStrip>
-        <Choices
-          label={t('fields.status')}
-          options={FILTERS}
-          labelOf={(filter) => t(`statuses.${filter}`)}
-          value={status}
-          onChange={setStatus}
-        />
-      </ChipStrip>
-    </>
+    <WheelFilters
+      search={search}
+      onSearch={setSearch}
+      narrowing={narrowing}
+      onChange={setNarrowing}
+    />
   );
   const noWheels = (
     <EmptyState
@@ -82,10 +89,10 @@ export function WheelsList({ openId }: ListProps) {
     <PagedList
       name="wheels"
       query={listWheels}
-      args={{ search, status }}
+      args={filter}
       header={{
         title: t('tabs.wheels'),
-        status: count && listed !== undefined ? t('counted.wheels', { count: listed }) : undefined,
+        status: count ? listed : undefined,
       }}
       controls={count !== 0 && controls}
       empty={count === 0 ? noWheels : count ? <NoMatches /> : null}

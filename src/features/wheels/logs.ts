@@ -1,4 +1,4 @@
-// The wheels of a make or a cave, and a wheel's weighings.
+// The wheels of a make, a cave or a lot, and a wheel's weighings.
 import { listWeighings } from '@/db/weighings';
 import { listWheelsOf } from '@/db/wheels';
 import { entriesOf, type Log } from '@/frames/detail/log';
@@ -9,12 +9,12 @@ import { changeOf } from '@/lib/weightChange';
 
 export const wheelLog = {
   name: 'wheels',
-  owners: ['make', 'cave'],
+  owners: ['make', 'cave', 'lot'],
   opens: { kind: 'wheel' },
   ...entriesOf(listWheelsOf, (wheel, owner) => ({
     label: dotted(wheel.label, grams(wheel.originalMassG)),
     detail: dotted(
-      owner.kind === 'cave' && wheel.recipeName,
+      owner.kind !== 'make' && wheel.recipeName,
       wheel.status !== 'aging' && t(`statuses.${wheel.status}`)
     ),
     figure: changeFigure(wheel.change),

@@ -1,6 +1,6 @@
 // The first few entries of a log, on its owner's screen. "Show all" opens the rest.
 import isEqual from 'lodash/isEqual';
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePagedRows } from '@/state/queries';
@@ -43,20 +43,21 @@ interface Props extends OwnedLog {
   shown?: number;
   /** The button that adds an entry. Its editor is told the owner. */
   add?: Pick<ButtonProps, 'label' | 'look'> & { editor: EditorName };
-  otherButton?: ButtonProps;
-  children?: ReactNode;
+  otherButton?: ButtonProps | false;
 }
 
-export function LogCard({ log, owner, shown = 5, add, otherButton, children }: Props) {
+export function LogCard({ log, owner, shown = 5, add, otherButton }: Props) {
   const { t } = useTranslation();
   return (
     <Card title={t(`logs.${log.name}.title`)}>
-      {children}
       <Entries log={log} owner={owner} shown={shown} />
-      {add && (
+      {(add ?? otherButton) && (
         <ButtonRow
           buttons={[
-            { ...add, onPress: () => openEditor(add.editor, { [`${owner.kind}Id`]: owner.id }) },
+            add && {
+              ...add,
+              onPress: () => openEditor(add.editor, { [`${owner.kind}Id`]: owner.id }),
+            },
             otherButton,
           ]}
         />

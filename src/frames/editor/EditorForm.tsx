@@ -1,5 +1,6 @@
 // The one form scaffold. It checks, saves once, and on any failure stays open with everything
 // still typed.
+import type { Href } from 'expo-router';
 import { type FormikErrors, FormikProvider, useFormik } from 'formik';
 import noop from 'lodash/noop';
 import { type ReactNode, useRef, useState } from 'react';
@@ -36,6 +37,10 @@ interface Props<Values, Data> {
   /** Says what the last "Save and add another" saved. */
   savedNote?: ReactNode;
   deletion?: Deletion;
+  /** Where Save leads if no screen lies beneath, when that is not the record's own. */
+  home?: Href;
+  /** The fields are a long list, which does its own scrolling. */
+  isList?: boolean;
   children: ReactNode;
 }
 
@@ -101,7 +106,7 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
     else if (instead) instead(saved.data, saved.done);
     else
       leave({
-        home: screenOf(entity, form.values),
+        home: props.home ?? screenOf(entity, form.values),
         next: afterSave && (() => afterSave(saved.data)),
       });
   }
@@ -131,7 +136,7 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
   return (
     <FormikProvider value={form}>
       <EditorContext value={{ entity, order, submit: () => void submit() }}>
-        <SheetBody footer={footer}>
+        <SheetBody footer={footer} isList={props.isList}>
           {savedNote}
           {draft.resumedFrom && !savedNote && (
             <Notice

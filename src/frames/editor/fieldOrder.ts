@@ -66,6 +66,10 @@ export function useChosenFieldPlace(name: string) {
   return ref;
 }
 
+/** After the last field. A phone's Done only closes the keyboard, since more may lie beneath it. */
+export const finishWith = (submit: () => void) =>
+  Platform.OS === 'web' ? submit : Keyboard.dismiss;
+
 /** Gives the props that link a TextBox to the fields around it. */
 export function useTypedFieldPlace(name: string) {
   const ref = useRef<TextInput>(null);
@@ -75,8 +79,6 @@ export function useTypedFieldPlace(name: string) {
     if (ref.current) setEnterKeyHint(editor.order.typedAfter(name) ? 'next' : 'done');
   }, [editor, name]);
 
-  // A phone's Done only closes the keyboard: a date or a choice may still lie beneath it.
-  const finish = Platform.OS === 'web' ? editor.submit : Keyboard.dismiss;
-  const onEnter = () => (editor.order.typedAfter(name)?.show ?? finish)();
+  const onEnter = () => (editor.order.typedAfter(name)?.show ?? finishWith(editor.submit))();
   return { ref, enterKeyHint, onEnter };
 }

@@ -35,7 +35,7 @@ export function useLeaveGuard(hasChanges: boolean, onDiscard: () => void): (how:
     const question = t('editor.discard', { returnObjects: true });
     if (!(await confirm({ ...question, isDestructive: true }))) return;
     onDiscard();
-    leave({});
+    navigation.dispatch(action);
   });
 
   useEffect(() => (hasChanges ? holdPage(goBack) : undefined), [hasChanges]);

@@ -1,5 +1,5 @@
 // A screen that is one long list. Only the rows in view are mounted.
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import isEqual from 'lodash/isEqual';
 import { memo, type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { View } from 'react-native';
@@ -9,12 +9,11 @@ import { sizes, spacing } from '@/theme';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { FloatingButton, useFloatingClearance } from '@/ui/FloatingButton';
 import { Header, type HeaderProps } from '@/ui/Header';
-import { DISMISS_ON_DRAG } from '@/ui/KeyboardScroll';
 import { themed } from '@/ui/styles';
 import { useLayout } from '@/ui/useLayout';
 
+import { LongList } from './LongList';
 import { MountedWhileSized } from './MountedWhileSized';
-import { RowFrame } from './RowFrame';
 
 export interface ListProps {
   /** The record whose detail is showing beside the list. */
@@ -35,21 +34,22 @@ export interface ListScreenProps<Row> {
   /** For an action that follows a choice of rows, and so must stay in reach however far they go. */
   alwaysFloats?: boolean;
   onEndReached?(): void;
-  renderRow(row: Row, previous: Row | undefined): ReactElement;
+  /** The rows are pieces of cards, with no space between them. */
+  isJoined?: boolean;
+  renderRow(row: Row): ReactElement;
 }
 
-// FlashList would otherwise hold the scroll position steady, and so hide a new first row.
-const UNANCHORED = { disabled: true };
+type SlotProps<Row> = Pick<ListScreenProps<Row>, 'renderRow' | 'isJoined'> & { row: Row };
 
-/** How far past the screen rows are kept ready. A browser's default is twice a phone's. */
-const DRAW_DISTANCE = 250;
-
-type SlotProps<Row> = Pick<ListScreenProps<Row>, 'renderRow'> & { row: Row; previous?: Row };
-
-function RowSlot<Row>({ row, previous, renderRow }: SlotProps<Row>) {
+function RowSlot<Row>({ row, isJoined, renderRow }: SlotProps<Row>) {
   return (
-    <View style={[useStyles().row, { paddingHorizontal: useLayout().listMargin }]}>
-      {renderRow(row, previous)}
+    <View
+      style={{
+        paddingHorizontal: useLayout().listMargin,
+        paddingBottom: isJoined ? 0 : spacing.md,
+      }}
+    >
+      {renderRow(row)}
     </View>
   );
 }
@@ -58,7 +58,7 @@ function RowSlot<Row>({ row, previous, renderRow }: SlotProps<Row>) {
 const Slot = memo(RowSlot, isEqual) as typeof RowSlot;
 
 export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Row>) {
-  const { name, rows, header, controls, empty, action, onEndReached, renderRow } = props;
+  const { name, rows, header, controls, empty, action, isJoined, onEndReached, renderRow } = props;
   const styles = useStyles();
   const place = useMemorySlot(`${name} offset`, 0);
   const list = useRef<FlashListRef<Row>>(null);
@@ -67,10 +67,10 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
   const clearance = useFloatingClearance();
 
   const renderItem = useCallback(
-    ({ item, index }: ListRenderItemInfo<Row>) => (
-      <Slot row={item} previous={rows?.[index - 1]} renderRow={renderRow} />
+    ({ item }: ListRenderItemInfo<Row>) => (
+      <Slot row={item} isJoined={isJoined} renderRow={renderRow} />
     ),
-    [renderRow, rows]
+    [isJoined, renderRow]
   );
   const returnToPlace = () => {
     const offset = place.recall();
@@ -81,13 +81,10 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
     <View style={styles.page}>
       <View style={styles.column}>
         <MountedWhileSized>
-          <FlashList
+          <LongList
             ref={list}
-            tabIndex={0}
             data={rows}
-            keyExtractor={(row) => row.id}
             renderItem={renderItem}
-            CellRendererComponent={RowFrame}
             ListHeaderComponent={
               <View style={[styles.top, { paddingHorizontal: listMargin }]}>
                 <Header
@@ -99,14 +96,11 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
               </View>
             }
             contentContainerStyle={{ paddingBottom: floats ? clearance : spacing.sm }}
-            maintainVisibleContentPosition={UNANCHORED}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode={DISMISS_ON_DRAG}
+
             onEndReached={onEndReached}
             onEndReachedThreshold={1}
             onLoad={returnToPlace}
             onScroll={({ nativeEvent }) => place.remember(nativeEvent.contentOffset.y)}
-            drawDistance={DRAW_DISTANCE}
           />
         </MountedWhileSized>
         {action && floats && <FloatingButton {...action} />}
@@ -119,5 +113,4 @@ const useStyles = themed((colour) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: colour.page },
   column: { flex: 1, width: '100%', maxWidth: sizes.column },
   top: { gap: spacing.md, paddingBottom: spacing.md },
-  row: { paddingBottom: spacing.md },
 }));

@@ -65,6 +65,11 @@ export const cheese = {
     add: 'Add wheel',
     addWeighing: 'Add weighing',
     move: 'Move to cave',
+    orders: { newest: 'Newest', oldest: 'Oldest', label: 'By label' },
+    sorted: '{{order}}: sort by age or label',
+    anyCave: 'Any cave',
+    activeMass: '{{mass}} active',
+    curve: 'Weight by age in days',
     noCave: 'No cave',
     empty: {
       title: 'No wheels yet',
@@ -80,7 +85,7 @@ export const cheese = {
     whenFormed: '{{original}} when formed',
     savedOne: 'Saved {{label}}, {{mass}}.',
     inFuture: 'This date is in the future. Choose today or earlier.',
-    beforeFormed: 'The wheel was formed on {{day}}. Choose that day or later.',
+    beforeFormed: '{{label}} was formed on {{day}}. Choose that day or later.',
     afterRecords:
       '{{label}} was weighed or tasted on {{day}}, so it cannot be formed after that day.',
     noCaves: 'There is no cave to move it to yet.',

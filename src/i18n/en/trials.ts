@@ -86,7 +86,8 @@ export const trials = {
   partUnknown: 'part of the milk is unknown',
   last: 'last {{day}}',
   noCare: 'No care is recorded on these wheels.',
-  careNote: 'Care counts are events recorded on a make’s wheels. Cave-wide care is not in them.',
+  careNote:
+    'Care counts are events recorded on a make’s wheels. Of a cave’s own care, only turns reach its wheels.',
   noScore: 'no score',
   readingsOf: 'Readings of {{cave}}',
   fromTo: '{{from}} to {{to}}',

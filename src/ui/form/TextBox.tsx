@@ -22,6 +22,7 @@ export function TextBox({
   leading,
   trailing,
   onEnter = Keyboard.dismiss,
+  onFocus,
   ...input
 }: TextBoxProps) {
   const barId = useId();
@@ -39,7 +40,10 @@ export function TextBox({
         autoComplete="off"
         disableFullscreenUI
         placeholderTextColor={useColours().muted}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, input.multiline && styles.tall]}
         enterKeyHint="done"

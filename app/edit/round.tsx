@@ -1,0 +1,1 @@
+export { RoundSheet as default } from '@/features/rounds/RoundSheet';
