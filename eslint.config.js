@@ -60,6 +60,11 @@ const sql = {
   selector: 'MemberExpression[object.name="session"][property.name=/^(all|first|count|run)$/]',
   message: 'SQL belongs in src/db.',
 };
+const strayText = {
+  selector:
+    'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal, JSXFragment > JSXExpressionContainer > Literal',
+  message: 'On a phone, even a space must be inside a Text.',
+};
 const transaction = {
   selector: [
     'CallExpression[callee.property.name="write"][arguments.0.type="ArrayExpression"]',
@@ -110,6 +115,6 @@ module.exports = defineConfig([
   },
   {
     files: [...screens, 'src/state'].map((layer) => `${layer}/**`),
-    rules: { 'no-restricted-syntax': ['error', signDisplay, sql, transaction] },
+    rules: { 'no-restricted-syntax': ['error', signDisplay, sql, transaction, strayText] },
   },
 ]);

@@ -1,16 +1,17 @@
+import { AGREED, exportFiles, importFiles, testDatabase } from '@test/database';
+import { anyEdits, applyEdits, editLot, editWheel } from '@test/edits';
+import { IDS, sample, sampleText } from '@test/sample';
+import { backupText, synthetic } from '@test/synthetic';
 import * as fc from 'fast-check';
 import pickBy from 'lodash/pickBy';
 
 import { describeCopy, eachCopyFile } from '@/db/copy';
 import { countsOf } from '@/lib/entities';
-import { explainFailure } from '@/lib/problems';
-import { AGREED, exportFiles, importFiles, testDatabase } from '@test/database';
-import { anyEdits, applyEdits, editLot, editWheel } from '@test/edits';
-import { IDS, sample, sampleText } from '@test/sample';
-import { backupText, synthetic } from '@test/synthetic';
+import { DamageError, explainFailure } from '@/lib/problems';
 
 import { deleteCopy, readCopy } from './copy';
 import { deleteRecords } from './deletes';
+import { describeLastExport, recordExport } from './lastExport';
 import { previewRestore, restore, StalePreviewError } from './restore';
 
 const other = () => synthetic({ makes: 3, wheels: 4, weighings: 4, tasks: 1 });
@@ -216,6 +217,19 @@ describe('a restore that fails', () => {
     );
     expect([await dump(), await copy()]).toEqual([current, sample()]);
   });
+});
+
+test('a workspace whose copy could not be read back is not replaced', async () => {
+  const { connection, preview } = await workspaceWith(sample());
+  await connection.exec(`UPDATE milkLots SET animal = 'xxx'`);
+  await expect(preview(other())).rejects.toBeInstanceOf(DamageError);
+});
+
+test('a restore is a change since the last export', async () => {
+  const { database, restoreFrom, read } = await workspaceWith(sample());
+  await recordExport(database, '2027-01-06T08:00:00.000Z', 0);
+  await restoreFrom(other());
+  expect(await read(describeLastExport)).toContain('Records have changed since');
 });
 
 test('nothing lands in the middle of a restore', async () => {

@@ -4,14 +4,15 @@ import isEqual from 'lodash/isEqual';
 
 import { Database, type Revisions, type Session } from '@/db/database';
 import { forgetEndedTasks } from '@/db/endedTasks';
+import { noteUnexported } from '@/db/exportState';
 import { readWorkspace, replaceWorkspace } from '@/db/workspace';
 import { t } from '@/i18n';
 import { type Difference, differenceBetween } from '@/lib/backup/difference';
 import { Refusal } from '@/lib/backup/format';
-import type { Backup } from '@/lib/backup/verify';
+import { type Backup, fitsModel } from '@/lib/backup/verify';
 import type { Workspace } from '@/lib/entities';
 import { type OnProgress, progressBetween } from '@/lib/pace';
-import { RuleError } from '@/lib/problems';
+import { DamageError, RuleError } from '@/lib/problems';
 
 import { readCopy, replaceCopy } from './copy';
 import { type CopyLoss, lossWithCopy } from './copyBrowsing';
@@ -37,6 +38,7 @@ export async function previewRestore(
   const isCopy = source === 'copy';
   const readingCopy = progressBetween(onProgress, 0.6, 1);
   const current = await readWorkspace(session, progressBetween(onProgress, 0, 0.6));
+  if (!(await fitsModel(current))) throw new DamageError();
   const backup = isCopy ? await readCopy(session, readingCopy) : source;
   if (!backup) throw new Refusal(t('backup.copy.none'));
 
@@ -63,6 +65,7 @@ export const restore = (
     if (!isEqual(session.revisions, preview.revisions)) throw new StalePreviewError();
     if (preview.lostWithCopy && !discardCopy) throw new RuleError(t('backup.drop.required'));
 
+    await noteUnexported(session);
     await forgetAllDrafts(session);
     await forgetEndedTasks(session);
     await replaceCopy(session, preview.current, appVersion, progressBetween(onProgress, 0, 0.2));

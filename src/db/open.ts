@@ -1,10 +1,15 @@
 // Brings a database up to this version's schema. One that cannot be is left exactly as it was.
+import inRange from 'lodash/inRange';
 import isString from 'lodash/isString';
+
+import { DamageError } from '@/lib/problems';
 
 import { type Connection, Database, type Environment, inTransaction } from './database';
 import { type Migration, MIGRATIONS } from './migrations';
 
 export class NewerDatabaseError extends Error {}
+
+const BEYOND_ANY_VERSION = 100_000;
 
 /** The benchmark's yardstick runs under these too. */
 export const SETTINGS = [
@@ -40,6 +45,7 @@ export async function openDatabase(
   await connection.exec(SETTINGS.join(';'));
   const [header] = await connection.all<{ user_version: number }>('PRAGMA user_version', []);
   const version = header?.user_version ?? 0;
+  if (!inRange(version, BEYOND_ANY_VERSION)) throw new DamageError();
   if (version > migrations.length) throw new NewerDatabaseError();
 
   if (version < migrations.length) {

@@ -6,8 +6,7 @@ import noop from 'lodash/noop';
 
 import { DATABASE_NAME, type DeviceStorage } from './storage.types';
 
-const inDatabaseFolder = (name: string) =>
-  new File(`file://${encodeURI(defaultDatabaseDirectory)}`, name);
+const inDatabaseFolder = (name: string) => new File(`file://${defaultDatabaseDirectory}`, name);
 const shelf = () => new Directory(Paths.document, 'damaged');
 
 export const storage: DeviceStorage = {

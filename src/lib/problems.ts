@@ -60,8 +60,11 @@ export function requireValid<Value>(schema: z.ZodType<Value>, input: unknown): V
   throw new RuleError(problem ?? t('problems.invalid'), field);
 }
 
-/** SQLite's words for a file that it cannot make sense of. */
+/** The database holds something that the app can never have written. */
+export class DamageError extends Error {}
+
 export const isDamage = (error: unknown): boolean =>
+  error instanceof DamageError ||
   /disk image is malformed|file is not a database|malformed database schema|unsupported file format/.test(
     String(error)
   );

@@ -2,7 +2,7 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { type ComponentProps, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -34,7 +34,7 @@ const seeThrough = {
 
 const sheetOptions = { presentation: 'transparentModal', animation: 'none' } as const;
 
-function Screens() {
+function Screens({ onStartAgain }: ComponentProps<typeof DamageDialog>) {
   useCatchUp();
   useRecordsNoted();
   return (
@@ -46,6 +46,7 @@ function Screens() {
             ...(route.name.startsWith('edit/') && sheetOptions),
           })}
         />
+        <DamageDialog onStartAgain={onStartAgain} />
       </DialogHost>
       <RestoreInProgress />
       <AppToasts />
@@ -72,8 +73,7 @@ function Launch() {
             <MemoryProvider>
               <RestoreProvider>
                 <ReminderKeeper>
-                  <Screens />
-                  <DamageDialog onStartAgain={launch.startAgain} />
+                  <Screens onStartAgain={launch.startAgain} />
                 </ReminderKeeper>
               </RestoreProvider>
             </MemoryProvider>

@@ -10,8 +10,7 @@ import { Text } from '@/ui/Text';
 
 import { CopyCard } from './CopyCard';
 import { DamagedFiles } from './DamagedFiles';
-import { ExportControls } from './ExportControls';
-import { exportWorkspace } from './exports';
+import { ExportWorkspace } from './ExportButtons';
 import { useStartRestore } from './useStartRestore';
 
 export function BackupScreen() {
@@ -23,12 +22,7 @@ export function BackupScreen() {
       <Card title={t('backup.exportTitle')}>
         <Text>{t('backup.exportWhy')}</Text>
         <Text variant="strong">{lastExport ?? ' '}</Text>
-        <ExportControls
-          exporter={exportWorkspace}
-          label={t('backup.export')}
-          look="main"
-          folderLabel={t('backup.toFolder')}
-        />
+        <ExportWorkspace />
       </Card>
       <Card title={t('backup.importTitle')}>
         <Text>{t('backup.importWhy')}</Text>

@@ -22,7 +22,7 @@ import { toast } from '@/ui/Toasts';
 
 import { browseButton } from './browseButton';
 import { describeCopyLoss } from './describeLoss';
-import { ExportCopy } from './ExportCopy';
+import { ExportCopy } from './ExportButtons';
 import { useStartRestore } from './useStartRestore';
 
 export function CopyCard() {
@@ -82,7 +82,7 @@ export function CopyCard() {
           />
           {isComparing && <ProgressBar label={t('backup.progress.comparing')} />}
         </>
-      )}{' '}
+      )}
     </Card>
   );
 }

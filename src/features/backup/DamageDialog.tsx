@@ -12,6 +12,7 @@ import { DialogFrame } from '@/ui/Dialogs';
 import { Text } from '@/ui/Text';
 
 import { DamageChoices } from './DamageChoices';
+import { ExportWorkspace } from './ExportButtons';
 
 export function DamageDialog({ onStartAgain }: { onStartAgain(): Promise<void> }) {
   const { t } = useTranslation();
@@ -32,6 +33,8 @@ export function DamageDialog({ onStartAgain }: { onStartAgain(): Promise<void> }
       <Text variant="heading" heading={2}>
         {t('damage.title')}
       </Text>
+      <Text>{t('damage.exportFirst')}</Text>
+      <ExportWorkspace />
       <DamageChoices onRetry={retry} onStartAgain={onStartAgain} />
       <Button label={t('damage.notNow')} onPress={close} />
     </DialogFrame>

@@ -44,6 +44,11 @@ export function Findings({ family }: { family: Family }) {
         {family.findings.map((line, index) => (
           <Text key={index}>{line}</Text>
         ))}
+        {family.missing.length > 0 && !canBringBack(family) && (
+          <Text variant="small" tone="muted">
+            {t('backup.bring.notAlone')}
+          </Text>
+        )}
       </View>
       {canBringBack(family) && (
         <Button

@@ -15,7 +15,7 @@ import { Text } from '@/ui/Text';
 import { browseButton } from './browseButton';
 import { describeCopyLoss } from './describeLoss';
 import { DifferenceTable } from './DifferenceTable';
-import { ExportCopy } from './ExportCopy';
+import { ExportCopy } from './ExportButtons';
 import { LossCard } from './LossCard';
 import { TypedConfirmation } from './TypedConfirmation';
 

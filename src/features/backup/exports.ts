@@ -10,9 +10,10 @@ import { storage } from '@/device/storage';
 import { appVersion, now } from '@/device/system';
 import { t } from '@/i18n';
 import { APP } from '@/lib/backup/format';
+import { fitsModel } from '@/lib/backup/verify';
 import { backupFileName, fileTime, writeBackup } from '@/lib/backup/write';
 import { type OnProgress, pacer, progressBetween } from '@/lib/pace';
-import { RuleError } from '@/lib/problems';
+import { DamageError, RuleError } from '@/lib/problems';
 
 export interface Export {
   parts: OutgoingFile[];
@@ -40,7 +41,11 @@ export const exportWorkspace: Exporter = async (database, onProgress) => {
     written.push(files.write(name, 'json', pieces.join('')));
     await advance(1);
   }
-  return { parts: written, revision, onSent: () => recordExport(database, exportedAt, revision) };
+  // Damaged records still go out, since the file can be mended by hand, but are no good backup.
+  const onSent = (await fitsModel(workspace))
+    ? () => recordExport(database, exportedAt, revision)
+    : () => database.read(() => Promise.reject(new DamageError()));
+  return { parts: written, revision, onSent };
 };
 
 export const exportCopy: Exporter = (database, onProgress) =>

@@ -84,8 +84,8 @@ export function ComparisonView({ comparison, choice, notices, onChoose }: Props)
           <MakesKey {...comparison} />
         </View>
         <View style={half}>
-          <WhatDiffers rows={differingInputs(table)} />{' '}
-        </View>{' '}
+          <WhatDiffers rows={differingInputs(table)} />
+        </View>
       </View>
       <Choices
         label={t('trials.view')}

@@ -20,6 +20,7 @@ export const backup = {
     message: 'This adds {{records}}. Nothing that is in the workspace now changes.',
     done: 'Brought back {{what}}',
     failed: 'Not brought back',
+    notAlone: 'Tasks and milk come back only with a missing wheel, cave or make.',
     nothing: 'The workspace already has all of it.',
     overdrawn:
       'The milk lot {{lot}}, {{day}}, would be overdrawn by {{short}}. Raise its volume under More › Milk, or take it out of another make, and try again.',

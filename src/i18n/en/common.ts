@@ -31,6 +31,7 @@ export const common = {
     message:
       'The file that holds them cannot be read in full. Nothing has been deleted. Start again to restore a backup.',
     failure: 'The file that holds your records is damaged.',
+    exportFirst: 'First try to export a backup: the damage may have missed your records.',
     still: 'The file is still damaged.',
     save: 'Save the damaged file',
     startAgain: 'Start again',

@@ -60,7 +60,7 @@ export const vocabulary = {
     wheel: 'Wheel',
     lot: 'Milk lot',
     cave: 'Cave',
-    copy: 'Copy',
+    copy: 'Previous workspace',
     trials: 'Make Trials',
   },
   animals: {

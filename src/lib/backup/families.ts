@@ -55,7 +55,7 @@ export class Family {
     const moreChanged = describeParts(this.different.slice(CHANGES_NAMED));
     const newer = describeParts(this.newer);
     return compact([
-      upperFirst(describeParts(this.missing.filter(({ record }) => record !== this.root.record))),
+      upperFirst(describeParts(this.missing)),
       ...changes,
       moreChanged && t('backup.copy.alsoDifferent', { records: moreChanged }),
       newer && t('backup.copy.onlyNow', { records: newer }),

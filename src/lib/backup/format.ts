@@ -1,5 +1,6 @@
 // The backup file's identity and limits. docs/formats.md describes the format.
 import { t } from '@/i18n';
+import { RuleError } from '@/lib/problems';
 
 import { byEntity, type Counts } from '../entities';
 
@@ -24,7 +25,7 @@ export interface Part {
 }
 
 /** Why a file cannot be restored, with the records at fault if there are any. */
-export class Refusal extends Error {
+export class Refusal extends RuleError {
   constructor(
     message: string,
     readonly problems: string[] = [],

@@ -13,7 +13,7 @@ import { type AnyRecord, FIELD_KINDS, FIELDS, REFERENCES } from '@/lib/entities'
 import { cutApart } from '@/lib/excerpt';
 import { BY_WEIGHT, countPhrases, dotted, firstOf, listed, measure } from '@/lib/figures';
 import { groupedBy } from '@/lib/grouped';
-import type { Make } from '@/lib/model';
+import type { CareType, Make } from '@/lib/model';
 import { makeName, nameOfRecords, ownName } from '@/lib/recordNames';
 
 import { countLocated, type Index, type Located, parentOf } from './lineage';
@@ -24,7 +24,12 @@ function shortName({ entity, record }: Located): string {
   if (entity === 'makes') return makeName(record as Make);
   const when = (record.date ?? record.at ?? record.dueOn) as string | undefined;
   const day = when && formatDay(FIELD_KINDS[entity].at?.kind === 'instant' ? dayOf(when) : when);
-  return compact([t(`singular.${entity}`), ownName(entity, record), day && `(${day})`]).join(' ');
+  return compact([
+    t(`singular.${entity}`),
+    ownName(entity, record),
+    typeof record.type === 'string' && t(`careTypes.${record.type as CareType}`),
+    day && `(${day})`,
+  ]).join(' ');
 }
 
 function fullName(index: Index, located: Located): string {
@@ -58,7 +63,7 @@ export function describeParts(records: Located[]): string {
       ...countPhrases(pick(counts, 'makes')),
       wheel && shortName(wheel),
       ...countPhrases(omit(counts, wheel ? ['makes', 'wheels'] : 'makes')),
-      makeMilks > 0 && t('makes.itsMilk'),
+      makeMilks > 0 && counts.milkLots === 0 && t('makes.itsMilk'),
     ])
   );
 }

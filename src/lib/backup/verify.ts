@@ -77,6 +77,15 @@ function checkMilkUse({ milkLots, makeMilks }: Workspace, problems: ProblemList)
   }
 }
 
+/** SQLite does not notice damage inside a value, and a backup of such a record would be refused. */
+export async function fitsModel(workspace: Workspace): Promise<boolean> {
+  let fits = true;
+  await eachBatch(workspace, (entity, records) => {
+    fits &&= records.every((record) => compiledSchemaOf(entity).safeParse(record).success);
+  });
+  return fits;
+}
+
 export async function verifyBackup(files: BackupFile[], onProgress?: OnProgress): Promise<Backup> {
   const [first] = files;
   const missing = missingParts(files);
