@@ -9,6 +9,7 @@ const features = [
   'trials',
   'caves',
   'makes',
+  'makeDay',
   'milk',
   'wheels',
   'notes',

@@ -31,7 +31,7 @@ test('acceptance check 9: a deleted make comes back, and the copy swaps with it'
   await press(page, 'Finish');
   const backup = await download(page, 'Export backup');
   expect(backup.name).toMatch(/^cheese-log-\d{4}-\d\d-\d\d-\d{4}\.json$/);
-  expect(JSON.parse(backup.text)).toMatchObject({ schema: 1, appVersion: '1.0.0', data: sample() });
+  expect(JSON.parse(backup.text)).toMatchObject({ schema: 1, appVersion: '1.1.0', data: sample() });
 
   await openTab(page, 'Makes');
   await press(page, /^Gouda/);

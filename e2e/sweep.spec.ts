@@ -1,7 +1,9 @@
 // Opens every route, empty and full, at every size of window and text, in light and dark.
-import { AxeBuilder } from '@axe-core/playwright';
 import { readdirSync } from 'node:fs';
 
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { sampleWithSteps } from '../test/makeDays';
 import { IDS, sample, sampleText } from '../test/sample';
 import { backupText, synthetic } from '../test/synthetic';
 import { layoutFaults, textFaults } from './layoutFaults';
@@ -26,7 +28,7 @@ const WINDOWS = [
 
 /** The sample with the longest names and largest figures that the model allows. */
 function full() {
-  const data = sample();
+  const data = sampleWithSteps();
   data.makes[0].recipeName =
     'Tomme de la Vallée aux Herbes, washed in cider and aged on spruce boards, no. 12';
   data.makes[1].recipeName = 'W'.repeat(80);
@@ -44,7 +46,7 @@ const ROUTES = {
   '+not-found': ['/nowhere'],
   '(tabs)/makes/index': ['/makes'],
   '(tabs)/makes/[id]': [`/makes/${tomme}`],
-  '(tabs)/makes/[kind]/[id]': [`/makes/lot/${lot}`],
+  '(tabs)/makes/[kind]/[id]': [`/makes/lot/${lot}`, `/makes/day/${tomme}`],
   '(tabs)/wheels/index': ['/wheels'],
   '(tabs)/wheels/[id]': [`/wheels/${wheel}`],
   '(tabs)/wheels/[kind]/[id]': [`/wheels/care/${wheel}?of=wheel`],
@@ -74,6 +76,7 @@ const ROUTES = {
   'edit/move': [`/edit/move?id=${wheel}`],
   'edit/weighing': [`/edit/weighing?id=${sample().weightRecords[0].id}`],
   'edit/round': ['/edit/round', '/edit/round?step=weigh'],
+  'edit/step': [`/edit/step?makeId=${tomme}`],
   'edit/lot': ['/edit/lot'],
   'edit/cave': ['/edit/cave'],
   'edit/reading': [`/edit/reading?caveId=${cave}`],

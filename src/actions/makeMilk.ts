@@ -4,7 +4,7 @@ import differenceBy from 'lodash/differenceBy';
 import map from 'lodash/map';
 
 import type { Session } from '@/db/database';
-import { findLots, recentLots } from '@/db/milkLots';
+import { findLots, type LotRow, recentLots } from '@/db/milkLots';
 import { whollyUsedLotsOf } from '@/db/ownMilk';
 import { recordsWith } from '@/db/records';
 import { deleteRows } from '@/db/rowWrites';
@@ -27,12 +27,14 @@ export interface MilkOfMake {
 
 const FRESH_FOR_DAYS = 3;
 
-/** The newest lot with milk left that could have gone into a make on this day. */
-export async function suggestLot(session: Session, day: string): Promise<string | null> {
+/** The lots with milk left that could have gone into a make on this day, newest first. */
+export async function freshLots(session: Session, day: string): Promise<LotRow[]> {
   const dated = { from: daysAfter(day, -FRESH_FOR_DAYS), to: day };
-  const lots = await recentLots(session, dated, startOf(session.today));
-  return lots.find((lot) => lot.left.gt(0))?.id ?? null;
+  return (await recentLots(session, dated, startOf(session.today))).filter((lot) => lot.left.gt(0));
 }
+
+export const suggestLot = async (session: Session, day: string) =>
+  (await freshLots(session, day))[0]?.id ?? null;
 
 /** A draft can outlive the lot that it had chosen. */
 async function refuseDeletedLots(

@@ -6,6 +6,7 @@ import type { TastingNote, WeightRecord, Wheel } from '@/lib/model';
 import { type MakeHistory, meanScoreOf } from '@/lib/trials/comparison';
 
 import type { Session } from './database';
+import { timelinesOf } from './makeDay';
 import { listMakes, type MakeFilter, milkUsedBy } from './makes';
 import type { RowRange } from './paging';
 import { columnsOf, IN_LIST, recordsWith } from './records';
@@ -40,7 +41,7 @@ export async function makeHistories(
   which: keyof typeof WEIGHINGS = 'all'
 ): Promise<MakeHistory[]> {
   const list = JSON.stringify(ids);
-  const [makes, milk, wheels, weighings, care, tastingsOf] = await Promise.all([
+  const [makes, milk, wheels, weighings, care, tastingsOf, timelineOfMake] = await Promise.all([
     recordsWith(session, 'makes', 'id', ids),
     milkUsedBy(session, ids),
     session.all<Wheel & { caveName: string | null }>(
@@ -58,6 +59,7 @@ export async function makeHistories(
       list
     ),
     tastingsByMake(session, ids),
+    timelinesOf(session, ids),
   ]);
   const [milkOf, wheelsOf, careOf] = [
     groupedBy(milk, 'makeId'),
@@ -69,6 +71,7 @@ export async function makeHistories(
     make,
     milk: milkOf(make.id),
     wheels: wheelsOf(make.id).map((wheel) => ({ ...wheel, weighings: weighingsOf(wheel.id) })),
+    timeline: timelineOfMake(make),
     care: careOf(make.id),
     tastings: tastingsOf(make.id),
   }));

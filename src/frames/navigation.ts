@@ -15,6 +15,7 @@ export type EditorName =
   | 'wheel'
   | 'move'
   | 'round'
+  | 'step'
   | 'weighing'
   | 'lot'
   | 'cave'

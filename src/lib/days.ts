@@ -8,6 +8,7 @@ import memoize from 'lodash/memoize';
 
 import { region } from '@/i18n/region';
 
+export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
 /** An import may hold this day, and a later one could be neither stored nor shown. */
@@ -60,9 +61,9 @@ export const formatDayOfYear = (day: string): string => format(parseISO(day), 'd
 export const formatNearDay = (day: string, today: string): string =>
   Math.abs(daysBetween(today, day)) < 180 ? formatDayOfYear(day) : formatDay(day);
 
-export function formatInstant(instant: string): string {
-  const wall = wallTime(instant);
-  return `${formatDay(wall.slice(0, 10))}, ${wall.slice(11)}`;
-}
+export const formatClock = (instant: string): string => wallTime(instant).slice(11);
+
+export const formatInstant = (instant: string): string =>
+  `${formatDay(dayOf(instant))}, ${formatClock(instant)}`;
 
 export const laterOf = (a: string, b: string): string => (a > b ? a : b);

@@ -4,6 +4,7 @@ import { type ComponentType, createElement } from 'react';
 
 import { CaveDetail } from '@/features/caves/CaveDetail';
 import { readingLog } from '@/features/caves/readingLog';
+import { MakeDayScreen } from '@/features/makeDay/MakeDayScreen';
 import { MakeDetail } from '@/features/makes/MakeDetail';
 import { LotDetail } from '@/features/milk/LotDetail';
 import { makeLog } from '@/features/milk/makeLog';
@@ -18,6 +19,7 @@ import { NotFound } from './NotFound';
 
 const DETAILS = new Map<string, ComponentType<{ id: string }>>([
   ['make', MakeDetail],
+  ['day', MakeDayScreen],
   ['wheel', WheelDetail],
   ['lot', LotDetail],
   ['cave', CaveDetail],

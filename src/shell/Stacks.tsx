@@ -1,5 +1,6 @@
 // A tab's stack of screens, alone or beside a list.
 import { Stack } from 'expo-router';
+import get from 'lodash/get';
 import isEmpty from 'lodash/isEmpty';
 import { type ComponentProps, type ComponentType, memo } from 'react';
 
@@ -47,12 +48,12 @@ export function ListStack({ path, List }: WithList & { path: ListPath }) {
       path={path}
       layout={({ state, children }) => {
         const opened = isWide ? state.routes.find((route) => route.name === '[id]') : undefined;
-        const top = state.routes[state.index]?.name;
+        const { name: top, params } = state.routes[state.index] ?? {};
         const openId = (opened?.params as { id?: string } | undefined)?.id;
         return (
           <Panes
             front={top === 'index' ? 'list' : 'detail'}
-            isListFolded={top === 'trials'}
+            isListFolded={top === 'trials' || get(params, 'kind') === 'day'}
             list={<SteadyList List={List} openId={openId} />}
           >
             {children}

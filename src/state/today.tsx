@@ -1,24 +1,23 @@
-// The local calendar day. It moves on at midnight while the app is open.
+// The present minute and the local calendar day, which move on while the app is open.
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { now } from '@/device/system';
-import { dayOf } from '@/lib/days';
-
-const MINUTE_MS = 60_000;
+import { dayOf, MINUTE_MS } from '@/lib/days';
 
 const TodayContext = createContext('');
 
 export const useToday = () => use(TodayContext);
 
-export function TodayProvider({ children }: { children: ReactNode }) {
-  const [today, setToday] = useState(() => dayOf(now()));
+/** Redraws its caller every minute. */
+export function useNow(): string {
+  const [instant, setInstant] = useState(now);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const tick = () => {
       clearTimeout(timer);
-      setToday(dayOf(now()));
+      setInstant(now());
       timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
     };
     tick();
@@ -29,5 +28,9 @@ export function TodayProvider({ children }: { children: ReactNode }) {
     };
   }, []);
 
-  return <TodayContext value={today}>{children}</TodayContext>;
+  return instant;
+}
+
+export function TodayProvider({ children }: { children: ReactNode }) {
+  return <TodayContext value={dayOf(useNow())}>{children}</TodayContext>;
 }

@@ -6,12 +6,13 @@ import { Chip, ChipRow } from './Chip';
 
 interface Props<Item> {
   items: Item[];
+  first?: number;
   children(shown: Item[]): ReactNode;
 }
 
-export function FirstFew<Item>({ items, children }: Props<Item>) {
+export function FirstFew<Item>({ items, first = 5, children }: Props<Item>) {
   const { t } = useTranslation();
-  const [count, setCount] = useState(5);
+  const [count, setCount] = useState(first);
   return (
     <>
       {children(items.slice(0, count))}

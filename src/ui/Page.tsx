@@ -13,11 +13,16 @@ interface Props extends HeaderProps {
   children: ReactNode;
   /** Cards that follow the others, or stand beside them where there is room. */
   aside?: ReactNode;
+  /** No list stands beside it, so there is room sooner. */
+  hasWholeWidth?: boolean;
 }
 
-export function Page({ children, aside, ...header }: Props) {
+export function Page({ children, aside, hasWholeWidth, ...header }: Props) {
   const styles = useStyles();
-  const isSplit = useLayout().hasTwoColumns && aside !== undefined;
+  const { hasTwoColumns, width, fontScale } = useLayout();
+  const isSplit = hasWholeWidth
+    ? width >= sizes.twoPanes * fontScale
+    : hasTwoColumns && aside !== undefined;
   const column = [styles.column, isSplit && styles.half];
   return (
     <KeyboardScroll

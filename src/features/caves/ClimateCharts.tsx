@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type ClimatePoint, climateSeries } from '@/db/climate';
 import { ReadFailure } from '@/frames/ReadFailure';
-import { DAY_MS, dayOf, formatDay, formatDayOfYear, wallTime } from '@/lib/days';
+import { DAY_MS, dayOf, formatClock, formatDay, formatDayOfYear } from '@/lib/days';
 import { UNITS } from '@/lib/entities';
 import { measure } from '@/lib/figures';
 import type { Cave } from '@/lib/model';
@@ -26,7 +26,7 @@ function timeLabel(time: number, span: number): string {
   const instant = new Date(time).toISOString();
   if (span > 300 * DAY_MS) return formatDay(dayOf(instant));
   const day = formatDayOfYear(dayOf(instant));
-  return span > 2 * DAY_MS ? day : `${day} ${wallTime(instant).slice(11)}`;
+  return span > 2 * DAY_MS ? day : `${day} ${formatClock(instant)}`;
 }
 
 interface ChartProps {

@@ -23,7 +23,7 @@ export function MakeDateField({ start }: { start: MakeToEdit }) {
   const suggested = useRef(start.suggestedLotId);
 
   const suggestFor = async (day: string) => {
-    if (!isUnsaved(start.make) || day === '') return;
+    if (!isUnsaved(start.make) || start.source || day === '') return;
     const after = await database.read((session) => suggestLot(session, day));
     const before = suggested.current;
     suggested.current = after;

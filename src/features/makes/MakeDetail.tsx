@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { findMake } from '@/db/makes';
 import { withSameRecipe } from '@/db/trials';
+import { StepsInBrief } from '@/features/makeDay/StepsInBrief';
 import { roundButton } from '@/features/wheels/roundButton';
 import { DetailPage } from '@/frames/detail/DetailPage';
 import { Loaded } from '@/frames/detail/Loaded';
 import { LogCard } from '@/frames/detail/LogCard';
-import { useOpenInStack, useOpenTrials } from '@/frames/navigation';
+import { openEditor, useOpenInStack, useOpenTrials } from '@/frames/navigation';
 import { useRunOnce } from '@/frames/useRunOnce';
 import { formatDay } from '@/lib/days';
 import { useRead } from '@/state/queries';
@@ -44,7 +45,14 @@ export function MakeDetail({ id }: { id: string }) {
             add={{ label: t('wheels.add'), look: 'main', editor: 'wheel' }}
             otherButton={make.wheelCount > 0 && roundButton({ makeId: id })}
           />
-          <ButtonRow buttons={[{ label: t('makes.compare'), onPress: compare }]} />
+          <ButtonRow
+            buttons={[
+              { label: t('makeDay.title'), onPress: () => openInStack({ kind: 'day', id }) },
+              { label: t('makes.again'), onPress: () => openEditor('make', { makeId: id }) },
+              { label: t('makes.compare'), onPress: compare },
+            ]}
+          />
+          <StepsInBrief makeId={id} />
           <MilkCard make={make} onOpen={(lotId) => openInStack({ kind: 'lot', id: lotId })} />
           <ProcessCard make={make} />
         </DetailPage>

@@ -1,3 +1,4 @@
+import isNil from 'lodash/isNil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,14 +9,19 @@ import { EditorForm } from '@/frames/editor/EditorForm';
 import { EditorSheet } from '@/frames/editor/EditorSheet';
 import { NumberField, TextField, useFormField } from '@/frames/editor/fields';
 import { openFromList } from '@/frames/navigation';
+import { UNITS } from '@/lib/entities';
+import { measure } from '@/lib/figures';
+import { makeName } from '@/lib/recordNames';
 import { useRead } from '@/state/queries';
 import { useEditorRequest } from '@/state/useEditorStart';
 import { Chip, ChipStrip } from '@/ui/Chip';
 import { FieldRow } from '@/ui/form/Labelled';
+import { Notice } from '@/ui/Notice';
 
 import { MakeDateField, MoveFollowersField } from './MakeDateField';
 import { readMakeValues, toMakeValues } from './makeForm';
 import { MilkRows } from './MilkRows';
+import { RennetField } from './RennetField';
 
 function RecipeSuggestions() {
   const { value, setValue } = useFormField({ name: 'recipeName' });
@@ -33,7 +39,15 @@ function RecipeSuggestions() {
 }
 
 function MakeForm({ start, isNew }: { start: MakeToEdit; isNew: boolean }) {
+  const { t } = useTranslation();
   const [initialValues] = useState(() => toMakeValues(start));
+  const { source } = start;
+  const lastTime = (field: 'cutMinutes' | 'millingPh') => {
+    const value = source?.[field];
+    return isNil(value)
+      ? undefined
+      : t('makeDay.lastTime', { recorded: measure(value, UNITS[field]) });
+  };
   return (
     <EditorForm
       initialValues={initialValues}
@@ -42,9 +56,10 @@ function MakeForm({ start, isNew }: { start: MakeToEdit; isNew: boolean }) {
       save={(session, entry) => saveMakes(session, [entry])}
       afterSave={isNew ? ({ make }) => openFromList('/makes', make.id) : undefined}
     >
+      {source && <Notice message={t('makes.copied', { make: makeName(source) })} />}
       <FieldRow least={240}>
         <>
-          <TextField name="recipeName" autoFocus={isNew} />
+          <TextField name="recipeName" autoFocus={isNew && !source} />
           <RecipeSuggestions />
         </>
         <MakeDateField start={start} />
@@ -53,15 +68,15 @@ function MakeForm({ start, isNew }: { start: MakeToEdit; isNew: boolean }) {
       <MilkRows start={start} />
       <FieldRow>
         <TextField name="cultureNotes" />
-        <NumberField name="rennetMl" />
+        <RennetField source={source} />
       </FieldRow>
       <FieldRow>
         <NumberField name="setTempC" />
-        <NumberField name="cutMinutes" />
+        <NumberField name="cutMinutes" hint={lastTime('cutMinutes')} />
       </FieldRow>
       <FieldRow>
         <NumberField name="cookTempC" />
-        <NumberField name="millingPh" />
+        <NumberField name="millingPh" hint={lastTime('millingPh')} />
       </FieldRow>
       <TextField name="notes" multiline />
     </EditorForm>

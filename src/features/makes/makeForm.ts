@@ -18,13 +18,18 @@ export type MilkRow = Fields & {
   id: string;
   /** Null for new milk. */
   milkLotId: string | null;
+  litresUsed: string;
   volumeFollows: boolean;
+  /** What new milk in this row starts as, in a make that is made again. */
+  ofNewMilk: Fields | null;
 };
 
 export type MakeValues = Fields & {
   milk: MilkRow[];
   /** Null until the box has been ticked or unticked by hand. */
   movesFollowers: boolean | null;
+  /** In a make that is made again, until the rennet is typed. */
+  keepsDose: boolean;
 };
 
 const LOT_FIELDS = ['source', 'volumeL', 'fatPct', 'proteinPct', 'animal', 'treatment'];
@@ -48,7 +53,11 @@ export function lotEditedIn(
 export function milkRow(
   start: MakeToEdit,
   milkLotId: string | null,
-  { id, litresUsed }: Fields & { id: string } = { id: newId(), litresUsed: '' }
+  { id, litresUsed, ofNewMilk }: Pick<MilkRow, 'id' | 'litresUsed' | 'ofNewMilk'> = {
+    id: newId(),
+    litresUsed: '',
+    ofNewMilk: null,
+  }
 ): MilkRow {
   const lot = lotEditedIn({ id, milkLotId }, start);
   const volumeFollows =
@@ -56,6 +65,8 @@ export function milkRow(
   return {
     ...(lot && pick(toFormValues('milkLots', lot), LOT_FIELDS)),
     ...(volumeFollows && { volumeL: litresUsed }),
+    ...(milkLotId === null && ofNewMilk),
+    ofNewMilk,
     id,
     milkLotId,
     litresUsed,
@@ -63,14 +74,25 @@ export function milkRow(
   };
 }
 
-export function toMakeValues(start: MakeToEdit): MakeValues {
-  const milk = isUnsaved(start.make)
-    ? [milkRow(start, start.suggestedLotId)]
-    : start.uses.map(({ id, milkLotId, litresUsed }) =>
-        milkRow(start, milkLotId, { id, litresUsed: plainNumber(litresUsed) })
-      );
-  return { ...toFormValues('makes', start.make), milk, movesFollowers: null };
+function firstMilkRows(start: MakeToEdit): MilkRow[] {
+  const rowOf = (
+    lotId: string | null,
+    litresUsed: number,
+    id: string,
+    ofNewMilk: Fields | null = null
+  ) => milkRow(start, lotId, { id, litresUsed: plainNumber(litresUsed), ofNewMilk });
+  if (!isUnsaved(start.make))
+    return start.uses.map((use) => rowOf(use.milkLotId, use.litresUsed, use.id));
+  if (!start.source?.milk.length) return [milkRow(start, start.suggestedLotId)];
+  return start.source.milk.map((row) => rowOf(row.lotId, row.litresUsed, newId(), row.ofNewMilk));
 }
+
+export const toMakeValues = (start: MakeToEdit): MakeValues => ({
+  ...toFormValues('makes', start.make),
+  milk: firstMilkRows(start),
+  movesFollowers: null,
+  keepsDose: start.source !== null,
+});
 
 export const movesFollowers = (values: MakeValues, start: MakeToEdit): boolean =>
   values.movesFollowers ?? movesByDefault(start.followers, String(values.date));

@@ -4,7 +4,8 @@ import { listTastings } from '@/db/tastings';
 import { entriesOf, type Log } from '@/frames/detail/log';
 import { t } from '@/i18n';
 import { dayOf, formatDay, formatInstant } from '@/lib/days';
-import { celsius, dotted } from '@/lib/figures';
+import { dotted } from '@/lib/figures';
+import { measured } from '@/lib/makeDay/wording';
 
 export const observationLog = {
   name: 'observations',
@@ -12,12 +13,7 @@ export const observationLog = {
   opens: { editor: 'observation' },
   ...entriesOf(listObservations, ({ text, at, label, ph, tempC }, owner) => ({
     label: text || t('notes.observation'),
-    detail: dotted(
-      owner.kind === 'make' && label,
-      formatInstant(at),
-      ph !== null && t('notes.ph', { ph }),
-      tempC !== null && celsius(tempC)
-    ),
+    detail: dotted(owner.kind === 'make' && label, formatInstant(at), measured({ ph, tempC })),
   })),
 } satisfies Log;
 

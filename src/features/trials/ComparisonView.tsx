@@ -1,6 +1,6 @@
 // The comparison's page: the key, what differs, then the table with its headings stuck to the top.
 // The charts follow the table, or stand beside it where both fit.
-import { memo, useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -17,10 +17,10 @@ import { themed } from '@/ui/styles';
 import { Text } from '@/ui/Text';
 import { useLayout } from '@/ui/useLayout';
 
-import { ChangeChart } from './ChangeChart';
 import { MakesKey } from './MakesKey';
 import { TableBody } from './TableBody';
 import { TableHeadings } from './TableHeadings';
+import { TrialCharts } from './TrialCharts';
 import { useReportButtons } from './useReportButtons';
 import { useTableFrame } from './useTableFrame';
 import { type TrialChoice, VIEWS } from './useTrialChoice';
@@ -31,10 +31,6 @@ const STUCK = [1];
 const FIRST_SECTIONS = 2;
 /** With larger text in a short window, a pinned disclaimer would leave no room for the table. */
 const MOST_SCALE_PINNED = 1.3;
-
-const Charts = memo(function Charts({ makes }: Pick<Comparison, 'makes'>) {
-  return <ChangeChart makes={makes} />;
-});
 
 interface Props {
   comparison: Comparison;
@@ -96,7 +92,7 @@ export function ComparisonView({ comparison, choice, notices, onChoose }: Props)
       />
     </View>
   );
-  const charts = isWhole && <Charts makes={comparison.makes} />;
+  const charts = isWhole && <TrialCharts makes={comparison.makes} />;
 
   return (
     <View style={styles.page} onLayout={frame.onLayout}>

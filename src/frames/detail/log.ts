@@ -7,7 +7,7 @@ import type { FactProps } from '@/ui/Fact';
 
 import { type EditorName, openEditor, useOpenInStack } from '../navigation';
 
-export type Entry = Omit<FactProps, 'onPress'> & { id: string };
+type Entry = Omit<FactProps, 'onPress'> & { id: string };
 
 export interface Log {
   name: keyof typeof en.logs;

@@ -48,6 +48,8 @@ export const cheese = {
     oldest: 'Oldest',
     sorted: '{{order}} first: sort by date',
     compare: 'Compare',
+    again: 'Make again',
+    copied: 'The name, litres, culture, rennet and temperatures come from {{make}}.',
     process: 'Process',
     noProcess: 'Nothing recorded. Edit the make to add its culture, times and temperatures.',
     noMilk: 'Edit the make to add its milk.',

@@ -3,6 +3,7 @@ import { care } from './care';
 import { changes } from './changes';
 import { cheese } from './cheese';
 import { common } from './common';
+import { makeDay } from './makeDay';
 import { problems } from './problems';
 import { trials } from './trials';
 import { vocabulary } from './vocabulary';
@@ -14,6 +15,7 @@ export const en = {
   ...care,
   ...changes,
   problems,
+  makeDay,
   trials,
   backup,
 };

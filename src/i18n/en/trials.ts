@@ -38,6 +38,7 @@ export const trials = {
     yield: 'Yield',
     change: 'Weight change',
     inputs: 'Milk and process',
+    steps: 'Make day',
     care: 'Care',
     wheels: 'Wheels and tastings',
     climate: 'Cave climate',
@@ -96,6 +97,8 @@ export const trials = {
   noCaves: 'None of these wheels has a cave.',
   climateNote:
     'Climate is the median of that cave’s readings. Moves are not dated, so a wheel may have been elsewhere for part of the time.',
+  stepsNote:
+    'Steps are in minutes from the rennet, or at their time of day if a make has no such step.',
   bars: 'Yield, kg/10 L',
   chart: 'Weight change by age',
   chartKey: 'Age in days. One line for each wheel; tap a make to pick it out.',

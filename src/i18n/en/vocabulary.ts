@@ -136,6 +136,7 @@ export const vocabulary = {
     repeatDays: 'Repeat every',
     notify: 'Reminder at 08:00',
     note: 'Note',
+    step: 'Step',
     state: 'State',
     taskId: 'Task',
     resultG: 'Salt to weigh out',

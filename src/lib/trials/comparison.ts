@@ -7,6 +7,8 @@ import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
+import type { DayEntry } from '@/lib/makeDay/steps';
+
 import { dayOf, daysBetween } from '../days';
 import { mean, sum } from '../decimal';
 import type { CareType, Make, MilkLot, Status, TastingNote, Wheel } from '../model';
@@ -20,6 +22,7 @@ export const TRIAL_SIZE = { least: 2, most: 10 };
 /** What is stored about one make. */
 export interface MakeHistory {
   make: Make;
+  timeline: DayEntry[];
   milk: (MilkLot & { litresUsed: number })[];
   /** Weighings run from first to latest. */
   wheels: (Wheel & { caveName: string | null; weighings: { at: string; massG: number }[] })[];
@@ -53,6 +56,7 @@ export interface AgedWheel {
 
 export interface ComparedMake {
   make: Make;
+  timeline: DayEntry[];
   yield: Yield;
   wheels: AgedWheel[];
   meanWheelG: Big | null;
@@ -126,6 +130,7 @@ function figuresOf(history: MakeHistory, wheels: AgedWheel[], day: number | null
   const result = yieldOf(milk, wheels);
   return {
     make,
+    timeline: history.timeline,
     yield: result,
     wheels,
     meanWheelG: mean(wheels.map((wheel) => wheel.originalMassG)),

@@ -5,6 +5,8 @@ import { unparse } from 'papaparse';
 import { t } from '@/i18n';
 import { type Amount, plainNumber } from '@/i18n/numbers';
 import { region } from '@/i18n/region';
+import { findStep, STEP_KEYS } from '@/lib/makeDay/steps';
+import { minutesFromRennet } from '@/lib/makeDay/times';
 
 import { PLACES } from '../figures';
 import { CARE_TYPES, STATUSES } from '../model';
@@ -72,6 +74,15 @@ function rowOf(compared: ComparedMake, day: number | null): Record<string, strin
     latest_tasting_texture: text(latestTasting?.texture ?? ''),
     latest_tasting_flavour: text(latestTasting?.flavour ?? ''),
     latest_tasting_aroma: text(latestTasting?.aroma ?? ''),
+    ...Object.fromEntries(
+      STEP_KEYS.flatMap((key) => {
+        const step = findStep(compared.timeline, key);
+        return [
+          [`step_${key}_minutes`, number(minutesFromRennet(compared.timeline, step))],
+          [`step_${key}_ph`, number(step?.ph)],
+        ];
+      })
+    ),
     disclaimer: t('trials.disclaimer'),
   };
 }

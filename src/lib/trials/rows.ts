@@ -17,6 +17,7 @@ import {
 } from './cells';
 import type { AgedChange, ComparedMake, Comparison, Composition } from './comparison';
 import { toleranceAt } from './sameAge';
+import { stepSection } from './stepRows';
 
 function change(aged: AgedChange | null, make: ComparedMake, whenNone: string): CellValue {
   if (!aged) return missing(whenNone);
@@ -96,6 +97,7 @@ export function sectionsOf({ makes, day, climate }: Comparison): SectionSpec[] {
     { key: 'yield', rows: yieldRows() },
     { key: 'change', rows: changeRows(day) },
     { key: 'inputs', rows: inputRows() },
+    stepSection(makes),
     careSection(makes),
     wheelSection(makes),
     ...(climate ? [climateSection(climate)] : []),

@@ -1,0 +1,1 @@
+export { StepEditor as default } from '@/features/makeDay/StepEditor';

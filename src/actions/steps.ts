@@ -1,0 +1,71 @@
+// Logging the steps of a make day, and taking a figure from them into the make.
+import compact from 'lodash/compact';
+
+import type { Session } from '@/db/database';
+import { findMakeDay } from '@/db/makeDay';
+import { findRecord, recordsWith } from '@/db/records';
+import { t } from '@/i18n';
+import { dayOf, formatClock, formatDay, formatInstant, instantAt } from '@/lib/days';
+import { entryOf, isMakeDay, stepsIn } from '@/lib/makeDay/steps';
+import { isLive } from '@/lib/makeDay/times';
+import type { Make, Observation } from '@/lib/model';
+
+import type { Outcome } from './action';
+import { type EditorRequest, unsaved } from './blank';
+import { recordToEdit } from './editable';
+import { saveMakes } from './makes';
+import { saveObservations } from './observations';
+
+export async function saveStep(session: Session, step: Observation): Promise<Outcome> {
+  const { questions = [], summary } = await saveObservations(session, [step]);
+  const make = await findRecord(session, 'makes', step.makeId);
+  const { name } = entryOf(step);
+  const outside = make &&
+    !isMakeDay(dayOf(step.at), make) && {
+      message: t('makeDay.outside', { time: formatInstant(step.at), made: formatDay(make.date) }),
+    };
+  return {
+    summary: name ? t('makeDay.logged', { step: name, time: formatClock(step.at) }) : summary,
+    questions: compact([...questions, outside]),
+  };
+}
+
+/** It starts at the present on a live day, and otherwise at the step before or on the make's date. */
+export async function stepToEdit(
+  session: Session,
+  request: EditorRequest
+): Promise<Observation | null> {
+  const observation = await recordToEdit(session, 'observations', request);
+  if (request.id || !observation) return observation;
+  const day = await findMakeDay(session, request.makeId ?? '');
+  if (!day) return null;
+  const { make, timeline } = day;
+  const earlier = stepsIn(timeline).at(-1)?.at ?? instantAt(`${make.date}T08:00`);
+  return {
+    ...observation,
+    text: request.step ?? '',
+    at: isLive(make, timeline, session.now) ? session.now : earlier,
+  };
+}
+
+export const logStepNow = (session: Session, makeId: string, text: string): Promise<Outcome> =>
+  saveStep(session, {
+    ...unsaved(session),
+    makeId,
+    wheelId: null,
+    at: session.now,
+    text,
+    ph: null,
+    tempC: null,
+  });
+
+export async function takeOver(
+  session: Session,
+  make: Make,
+  figures: Partial<Make>
+): Promise<Outcome> {
+  const uses = await recordsWith(session, 'makeMilks', 'makeId', [make.id]);
+  return saveMakes(session, [
+    { make: { ...make, ...figures }, milk: uses.map((use) => ({ use })) },
+  ]);
+}
