@@ -31,7 +31,7 @@ export function layoutFaults() {
 /** Gives text that is cut off, lies over other text, or breaks inside a word or before a unit. */
 export function textFaults() {
   // Record ids and the sweep's nonsense names are no words, and a phone is too narrow for them.
-  const NO_WORD = /\S{21,}/g;
+  const NO_WORD = /\S{21,}|W{9,}/g;
   // A name this long may end in an ellipsis.
   const LONG_NAME = 40;
   const SLACK = 1.5;
@@ -78,8 +78,8 @@ export function textFaults() {
       [...text.matchAll(NO_WORD)].some(
         ({ 0: run, index }) => at >= index && at < index + run.length
       );
-    // A line may end at a space, a dash or a slash, but not between a number and its unit.
-    const words = text.matchAll(/[^ \n/–-]+(?:(?<=\d) (?:%|°C|(?:m?L|k?g|min)\b))?/g);
+    // A line may end at a space, a dash, a slash or an ellipsis, but not between a number and its unit.
+    const words = text.matchAll(/[^ \n/…–-]+(?:(?<=\d) (?:%|°C|(?:m?L|k?g|min)\b))?/g);
     for (const { 0: word, index } of words) {
       const lines = linesOf(node, index, index + word.length);
       if (!isNoWord(index) && lines.some(({ y }) => y > lines[0].bottom))

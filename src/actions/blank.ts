@@ -10,9 +10,12 @@ export interface EditorRequest {
   caveId?: string;
   /** The day to start on, where that is not today. */
   day?: string;
-  /** A round takes the search and status of the list that it was started from. */
+  /** A round takes the search and filters of the list that it was started from. */
   search?: string;
   status?: string;
+  inCave?: string;
+  /** Tells apart the drafts of one step, such as those for different wheels. */
+  selection?: string;
   /** For an editor that has several. */
   step?: string;
 }

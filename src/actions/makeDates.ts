@@ -10,6 +10,7 @@ import { ownLotsOf } from '@/db/ownMilk';
 import { recordsWith } from '@/db/records';
 import { dayOf, daysAfter, daysBetween, instantAt, wallTime } from '@/lib/days';
 import { groupedBy } from '@/lib/grouped';
+import { isMakeDay } from '@/lib/makeDay/steps';
 import type { Make, MilkLot, Observation, Wheel } from '@/lib/model';
 import type { Question } from '@/lib/questions';
 
@@ -47,7 +48,9 @@ export async function followersOf(session: Session, makeIds: string[]) {
     return {
       milkLots: lotsOf(id),
       wheels: wheelsOf(id).filter(({ formedOn }) => isEarly(formedOn)),
-      observations: observations.filter(({ at }) => isEarly(dayOf(at))),
+      observations: observations.filter(({ at, wheelId }) =>
+        wheelId ? isEarly(dayOf(at)) : isMakeDay(dayOf(at), { date })
+      ),
     };
   };
 }

@@ -1,13 +1,13 @@
 // Logging the steps of a make day, and taking a figure from them into the make.
-import compact from 'lodash/compact';
-
 import type { Session } from '@/db/database';
 import { findMakeDay } from '@/db/makeDay';
 import { findRecord, recordsWith } from '@/db/records';
 import { t } from '@/i18n';
-import { dayOf, formatClock, formatDay, formatInstant, instantAt } from '@/lib/days';
-import { entryOf, isMakeDay, stepsIn } from '@/lib/makeDay/steps';
-import { isLive } from '@/lib/makeDay/times';
+import { formatClock, instantAt } from '@/lib/days';
+import { UNITS } from '@/lib/entities';
+import { measure } from '@/lib/figures';
+import { entryOf, stepsIn } from '@/lib/makeDay/steps';
+import { isLive, questionStepTime } from '@/lib/makeDay/times';
 import type { Make, Observation } from '@/lib/model';
 
 import type { Outcome } from './action';
@@ -17,16 +17,17 @@ import { saveMakes } from './makes';
 import { saveObservations } from './observations';
 
 export async function saveStep(session: Session, step: Observation): Promise<Outcome> {
+  const before = await findRecord(session, 'observations', step.id);
   const { questions = [], summary } = await saveObservations(session, [step]);
-  const make = await findRecord(session, 'makes', step.makeId);
-  const { name } = entryOf(step);
-  const outside = make &&
-    !isMakeDay(dayOf(step.at), make) && {
-      message: t('makeDay.outside', { time: formatInstant(step.at), made: formatDay(make.date) }),
-    };
+  const day = step.at !== before?.at && (await findMakeDay(session, step.makeId ?? ''));
+  const entry = entryOf(step);
+  const { name } = entry;
   return {
     summary: name ? t('makeDay.logged', { step: name, time: formatClock(step.at) }) : summary,
-    questions: compact([...questions, outside]),
+    questions: [
+      ...questions,
+      ...(day ? questionStepTime(entry, day.make, day.timeline, session.now) : []),
+    ],
   };
 }
 
@@ -62,10 +63,18 @@ export const logStepNow = (session: Session, makeId: string, text: string): Prom
 export async function takeOver(
   session: Session,
   make: Make,
-  figures: Partial<Make>
+  field: 'cutMinutes' | 'millingPh',
+  value: number
 ): Promise<Outcome> {
   const uses = await recordsWith(session, 'makeMilks', 'makeId', [make.id]);
-  return saveMakes(session, [
-    { make: { ...make, ...figures }, milk: uses.map((use) => ({ use })) },
+  const outcome = await saveMakes(session, [
+    { make: { ...make, [field]: value }, milk: uses.map((use) => ({ use })) },
   ]);
+  return {
+    ...outcome,
+    summary: t('makeDay.takenOver', {
+      name: t(`fields.${field}`),
+      value: measure(value, UNITS[field]),
+    }),
+  };
 }

@@ -1,4 +1,4 @@
-// A make's day, and that of the last make of its recipe before it.
+// A make's day, and that of the last earlier make of its recipe on which anything was logged.
 import compact from 'lodash/compact';
 
 import { groupedBy } from '@/lib/grouped';
@@ -23,6 +23,7 @@ export async function findMakeDay(session: Session, id: string) {
     'makes',
     `JOIN makes AS this ON this.id = ? AND makes.search = this.search
      WHERE (makes.date, makes.createdAt, makes.id) <= (this.date, this.createdAt, this.id)
+     AND (makes.id = this.id OR EXISTS (SELECT 1 FROM observations WHERE makeId = makes.id))
      ORDER BY makes.date DESC, makes.createdAt DESC, makes.id DESC LIMIT 2`,
     id
   );

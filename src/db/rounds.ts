@@ -3,6 +3,7 @@ import { groupedBy } from '@/lib/grouped';
 import type { CareEvent, CareType, Make, WeightRecord, Wheel } from '@/lib/model';
 
 import type { Session } from './database';
+import { IN_LIST } from './records';
 import { weighingOrder } from './weighings';
 import { IS_ACTIVE, matching, type WheelFilter } from './wheels';
 
@@ -16,9 +17,16 @@ export type RoundMake = Pick<Make, 'id' | 'recipeName' | 'date'> & {
   wheels: RoundWheel[];
 };
 
-export async function makesInRound(session: Session, filter: WheelFilter): Promise<RoundMake[]> {
-  const [where, ...params] = matching(filter);
-  const chosen = `WITH chosen AS (SELECT * FROM wheels ${where} AND ${IS_ACTIVE})`;
+export async function makesInRound(
+  session: Session,
+  filter: WheelFilter,
+  alsoIds: string[]
+): Promise<RoundMake[]> {
+  const [where, ...ofFilter] = matching(filter);
+  const params = [...ofFilter, JSON.stringify(alsoIds)];
+  const chosen = `WITH chosen AS (SELECT * FROM wheels WHERE rowid IN (
+    SELECT rowid FROM wheels ${where} AND ${IS_ACTIVE} UNION ALL SELECT rowid FROM wheels WHERE id ${IN_LIST}
+  ))`;
   const [wheels, makes] = await Promise.all([
     session.all<Omit<RoundWheel, 'lastWeighing'> & { massG: number; at: string | null }>(
       `${chosen} SELECT chosen.id, makeId, label, originalMassG, massG, at

@@ -8,14 +8,11 @@ import type { Session } from './database';
 import { limitedTo, type RowRange } from './paging';
 import { IN_LIST, type Owner } from './records';
 import { ownedBy } from './tasks';
-import { IS_ACTIVE } from './wheels';
 
 export type ListedTask = Pick<CareTask, 'id' | 'type' | 'dueOn' | 'repeatDays' | 'state'> & {
   targetName: string;
   recipeName: string | null;
   caveName: string | null;
-  /** For a cave's Turn, how many aging wheels it turns. */
-  turns: number | null;
 };
 
 export interface TaskGroup {
@@ -48,10 +45,7 @@ export async function listTaskGroups(
      )
      SELECT listed.id, groupId, type, dueOn, repeatDays, state, coalesce(label, name) AS targetName,
        (SELECT recipeName FROM makes WHERE id = makeId) AS recipeName,
-       iif(label NOT NULL, name, NULL) AS caveName,
-       iif(type = 'turn' AND label IS NULL, (
-         SELECT count(*) FROM wheels WHERE caveId = placeId AND ${IS_ACTIVE} AND status = 'aging'
-       ), NULL) AS turns
+       iif(label NOT NULL, name, NULL) AS caveName
      FROM listed LEFT JOIN caves ON caves.id = placeId
      WHERE groupId IN (SELECT DISTINCT groupId FROM listed ORDER BY 1 ${limitedTo(range)})
      ORDER BY groupId, labelOrder, listed.createdAt, listed.id`,

@@ -39,7 +39,10 @@ export function questionYield(typed: string, before: Yield, after: Yield): Quest
   );
 }
 
-export function questionWeighing({ label, originalMassG }: Wheel, massG: number): Question[] {
+export function questionWeighing(
+  { label, originalMassG }: Pick<Wheel, 'label' | 'originalMassG'>,
+  massG: number
+): Question[] {
   const original = new Big(originalMassG);
   const isLikely =
     original.times(WEIGHING_SHARE.lowest).lte(massG) &&

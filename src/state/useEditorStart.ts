@@ -13,19 +13,21 @@ import { useDatabase } from './WorkspaceProvider';
 
 export type StartLoader<Start> = (
   session: Session,
-  request: EditorRequest
+  request: EditorRequest,
+  draft: Draft | null
 ) => Promise<Start | null>;
 
 export function useEditorRequest(): EditorRequest {
   const params = useLocalSearchParams<Record<string, string>>();
-  return pick(params, 'id', 'makeId', 'wheelId', 'caveId', 'search', 'status', 'step');
+  return pick(params, 'id', 'makeId', 'wheelId', 'caveId', 'search', 'status', 'inCave', 'step');
 }
 
 export function useEditorStart<Start>(load: StartLoader<Start>) {
   const database = useDatabase();
   const opened = useEditorRequest();
   const [request, setRequest] = useState(opened);
-  const draftName = `${useRoute().name} ${JSON.stringify({ ...opened, step: request.step })}`;
+  const owner = pick(opened, 'id', 'makeId', 'wheelId', 'caveId');
+  const draftName = `${useRoute().name} ${JSON.stringify({ ...owner, ...pick(request, 'step', 'selection') })}`;
   const [loaded, setLoaded] = useState<{
     start: Start | null;
     draftName: string;
@@ -35,11 +37,10 @@ export function useEditorStart<Start>(load: StartLoader<Start>) {
 
   const read = useEffectEvent((asked: EditorRequest) =>
     database
-      .read(async (session) => ({
-        start: await load(session, asked),
-        draftName,
-        draft: await readDraft(session, draftName),
-      }))
+      .read(async (session) => {
+        const draft = await readDraft(session, draftName);
+        return { start: await load(session, asked, draft), draftName, draft };
+      })
       .catch((error: unknown) => ({ start: null, draftName, draft: null, error }))
   );
   useEffect(() => void read(request).then(setLoaded), [request]);

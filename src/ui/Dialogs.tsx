@@ -10,7 +10,13 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { holdPage } from '@/device/browserHistory';
 import { corners, sizes, spacing } from '@/theme';
@@ -35,6 +41,9 @@ interface DialogContent {
 
 type Answer = boolean | 'offer';
 type Asked = DialogContent & { answer(given: Answer): void };
+
+/** A longer one scrolls by itself, so that the buttons stay in sight. */
+const LONG_MESSAGE = 400;
 
 const AskContext = createContext<(content: DialogContent) => Promise<Answer>>(async () => false);
 
@@ -62,6 +71,7 @@ export function DialogFrame({
 
 function Dialog({ title, message, proceed, decline, offer, isDestructive, answer }: Asked) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const dismiss = () => answer(false);
   useAnnouncement(`${title} ${message}`);
   return (
@@ -69,7 +79,13 @@ function Dialog({ title, message, proceed, decline, offer, isDestructive, answer
       <Text variant="heading" heading={2}>
         {title}
       </Text>
-      <Text>{message}</Text>
+      <ScrollView
+        tabIndex={message.length > LONG_MESSAGE ? 0 : undefined}
+        nestedScrollEnabled
+        style={message.length > LONG_MESSAGE && { maxHeight: height / 2 }}
+      >
+        <Text>{message}</Text>
+      </ScrollView>
       <ButtonRow
         buttons={[
           { label: decline ?? t(proceed ? 'common.cancel' : 'common.ok'), onPress: dismiss },

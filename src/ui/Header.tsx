@@ -16,6 +16,8 @@ export interface HeaderProps {
   status?: string;
   onBack?(): void;
   actions?: ReactNode;
+  /** Its width, where that may be less than a phone's. */
+  room?: number;
 }
 
 /** Past either, a title is set smaller, so that it neither fills a small phone nor breaks on it. */
@@ -24,7 +26,7 @@ const LARGE_TITLE = { mostLetters: 28, widestWord: 244 };
 const BACK_WIDTH = 36;
 const LEAST_STATUS_WIDTH = 88;
 
-export function Header({ title, status, onBack, actions }: HeaderProps) {
+export function Header({ title, status, onBack, actions, room }: HeaderProps) {
   const { t } = useTranslation();
   const fontScale = useFontScale();
   const isLong =
@@ -51,7 +53,7 @@ export function Header({ title, status, onBack, actions }: HeaderProps) {
               {status || ' '}
             </Text>
           )}
-          <Text variant={variant} heading={1}>
+          <Text variant={variant} heading={1} room={room && onBack && room - BACK_WIDTH}>
             {title}
           </Text>
         </View>
@@ -73,5 +75,11 @@ const styles = StyleSheet.create({
   lead: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1 },
   back: { alignItems: 'center', marginLeft: -spacing.md },
   words: { flex: 1 },
-  actions: { maxWidth: '100%' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    maxWidth: '100%',
+  },
 });

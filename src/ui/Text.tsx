@@ -1,4 +1,5 @@
 // The only text component. It follows the system's text size, and keeps a unit with its number.
+import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
 import { Children } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
@@ -34,7 +35,11 @@ export function Text(props: Props) {
   const { variant = 'body', tone = 'ink', heading, room, style, children, ...rest } = props;
   const tones = useTones();
   const mostScale = room
-    ? Math.max(1, room / longestWordWidth(String(children), variant))
+    ? clamp(
+        room / longestWordWidth(String(children), variant),
+        1,
+        mostTextScale[variant] ?? Infinity
+      )
     : mostTextScale[variant];
   const type = room ? scalable(textStyles[variant], mostScale) : variants[variant];
   return (

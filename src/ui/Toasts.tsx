@@ -39,21 +39,17 @@ export const hideToast = (): void => Toast.hide();
 function Bubble({ message, action, isProblem }: Extras & { message?: string }) {
   const styles = useStyles();
   return (
-    <View role="status" style={styles.place}>
-      {message && (
-        <View style={[styles.bubble, !action && styles.untouchable]}>
-          {isProblem && <Icon name="alert-triangle" tone="cream" />}
-          <Text tone="cream" numberOfLines={isProblem ? undefined : 3} style={styles.message}>
-            {message}
+    <View style={[styles.bubble, !action && styles.untouchable]}>
+      {isProblem && <Icon name="alert-triangle" tone="cream" />}
+      <Text tone="cream" numberOfLines={isProblem ? undefined : 3} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touch aria-label={action.label} onPress={action.onPress} style={styles.action}>
+          <Text variant="strong" tone="rind">
+            {action.label}
           </Text>
-          {action && (
-            <Touch aria-label={action.label} onPress={action.onPress} style={styles.action}>
-              <Text variant="strong" tone="rind">
-                {action.label}
-              </Text>
-            </Touch>
-          )}
-        </View>
+        </Touch>
       )}
     </View>
   );
@@ -72,7 +68,9 @@ export function Toasts({ clearance, isHidden }: Props) {
   const isReduced = useReducedMotion();
   const config: ToastConfig = {
     success: ({ text1, isVisible, props }) => (
-      <Bubble {...(props as Extras)} message={isVisible && !isHidden ? text1 : undefined} />
+      <View role="status" style={[styles.place, { paddingBottom: clearance }]}>
+        {isVisible && !isHidden && <Bubble {...(props as Extras)} message={text1} />}
+      </View>
     ),
   };
   return (
@@ -80,7 +78,7 @@ export function Toasts({ clearance, isHidden }: Props) {
       <Toast
         config={config}
         position="bottom"
-        bottomOffset={bottom + TAB_BAR_HEIGHT + clearance}
+        bottomOffset={bottom + TAB_BAR_HEIGHT}
         swipeable={false}
         animationConfig={{ type: 'timing', duration: isReduced ? 0 : 120 }}
       />

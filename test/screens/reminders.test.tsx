@@ -69,7 +69,7 @@ test('reminders stay at 08:00 across a daylight-saving change', async () => {
   );
 });
 
-test.each([[['Done']], [['Skip']], [[/^Turn · /, 'Delete', 'Delete']]])(
+test.each([[['Done']], [['Skip']], [[/ · T1-1/, 'Delete', 'Delete']]])(
   '%j leaves no reminder behind',
   async (taps) => {
     await launch('/tasks', { data: withTasksOn('2027-01-10') });

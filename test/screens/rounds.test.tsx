@@ -30,13 +30,21 @@ test('a weighing round outlives an error and the app, and asks about its wheels 
   await press('Save');
   expect(screen.getByRole('alert')).toHaveTextContent('Must be a number.');
 
-  await relaunch('/edit/round');
+  await relaunch('/edit/round?search=W3');
   await press('Weigh');
   await type('Mass of W3', '9500');
   await press('Save');
   expect(screen.getByText(/W1 was read as 95.*W3 was read as 9,500/)).toBeOnTheScreen();
   await press('Save anyway');
   expect(map((await dump()).weightRecords, 'massG')).toEqual([95, 9500]);
+});
+
+test('turning a cave leaves its wheels’ folded row in place, ticked', async () => {
+  const data = shelf(4, { dueOn: '2027-01-06' });
+  Object.assign(data.careTasks[0], { targetType: 'cave', targetId: data.caves[0].id });
+  await launch('/tasks', { data });
+  await press('Done');
+  expect(screen.getAllByText('Done · next on 8 Jan')).toHaveLength(2);
 });
 
 test('a cave says when its latest reading is off target', async () => {

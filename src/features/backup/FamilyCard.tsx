@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Family } from '@/lib/backup/families';
 import { formatDay } from '@/lib/days';
-import { dotted, litres, yieldWithUnit } from '@/lib/figures';
+import { dotted, litres, yieldFigure } from '@/lib/figures';
 import { nameOfRecords } from '@/lib/recordNames';
 import { yieldOf } from '@/lib/yield';
 import { Card } from '@/ui/Card';
@@ -34,7 +34,7 @@ export function FamilyCard({ family, isOpen, onOpen }: Props) {
             ? dotted(day, litres(result.litres))
             : dotted(upperFirst(t(`singular.${entity}`)), day)
         }
-        figure={result ? yieldWithUnit(result) : null}
+        figure={result ? yieldFigure(result) : null}
         onPress={onOpen}
       />
       <Findings family={family} />

@@ -31,9 +31,7 @@ function TakeOver({ make, timeline }: MakeDay) {
     <Button
       key={field}
       label={t(`makeDay.takeOver.${field}`, { value: measure(value, UNITS[field]) })}
-      onPress={() =>
-        runOnce(() => change((session) => takeOver(session, make, { [field]: value })))
-      }
+      onPress={() => runOnce(() => change((session) => takeOver(session, make, field, value)))}
     />
   ));
 }

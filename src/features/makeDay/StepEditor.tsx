@@ -1,8 +1,12 @@
 // An observation, with its first line set apart as the step's name.
+import compact from 'lodash/compact';
 import isMatch from 'lodash/isMatch';
+import map from 'lodash/map';
 import mapKeys from 'lodash/mapKeys';
+import uniqBy from 'lodash/uniqBy';
 
 import { saveStep, stepToEdit } from '@/actions/steps';
+import { findMakeDay } from '@/db/makeDay';
 import { now } from '@/device/system';
 import { EditorForm } from '@/frames/editor/EditorForm';
 import { EditorSheet } from '@/frames/editor/EditorSheet';
@@ -10,11 +14,13 @@ import { DateField, NumberField, TextField, useFormField } from '@/frames/editor
 import { t } from '@/i18n';
 import { wallTime } from '@/lib/days';
 import type { Fields } from '@/lib/entities';
+import { fold } from '@/lib/fold';
 import { readFormValues, toFormValues } from '@/lib/form';
-import { entryOf, isStepName, STEP_KEYS, stepName } from '@/lib/makeDay/steps';
+import { entryOf, isStepName } from '@/lib/makeDay/steps';
 import { measured } from '@/lib/makeDay/wording';
 import type { Observation } from '@/lib/model';
 import type { Checked } from '@/lib/problems';
+import { useRead } from '@/state/queries';
 import { useEditorRequest } from '@/state/useEditorStart';
 import { Chip, ChipRow, ChipStrip } from '@/ui/Chip';
 import { FieldRow } from '@/ui/form/Labelled';
@@ -37,6 +43,21 @@ function readStep({ step, note, ...values }: Fields, start: Observation): Checke
     : { problems: { step: t('problems.missing') } };
 }
 
+/** The steps that have been logged, and so have no button any more. */
+function Repeats({ onChoose }: { onChoose(name: string): void }) {
+  const { data: day } = useRead(findMakeDay, useEditorRequest().makeId ?? '', { once: true });
+  const names = uniqBy(compact(map(day?.timeline, 'name')).reverse(), fold);
+  return (
+    names.length > 0 && (
+      <ChipStrip>
+        {names.map((name) => (
+          <Chip key={name} label={name} onPress={() => onChoose(name)} />
+        ))}
+      </ChipStrip>
+    )
+  );
+}
+
 function NameField({ isBlank }: { isBlank: boolean }) {
   const { value, setValue } = useFormField({ name: 'step' });
   const name = value.trim();
@@ -47,13 +68,7 @@ function NameField({ isBlank }: { isBlank: boolean }) {
         autoFocus={isBlank}
         hint={name && !isStepName(name) ? t('makeDay.notAName') : undefined}
       />
-      {isBlank && (
-        <ChipStrip>
-          {STEP_KEYS.map(stepName).map((each) => (
-            <Chip key={each} label={each} onPress={() => setValue(each)} />
-          ))}
-        </ChipStrip>
-      )}
+      {isBlank && <Repeats onChoose={setValue} />}
     </>
   );
 }

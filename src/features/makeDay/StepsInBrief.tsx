@@ -17,7 +17,7 @@ export function StepsInBrief({ makeId }: { makeId: string }) {
   return (
     <Card title={t('makeDay.title')}>
       <Text>
-        {excerpt(dotted(...steps.map(({ at, name }) => `${formatClock(at)}\u00A0${name}`)), 400)}
+        {excerpt(dotted(...steps.map(({ at, name }) => `${formatClock(at)} ${name}`)), 400)}
       </Text>
     </Card>
   );

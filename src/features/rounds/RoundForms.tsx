@@ -1,5 +1,4 @@
 // Moving the wheels of a round, changing their status, and planning their care.
-import type { Href } from 'expo-router';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,7 @@ import { changeStatus, moveWheels, planCare, unplanned } from '@/actions/rounds'
 import { CareTypeField } from '@/features/tasks/CareForm';
 import { ScheduleFields, useAskForReminder } from '@/features/tasks/ScheduleFields';
 import { CaveChoice } from '@/features/wheels/MoveEditor';
-import { EditorForm } from '@/frames/editor/EditorForm';
+import { EditorForm, type WaysOut } from '@/frames/editor/EditorForm';
 import { ChoiceField } from '@/frames/editor/fields';
 import { t } from '@/i18n';
 import type { Fields } from '@/lib/entities';
@@ -17,9 +16,8 @@ import type { Checked } from '@/lib/problems';
 import { useRead } from '@/state/queries';
 import { Notice } from '@/ui/Notice';
 
-interface Props {
+interface Props extends WaysOut {
   wheelIds: string[];
-  home: Href;
 }
 
 /** The wheels may differ, so nothing is chosen to begin with. Null is a choice: no cave. */
@@ -32,21 +30,21 @@ const chosen =
       ? { problems: { [field]: t('rounds.chooseOne') } }
       : { value: values[field] as Value };
 
-export function MoveForm({ wheelIds, home }: Props) {
+export function MoveForm({ wheelIds, ...waysOut }: Props) {
   return (
     <EditorForm
       entity="wheels"
       initialValues={{ caveId: UNCHOSEN }}
       read={chosen<string | null>('caveId')}
       save={(session, caveId) => moveWheels(session, wheelIds, caveId)}
-      home={home}
+      {...waysOut}
     >
       <CaveChoice wheelId={wheelIds[0]} />
     </EditorForm>
   );
 }
 
-export function StatusForm({ wheelIds, home }: Props) {
+export function StatusForm({ wheelIds, ...waysOut }: Props) {
   const { t } = useTranslation();
   return (
     <EditorForm
@@ -54,7 +52,7 @@ export function StatusForm({ wheelIds, home }: Props) {
       initialValues={{ status: UNCHOSEN }}
       read={chosen<Status>('status')}
       save={(session, status) => changeStatus(session, wheelIds, status)}
-      home={home}
+      {...waysOut}
     >
       <ChoiceField name="status" options={STATUSES} labelOf={(status) => t(`statuses.${status}`)} />
     </EditorForm>
@@ -73,7 +71,7 @@ function AlreadyPlanned({ wheelIds }: Pick<Props, 'wheelIds'>) {
   return count > 0 && <Notice message={t('rounds.alreadyPlanned', { count })} />;
 }
 
-export function PlanForm({ start, wheelIds, home }: Props & { start: CareTask }) {
+export function PlanForm({ start, wheelIds, ...waysOut }: Props & { start: CareTask }) {
   return (
     <EditorForm
       entity="careTasks"
@@ -81,7 +79,7 @@ export function PlanForm({ start, wheelIds, home }: Props & { start: CareTask })
       read={(values) => readFormValues('careTasks', { ...values, targetId: wheelIds[0] }, start)}
       save={(session, task: CareTask) => planCare(session, task, wheelIds)}
       afterSave={useAskForReminder()}
-      home={home}
+      {...waysOut}
     >
       <CareTypeField />
       <ScheduleFields />

@@ -1,6 +1,7 @@
 // Weighing a round. Only the rows in view are mounted, so Next may have to scroll to its field first.
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Href } from 'expo-router';
+import { useFormikContext } from 'formik';
 import flatMap from 'lodash/flatMap';
 import map from 'lodash/map';
 import { use, useCallback, useEffect, useMemo, useRef, useState } from 'react';
@@ -23,7 +24,17 @@ import { RevealContext } from '@/ui/KeyboardScroll';
 import { Text } from '@/ui/Text';
 
 import { WeighRow } from './WeighRow';
-import { massPathOf, readWeighings, type WeighValues } from './weighValues';
+import { massPathOf, readWeighings, weighedIds, type WeighValues } from './weighValues';
+
+function Progress({ of }: { of: number }) {
+  const { t } = useTranslation();
+  const count = weighedIds(useFormikContext<WeighValues>().values).length;
+  return (
+    <Text variant="smallStrong" style={{ paddingBottom: spacing.sm }}>
+      {t('rounds.weighed', { count, of })}
+    </Text>
+  );
+}
 
 function WeighList({ makes }: { makes: RoundMake[] }) {
   const { t } = useTranslation();
@@ -79,6 +90,7 @@ function WeighList({ makes }: { makes: RoundMake[] }) {
 
   return (
     <View style={{ flex: 1 }} onLayout={() => focus.current.index > 0 && void reveal()}>
+      <Progress of={rows.length} />
       <LongList
         ref={list}
         data={rows}

@@ -8,6 +8,7 @@ import { formatNearDay } from '@/lib/days';
 import { UNITS } from '@/lib/entities';
 import { grams, percentChange } from '@/lib/figures';
 import type { Problems } from '@/lib/problems';
+import { questionWeighing } from '@/lib/questions';
 import { readNumber } from '@/lib/typedNumber';
 import { changeOf } from '@/lib/weightChange';
 import { useToday } from '@/state/today';
@@ -27,22 +28,29 @@ export function WeighRow({ wheel, ...input }: { wheel: RoundWheel } & TextBoxPro
   const typed = values.masses[massKeyOf(id)] ?? '';
   const error = (errors as Problems)[massPathOf(id)];
   const read = readNumber(typed, 'g');
-  const change =
-    read.problem === undefined && read.value
-      ? changeOf({ originalMassG, massG: read.value })
-      : null;
+  const massG = read.problem === undefined && read.value;
 
   return (
     <View style={styles.row}>
       <View style={[styles.words, { flexBasis: 96 * fontScale }]}>
-        <Text variant="strong">{label}</Text>
+        <View style={styles.top}>
+          <Text variant="strong">{label}</Text>
+          {massG ? (
+            <Text
+              variant="figureSmall"
+              tone={questionWeighing(wheel, massG).length > 0 ? 'wax' : 'ink'}
+            >
+              {percentChange(changeOf({ originalMassG, massG }).pct)}
+            </Text>
+          ) : null}
+        </View>
         <Text variant="small" tone="muted">
           {last
             ? t('rounds.lastMass', { mass: grams(last.massG), day: formatNearDay(last.at, today) })
             : t('wheels.whenFormed', { original: grams(originalMassG) })}
         </Text>
       </View>
-      {change && <Text variant="figureSmall">{percentChange(change.pct)}</Text>}
+
       <View style={{ width: 44 + 52 * fontScale, marginLeft: 'auto' }}>
         <TextBox
           {...input}
@@ -77,5 +85,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   words: { flexGrow: 1, flexShrink: 1 },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   error: { width: '100%' },
 });

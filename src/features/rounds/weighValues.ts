@@ -1,6 +1,7 @@
 // What is typed in a weighing round: one date, and a mass for some of the wheels.
 import isEmpty from 'lodash/isEmpty';
 import mapKeys from 'lodash/mapKeys';
+import pickBy from 'lodash/pickBy';
 
 import { unsaved } from '@/actions/blank';
 import { newId } from '@/device/ids';
@@ -12,8 +13,13 @@ import type { Checked, Problems } from '@/lib/problems';
 export type WeighValues = { at: string; masses: Record<string, string> };
 
 /** The prefix keeps an id such as "0" or "constructor" from meaning something to a path. */
-export const massKeyOf = (wheelId: string) => `of_${wheelId}`;
+const PREFIX = 'of_';
+
+export const massKeyOf = (wheelId: string) => PREFIX + wheelId;
 export const massPathOf = (wheelId: string) => `masses.${massKeyOf(wheelId)}`;
+
+export const weighedIds = ({ masses = {} }: Partial<WeighValues> = {}): string[] =>
+  Object.keys(pickBy(masses, (typed) => typed.trim())).map((key) => key.slice(PREFIX.length));
 
 export function readWeighings(
   { at, masses }: WeighValues,

@@ -1,5 +1,4 @@
 // The form for care, on one wheel or cave or on the wheels of a round.
-import type { Href } from 'expo-router';
 import { useFormikContext } from 'formik';
 import partition from 'lodash/partition';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,7 @@ import { wheelTurnsFor } from '@/actions/caveTurns';
 import { careOfEach } from '@/actions/rounds';
 import { settlementsOf } from '@/actions/settling';
 import type { Session } from '@/db/database';
-import { EditorForm } from '@/frames/editor/EditorForm';
+import { EditorForm, type WaysOut } from '@/frames/editor/EditorForm';
 import { ChoiceField, DateField, TextField } from '@/frames/editor/fields';
 import { formatDay } from '@/lib/days';
 import type { Fields } from '@/lib/entities';
@@ -24,7 +23,6 @@ import { Text } from '@/ui/Text';
 interface Props {
   start: CareEvent;
   wheelIds?: string[];
-  home?: Href;
 }
 
 const eventsOf = (session: Session, care: CareEvent, wheelIds?: string[]) =>
@@ -73,7 +71,7 @@ export function CareTypeField() {
   );
 }
 
-export function CareForm({ start, wheelIds, home }: Props) {
+export function CareForm({ start, wheelIds, ...waysOut }: Props & WaysOut) {
   const read = (values: Fields): Checked<{ care: CareEvent; completesEarly: boolean }> => {
     const checked = readFormValues('careEvents', values, start);
     return checked.problems
@@ -89,7 +87,7 @@ export function CareForm({ start, wheelIds, home }: Props) {
         saveCare(session, eventsOf(session, care, wheelIds), options)
       }
       deletion={isUnsaved(start) ? undefined : { entity: 'careEvents', id: start.id }}
-      home={home}
+      {...waysOut}
     >
       <CareTypeField />
       <DateField name="at" />

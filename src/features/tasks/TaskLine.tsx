@@ -26,8 +26,8 @@ import { describeTasks } from './describeTasks';
 
 export interface TaskLineProps {
   tasks: ListedTask[];
-  /** Told of each task before it is closed. */
-  keep(id: string): void;
+  /** Called before a task is closed, to hold the rows in place. */
+  keep(): void;
   isOnOwner?: boolean;
   fold?: { isOpen: boolean; toggle(): void };
 }
@@ -38,7 +38,7 @@ export function useCloseTasks({ tasks, keep }: TaskLineProps) {
   return (ending: Ending) =>
     runOnce(async () => {
       const ids = map(tasks, 'id');
-      ids.forEach(keep);
+      keep();
       await change((session) => closeTasks(session, ids, ending));
       if (ending === 'done') pulseSuccess();
     });
@@ -50,7 +50,9 @@ export function TaskLine({ isDeaf, ...props }: TaskLineProps & { isDeaf?: boolea
   const { t } = useTranslation();
   const close = useCloseTasks(props);
   const fontScale = useFontScale();
-  const { title, detail } = describeTasks(tasks, useToday(), isOnOwner);
+  const today = useToday();
+  const { title, detail } = describeTasks(tasks, today, isOnOwner);
+  const isLate = tasks.some(({ state, dueOn }) => state === 'open' && dueOn < today);
   const isOpen = some(tasks, { state: 'open' });
   const unlessDeaf = (act: () => void) => () => isDeaf || act();
 
@@ -86,7 +88,7 @@ export function TaskLine({ isDeaf, ...props }: TaskLineProps & { isDeaf?: boolea
           {title} {fold && <Icon name={fold.isOpen ? 'chevron-up' : 'chevron-down'} size={16} />}
         </Text>
         {detail !== '' && (
-          <Text variant="small" tone="muted">
+          <Text variant="small" tone={isLate ? 'wax' : 'muted'}>
             {detail}
           </Text>
         )}

@@ -1,7 +1,8 @@
 // A list's tasks. One that is closed there stays in its place, ticked, until the screen has been
 // left, so that nothing slides under the finger.
 import { useNavigation } from 'expo-router/react-navigation';
-import { useCallback, useEffect, useState } from 'react';
+import flatMap from 'lodash/flatMap';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { Owner } from '@/db/records';
 import { listTaskGroups } from '@/db/taskGroups';
@@ -25,5 +26,14 @@ export function useTaskGroups(owner: Owner | null, inCard?: number) {
       letGo();
     };
   }, [kept, navigation, refetch]);
-  return { ...pages, keep: useCallback((id: string) => void kept.add(id), [kept]) };
+  // All of them, since turning a cave closes its wheels' tasks too.
+  const shown = useRef(pages.rows);
+  useEffect(() => {
+    shown.current = pages.rows;
+  });
+  const keep = useCallback(
+    () => flatMap(shown.current, 'tasks').forEach(({ id }) => kept.add(id)),
+    [kept]
+  );
+  return { ...pages, keep };
 }

@@ -12,8 +12,6 @@ import { usePagedRows } from '@/state/queries';
 import { Chip, ChipRow, ChipStrip, Choices } from '@/ui/Chip';
 import { SearchBox } from '@/ui/form/SearchBox';
 
-import { roundButton } from './roundButton';
-
 const STATUS_FILTERS = ['active', 'all', ...STATUSES] as const;
 const NEXT_ORDER = { newest: 'oldest', oldest: 'label', label: 'newest' } as const;
 const MOST_CAVES = 30;
@@ -52,9 +50,8 @@ export function WheelFilters({ search, onSearch, narrowing, onChange }: Props) {
           onChange={(next) => onChange({ ...narrowing, status: next })}
         />
       </ChipStrip>
-      <ChipStrip>
-        <Chip icon="layers" {...roundButton({ search, status, caveId })} />
-        {caveIds.length > 1 && (
+      {caveIds.length > 1 && (
+        <ChipStrip>
           <Choices
             label={t('fields.caveId')}
             options={caveIds}
@@ -64,8 +61,8 @@ export function WheelFilters({ search, onSearch, narrowing, onChange }: Props) {
             value={caveId}
             onChange={(next) => onChange({ ...narrowing, caveId: next })}
           />
-        )}
-      </ChipStrip>
+        </ChipStrip>
+      )}
     </>
   );
 }

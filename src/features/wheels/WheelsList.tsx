@@ -21,23 +21,27 @@ import { dotted, gramsChange, kilograms, percentChange } from '@/lib/figures';
 import { useRemembered } from '@/state/memory';
 import { useRead } from '@/state/queries';
 import { useToday } from '@/state/today';
+import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 
+import { roundButton } from './roundButton';
 import { wheelAge } from './wheelAge';
 import { type Narrowing, WheelFilters } from './WheelFilters';
 
 /** "24 wheels · 31.20 kg" */
-async function describeListed(session: Session, filter: WheelFilter): Promise<string> {
+async function describeListed(session: Session, filter: WheelFilter) {
   const [count, massG] = await Promise.all([
     countListedWheels(session, filter),
     massOfListedWheels(session, filter),
   ]);
   const mass = kilograms(massG.div(1000));
-  return dotted(
+  const hasActive = massG.gt(0);
+  const words = dotted(
     t('counted.wheels', { count }),
-    massG.gt(0) && (filter.status === 'all' ? t('wheels.activeMass', { mass }) : mass)
+    hasActive && (filter.status === 'all' ? t('wheels.activeMass', { mass }) : mass)
   );
+  return { words, hasActive };
 }
 
 export function WheelsList({ openId }: ListProps) {
@@ -92,7 +96,10 @@ export function WheelsList({ openId }: ListProps) {
       args={filter}
       header={{
         title: t('tabs.wheels'),
-        status: count ? listed : undefined,
+        status: count ? listed?.words : undefined,
+        actions: listed?.hasActive && (
+          <Button {...roundButton({ search, status: filter.status, inCave: filter.caveId })} />
+        ),
       }}
       controls={count !== 0 && controls}
       empty={count === 0 ? noWheels : count ? <NoMatches /> : null}

@@ -25,7 +25,14 @@ import { ownerScreenOf, screenOf } from './recordScreens';
 import { useDraft } from './useDraft';
 import { useLeaveGuard } from './useLeaveGuard';
 
-interface Props<Values, Data> {
+export interface WaysOut {
+  /** Where Save leads if no screen lies beneath, when that is not the record's own. */
+  home?: Href;
+  /** To an earlier step in the same sheet. */
+  onBack?(): void;
+}
+
+interface Props<Values, Data> extends WaysOut {
   entity: Entity;
   initialValues: Values;
   read(values: Values): Checked<Data>;
@@ -37,8 +44,6 @@ interface Props<Values, Data> {
   /** Says what the last "Save and add another" saved. */
   savedNote?: ReactNode;
   deletion?: Deletion;
-  /** Where Save leads if no screen lies beneath, when that is not the record's own. */
-  home?: Href;
   /** The fields are a long list, which does its own scrolling. */
   isList?: boolean;
   children: ReactNode;
@@ -61,7 +66,7 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
     onSubmit: noop,
   });
   const draft = useDraft(entity, form);
-  const leave = useLeaveGuard(form.dirty, draft.discard);
+  const { leave, mayDiscard } = useLeaveGuard(form.dirty, draft.discard);
 
   const show = (problems: Problems): null => {
     if (order.showFirstOf(problems)) {
@@ -122,6 +127,10 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
       <ButtonRow
         endsRight
         buttons={[
+          props.onBack && {
+            label: t('common.back'),
+            onPress: async () => (await mayDiscard()) && props.onBack?.(),
+          },
           onAnother && { label: t('editor.saveAnother'), onPress: () => submit(onAnother) },
           { label: t('common.save'), look: 'main', onPress: submit },
         ]}

@@ -17,8 +17,8 @@ interface Leaving {
   next?(): void;
 }
 
-/** Gives the way to leave without being asked. */
-export function useLeaveGuard(hasChanges: boolean, onDiscard: () => void): (how: Leaving) => void {
+/** `leave` goes without asking. `mayDiscard` asks, for a way out that is no navigation. */
+export function useLeaveGuard(hasChanges: boolean, onDiscard: () => void) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -30,12 +30,16 @@ export function useLeaveGuard(hasChanges: boolean, onDiscard: () => void): (how:
     else goBack();
   };
 
-  usePreventRemove(hasChanges, async ({ data: { action } }) => {
-    if (leaving.current) return navigation.dispatch(action);
+  async function mayDiscard(): Promise<boolean> {
+    if (!hasChanges) return true;
     const question = t('editor.discard', { returnObjects: true });
-    if (!(await confirm({ ...question, isDestructive: true }))) return;
+    if (!(await confirm({ ...question, isDestructive: true }))) return false;
     onDiscard();
-    navigation.dispatch(action);
+    return true;
+  }
+
+  usePreventRemove(hasChanges, async ({ data: { action } }) => {
+    if (leaving.current || (await mayDiscard())) navigation.dispatch(action);
   });
 
   useEffect(() => (hasChanges ? holdPage(goBack) : undefined), [hasChanges]);
@@ -46,5 +50,5 @@ export function useLeaveGuard(hasChanges: boolean, onDiscard: () => void): (how:
     },
     []
   );
-  return leave;
+  return { leave, mayDiscard };
 }

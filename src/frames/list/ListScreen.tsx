@@ -62,7 +62,7 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
   const styles = useStyles();
   const place = useMemorySlot(`${name} offset`, 0);
   const list = useRef<FlashListRef<Row>>(null);
-  const { isShort, listMargin } = useLayout();
+  const { isShort, listMargin, listWidth } = useLayout();
   const floats = !isShort || props.alwaysFloats;
   const clearance = useFloatingClearance();
 
@@ -88,8 +88,18 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
             ListHeaderComponent={
               <View style={[styles.top, { paddingHorizontal: listMargin }]}>
                 <Header
-                  actions={action && !floats && <Button look="main" icon="plus" {...action} />}
+                  room={listWidth - 2 * listMargin}
                   {...header}
+                  actions={
+                    action && !floats ? (
+                      <>
+                        {header.actions}
+                        <Button look="main" icon="plus" {...action} />
+                      </>
+                    ) : (
+                      header.actions
+                    )
+                  }
                 />
                 {controls}
                 {rows?.length === 0 && empty}

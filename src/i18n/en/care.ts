@@ -52,8 +52,7 @@ export const care = {
     ofWheels_other: '{{type}} {{count, number}} wheels',
     late_one: '1 day late',
     late_other: '{{count, number}} days late',
-    turns_one: 'turns its 1 aging wheel',
-    turns_other: 'turns its {{count, number}} aging wheels',
+    turns: 'turns its aging wheels too',
     alsoTurns_one: 'This also turns 1 aging wheel in the cave.',
     alsoTurns_other: 'This also turns {{count, number}} aging wheels in the cave.',
     completes_one: 'This completes the task that is due.',
@@ -85,6 +84,7 @@ export const care = {
       title: 'No wheels to care for',
       message: 'A round takes the wheels that are pressing, brining or aging.',
     },
+    weighed: '{{count, number}} of {{of, number}} weighed',
     tickAll: 'Tick all',
     more: 'More actions',
     actions: {

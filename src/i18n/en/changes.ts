@@ -30,8 +30,7 @@ export const changes = {
     use: 'Use {{shown}}',
     tiny: 'That was read as {{mass}}, which is very little. Mass is in grams.',
     highYield: 'That was read as {{typed}}, which lifts this make’s yield to {{figure}} kg/10 L.',
-    weighing:
-      'A weighing of {{label}} was read as {{mass}}, against {{original}} when it was formed.',
+    weighing: '{{label}} was read as {{mass}}, against {{original}} when formed.',
     futureTime: 'That time, {{time}}, is in the future.',
     futureDay: 'That date, {{day}}, is in the future.',
     longAgo: 'That date, {{day}}, is more than {{years}} years ago.',

@@ -16,7 +16,7 @@ export const makeDay = {
   },
   other: 'Other step',
   empty: {
-    live: 'Tap each step as you do it. Tap it again afterwards to add a pH, a temperature or a note.',
+    live: 'Tap each step as you do it. It joins the sheet below, where you can add a pH, a temperature or a note.',
     later: 'Tap a step, and give its time.',
   },
   since: 'Since {{step}}',
@@ -33,6 +33,8 @@ export const makeDay = {
     cutMinutes: 'Use {{value}} as the cut time',
     millingPh: 'Use {{value}} as the pH at milling',
   },
+  takenOver: '{{name}} is now {{value}}',
+  beforeRennet: 'That time, {{time}}, is before the rennet went in.',
   logged: '{{step}} at {{time}}',
   newStep: 'Log a step',
   editStep: 'Edit step',

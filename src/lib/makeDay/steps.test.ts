@@ -11,8 +11,8 @@ import { tableOf } from '@/lib/trials/table';
 import { compareSample } from '../../../test/comparisons';
 import { sampleWithSteps, stepsOf } from '../../../test/makeDays';
 import { IDS, sample } from '../../../test/sample';
-import { stepsToLog, timelineOf } from './steps';
-import { flocculationOf, isLive } from './times';
+import { findStep, stepsToLog, timelineOf } from './steps';
+import { flocculationOf, isLive, questionStepTime } from './times';
 
 const [make] = sample().makes;
 const timeline = (...steps) => timelineOf(make, stepsOf(make, steps));
@@ -67,6 +67,16 @@ test('a day is live on its date, or within 24 hours of a step that was logged li
   expect(isLive(make, typedIn, '2026-09-06T08:00:00.000Z')).toBe(false);
 });
 
+test.each([
+  ['00:30', 'before the rennet'],
+  ['2026-09-06T22:00', 'in the future'],
+])('a cut at %s is asked about', (time, words) => {
+  const steps = timeline(['23:50', 'Rennet added'], [time, 'Cut']);
+  expect(questionStepTime(findStep(steps, 'cut'), make, steps, '2026-09-06T10:00:00.000Z')).toEqual(
+    [{ message: expect.stringContaining(words) }]
+  );
+});
+
 test('a comparison has the named steps and the shared ones, in its table, summary and CSV', async () => {
   const trial = await compareSample(IDS.tommes, {}, sampleWithSteps());
   const { rows } = find(tableOf(trial), { key: 'steps' });
@@ -75,8 +85,8 @@ test('a comparison has the named steps and the shared ones, in its table, summar
     'Rennet added',
     'Flocculation',
     'Cut',
-    'Milled',
     'Délactosage',
+    'Milled',
   ]);
   expect(rows[3].cells[1].delta).toBe('+13 min');
   expect(comparisonSummary(trial, '2027-01-06').match(/Cut: .*/g)).toEqual([

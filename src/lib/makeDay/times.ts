@@ -1,15 +1,17 @@
 // The arithmetic of a make day. It works on instants, so midnight and a clock change make no
 // difference, and in whole minutes of the clock, so it agrees with the times that are shown.
-import { dayOf, MINUTE_MS } from '@/lib/days';
+import { t } from '@/i18n';
+import { dayOf, formatDay, formatInstant, MINUTE_MS } from '@/lib/days';
 import { schemaOf } from '@/lib/entities';
 import type { Make } from '@/lib/model';
 import { check } from '@/lib/problems';
+import { askIf, type Question } from '@/lib/questions';
 
-import { type DayEntry, findStep, stepsIn } from './steps';
+import { type DayEntry, findStep, isMakeDay, STEP_KEYS, stepsIn } from './steps';
 
 const FLOCCULATION_FACTORS = [2, 2.5, 3, 3.5, 4, 5, 6];
-/** Typing a step's name or its pH takes a moment. */
-const LIVE_WITHIN_MINUTES = 5;
+/** A step is still live if it was logged a little late, or its time was put right. */
+const LIVE_WITHIN_MINUTES = 60;
 const DAY_MINUTES = 24 * 60;
 
 const minuteOf = (instant: string) => Math.floor(Date.parse(instant) / MINUTE_MS);
@@ -30,6 +32,28 @@ export function isLive(make: Make, timeline: DayEntry[], now: string): boolean {
     Math.abs(minutesBetween(latest.at, latest.createdAt)) <= LIVE_WITHIN_MINUTES &&
     minutesBetween(latest.at, now) <= DAY_MINUTES
   );
+}
+
+const AFTER_RENNET = STEP_KEYS.slice(STEP_KEYS.indexOf('rennet_added') + 1);
+
+/** The slips of a typed time: the wrong half of the day, or the wrong side of midnight. */
+export function questionStepTime(
+  step: DayEntry,
+  make: Make,
+  timeline: DayEntry[],
+  now: string
+): Question[] {
+  const time = formatInstant(step.at);
+  const isTooSoon =
+    AFTER_RENNET.some((key) => findStep([step], key)) &&
+    (minutesFromRennet(timeline, step) ?? 0) < 0;
+  return [
+    ...askIf(step.at > now, () => t('questions.futureTime', { time })),
+    ...askIf(isTooSoon && step.at !== now, () => t('makeDay.beforeRennet', { time })),
+    ...askIf(!isMakeDay(dayOf(step.at), make), () =>
+      t('makeDay.outside', { time, made: formatDay(make.date) })
+    ),
+  ];
 }
 
 export const hasClockStopped = (latest: DayEntry, now: string): boolean =>

@@ -1,7 +1,5 @@
 // The Make day section: the named steps that any make logged, and other steps that two of them share.
-import compact from 'lodash/compact';
 import find from 'lodash/find';
-import map from 'lodash/map';
 import uniqBy from 'lodash/uniqBy';
 
 import { t } from '@/i18n';
@@ -28,14 +26,16 @@ function stepCell(timeline: DayEntry[], folded: string): CellValue {
 export function stepSection(makes: ComparedMake[]): SectionSpec {
   const steps = makes.flatMap(({ timeline }) => uniqBy(stepsIn(timeline), 'folded'));
   const loggers = groupedBy(steps, 'folded');
-  const loggedBy = (least: number) => (name: string) => loggers(fold(name)).length >= least;
-  const names = uniqBy(
-    [
-      ...STEP_KEYS.map(stepName).filter(loggedBy(1)),
-      ...compact(map(steps, 'name')).filter(loggedBy(2)),
-    ],
-    fold
-  );
+  const names = STEP_KEYS.map(stepName).filter((name) => loggers(fold(name)).length > 0);
+  // A shared step goes after the one that it followed in the first make that has it.
+  for (const { timeline } of makes) {
+    let place = 0;
+    for (const { name, folded } of timeline) {
+      const index = names.findIndex((each) => fold(each) === folded);
+      if (index >= 0) place = index + 1;
+      else if (name && loggers(folded).length > 1) names.splice(place++, 0, name);
+    }
+  }
   return {
     key: 'steps',
     note: names.length > 0 ? t('trials.stepsNote') : undefined,
