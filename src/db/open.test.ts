@@ -93,7 +93,12 @@ test('a later migration keeps the workspace, and the copy still opens', async ()
 
 test('no released step has been edited', () => {
   const digest = (step) => createHash('sha256').update(step).digest('hex').slice(0, 12);
-  expect(MIGRATIONS.slice(0, 2).map(digest)).toEqual(['16da580c895d', '79bd37332f83']);
+  expect(MIGRATIONS.slice(0, 4).map(digest)).toEqual([
+    '16da580c895d',
+    '79bd37332f83',
+    '30f788aa8170',
+    '4baef0fde168',
+  ]);
 });
 
 test.each([

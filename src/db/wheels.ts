@@ -42,7 +42,7 @@ export const BY_LABEL = ORDERS.label;
 
 const LATEST_MASS = `(SELECT massG FROM weightRecords WHERE wheelId = wheels.id ${weighingOrder('DESC')})`;
 
-export async function selectWheels(session: Session, clauses: string, ...params: SqlValue[]) {
+async function selectWheels(session: Session, clauses: string, ...params: SqlValue[]) {
   const rows = await session.all<Omit<WheelRow, 'change'> & { massG: number | null }>(
     `SELECT ${columnsOf('wheels')},
        (SELECT recipeName FROM makes WHERE id = makeId) AS recipeName,

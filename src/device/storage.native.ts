@@ -6,6 +6,7 @@ import noop from 'lodash/noop';
 
 import { DATABASE_NAME, type DeviceStorage } from './storage.types';
 
+// Not escaped, because expo-sqlite reads this path as a URI too.
 const inDatabaseFolder = (name: string) => new File(`file://${defaultDatabaseDirectory}`, name);
 const shelf = () => new Directory(Paths.document, 'damaged');
 

@@ -2,7 +2,7 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ComponentProps, useEffect } from 'react';
+import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -34,19 +34,20 @@ const seeThrough = {
 
 const sheetOptions = { presentation: 'transparentModal', animation: 'none' } as const;
 
-function Screens({ onStartAgain }: ComponentProps<typeof DamageDialog>) {
+function Screens({ onStartAgain }: { onStartAgain(): Promise<void> }) {
   useCatchUp();
   useRecordsNoted();
   return (
     <ThemeProvider value={seeThrough}>
       <DialogHost>
-        <Stack
-          screenOptions={({ route }) => ({
-            headerShown: false,
-            ...(route.name.startsWith('edit/') && sheetOptions),
-          })}
-        />
-        <DamageDialog onStartAgain={onStartAgain} />
+        <DamageDialog onStartAgain={onStartAgain}>
+          <Stack
+            screenOptions={({ route }) => ({
+              headerShown: false,
+              ...(route.name.startsWith('edit/') && sheetOptions),
+            })}
+          />
+        </DamageDialog>
       </DialogHost>
       <RestoreInProgress />
       <AppToasts />

@@ -67,11 +67,13 @@ export function useOpening() {
 
   async function startAgain(): Promise<void> {
     const { connection, opened } = await openOnce(noop);
-    await opened.catch(noop);
+    // Whatever is under way, such as a last export, ends first.
+    await opened.then((database) => database.read(async () => {})).catch(noop);
     await connection.close();
     openOnce.cache.clear?.();
-    await storage.setAside(String(Date.parse(now())));
-    await openEmpty();
+    await storage
+      .setAside(String(Date.parse(now())))
+      .then(openEmpty, (error: unknown) => setOpening({ status: 'failed', error }));
   }
 
   return { opening, openEmpty, startAgain };

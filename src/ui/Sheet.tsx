@@ -58,7 +58,7 @@ export function Sheet({ title, status, isTall, onBack, onClose, children }: Shee
   const translateY = useRise();
   const clearance = { paddingTop: top + spacing.sm, paddingLeft: left, paddingRight: right };
   return (
-    <Overlay label={title} onDismiss={onClose}>
+    <Overlay label={title} onDismiss={onBack ?? onClose}>
       <DialogHost>
         <View
           style={styles.backdrop}

@@ -45,7 +45,13 @@ function Bubble({ message, action, isProblem }: Extras & { message?: string }) {
         {message}
       </Text>
       {action && (
-        <Touch aria-label={action.label} onPress={action.onPress} style={styles.action}>
+        // The toast's own pan handler would take the touch from a thumb that rolls a little.
+        <Touch
+          cancelable={false}
+          aria-label={action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        >
           <Text variant="strong" tone="rind">
             {action.label}
           </Text>

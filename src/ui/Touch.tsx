@@ -15,6 +15,8 @@ import { useTap } from './useTap';
 export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress(): void;
+  /** For a control that takes its twin's place, and may be tapped in quick succession. */
+  sharedId?: string;
 }
 
 /** In a browser, Space presses only buttons unless other roles ask for it too. */
@@ -27,11 +29,11 @@ export function spaceKeyFor(role: PressableProps['role'], onPress: () => void) {
   return role === 'button' ? {} : { onKeyDown };
 }
 
-export function Touch({ style, role = 'button', onPress, ...rest }: TouchProps) {
+export function Touch({ style, role = 'button', onPress, sharedId, ...rest }: TouchProps) {
   return (
     <Pressable
       role={role}
-      onPress={useTap(onPress, rest.accessibilityHint)}
+      onPress={useTap(onPress, rest.accessibilityHint, sharedId)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...spaceKeyFor(role, onPress)}
       {...rest}

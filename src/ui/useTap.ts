@@ -9,9 +9,13 @@ const SPOT_RADIUS = 24;
 
 let lastTap = { control: '', x: 0, y: 0, time: -Infinity };
 
-/** `name` tells apart the controls that one component becomes, as in a recycled row. */
-export function useTap(onPress: () => void, name = '') {
-  const control = useId() + name;
+/**
+ * `name` tells apart the controls that one component becomes, as in a recycled row. Those with one
+ * `sharedId` count as one control.
+ */
+export function useTap(onPress: () => void, name = '', sharedId?: string) {
+  const ownId = useId();
+  const control = sharedId ?? ownId + name;
   return (event?: GestureResponderEvent): void => {
     const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
     // A keyboard or a screen reader presses at no spot.

@@ -59,12 +59,14 @@ export function ExportControls({ exporter, folderLabel, ...button }: Props) {
   const runOnce = useRunOnce();
   const [done, setDone] = useState<number | null>(null);
   const [offered, setOffered] = useState<Export | null>(null);
+  const [isDamaged, setIsDamaged] = useState<boolean>();
   const refresh = useRefresh();
 
   const write = async () => {
     setDone(0);
     setOffered(null);
     const written = await exporter(database, setDone).finally(() => setDone(null));
+    setIsDamaged(written.isDamaged);
     // The file has gone out, even if a full disk keeps that from being noted.
     return { ...written, onSent: async () => written.onSent?.().then(refresh, noop) };
   };
@@ -96,6 +98,7 @@ export function ExportControls({ exporter, folderLabel, ...button }: Props) {
         ]}
       />
       {done !== null && <ProgressBar label={t('backup.progress.exporting')} done={done} />}
+      {isDamaged && <Notice kind="problem" message={t('damage.exported')} />}
       {offered && <SetParts {...offered} pressed={pressed} />}
     </>
   );

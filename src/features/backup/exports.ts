@@ -13,12 +13,13 @@ import { APP } from '@/lib/backup/format';
 import { fitsModel } from '@/lib/backup/verify';
 import { backupFileName, fileTime, writeBackup } from '@/lib/backup/write';
 import { type OnProgress, pacer, progressBetween } from '@/lib/pace';
-import { DamageError, RuleError } from '@/lib/problems';
+import { RuleError } from '@/lib/problems';
 
 export interface Export {
   parts: OutgoingFile[];
   /** That of the records in it. The copy, which no change makes old, has none. */
   revision?: number;
+  isDamaged?: boolean;
   /** Once every part has gone out. */
   onSent?(): Promise<void>;
 }
@@ -42,10 +43,8 @@ export const exportWorkspace: Exporter = async (database, onProgress) => {
     await advance(1);
   }
   // Damaged records still go out, since the file can be mended by hand, but are no good backup.
-  const onSent = (await fitsModel(workspace))
-    ? () => recordExport(database, exportedAt, revision)
-    : () => database.read(() => Promise.reject(new DamageError()));
-  return { parts: written, revision, onSent };
+  if (!(await fitsModel(workspace))) return { parts: written, revision, isDamaged: true };
+  return { parts: written, revision, onSent: () => recordExport(database, exportedAt, revision) };
 };
 
 export const exportCopy: Exporter = (database, onProgress) =>

@@ -60,13 +60,13 @@ export function RoundSheet() {
       wheels: make.wheels.filter(({ id }) => !unticked.has(id) || drafted.has(id)),
     }));
   const idsOf = (makes: RoundMake[]) => map(flatMap(makes, 'wheels'), 'id');
-  const goTo = (startAgain: StartAgain, step?: RoundAction) => {
+  const goTo = (startAgain: StartAgain, step?: RoundAction, wheelIds?: string[]) => {
     // Only weighing outlives a reload, since the others would then act on every wheel.
     if (step === 'weigh' || request.step) router.setParams({ step });
     startAgain({
       ...request,
       step,
-      selection: step === 'weigh' ? undefined : [...unticked].sort().join(),
+      selection: step === 'weigh' ? undefined : wheelIds?.join(),
     });
   };
 
@@ -110,7 +110,7 @@ export function RoundSheet() {
                 footer={
                   <RoundActions
                     isDisabled={form.wheelIds.length === 0}
-                    onChoose={(action) => goTo(startAgain, action)}
+                    onChoose={(action) => goTo(startAgain, action, form.wheelIds)}
                   />
                 }
               >

@@ -6,7 +6,7 @@ import flatMap from 'lodash/flatMap';
 import map from 'lodash/map';
 import { use, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import { type LayoutChangeEvent, type TextInput, View } from 'react-native';
 
 import { saveWeighings } from '@/actions/weighings';
 import type { RoundMake } from '@/db/rounds';
@@ -82,6 +82,13 @@ function WeighList({ makes }: { makes: RoundMake[] }) {
     return () => removals.forEach((remove) => remove());
   }, [goTo, order, rows]);
 
+  const height = useRef(0);
+  const stayAboveKeyboard = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (layout.height < height.current && inputs.current.get(focus.current.index)?.isFocused())
+      void reveal();
+    height.current = layout.height;
+  };
+
   const attach = (index: number, input: TextInput | null) => {
     if (!input) return void inputs.current.delete(index);
     inputs.current.set(index, input);
@@ -89,7 +96,7 @@ function WeighList({ makes }: { makes: RoundMake[] }) {
   };
 
   return (
-    <View style={{ flex: 1 }} onLayout={() => focus.current.index > 0 && void reveal()}>
+    <View style={{ flex: 1 }} onLayout={stayAboveKeyboard}>
       <Progress of={rows.length} />
       <LongList
         ref={list}

@@ -19,13 +19,15 @@ const MOST_CAVES = 30;
 export type Narrowing = Omit<WheelFilter, 'search'>;
 
 interface Props {
+  /** While one cave holds them all, there is no cave to choose. */
+  wheelCount?: number;
   search: string;
   onSearch(search: string): void;
   narrowing: Narrowing;
   onChange(narrowing: Narrowing): void;
 }
 
-export function WheelFilters({ search, onSearch, narrowing, onChange }: Props) {
+export function WheelFilters({ wheelCount = 0, search, onSearch, narrowing, onChange }: Props) {
   const { t } = useTranslation();
   const { status, caveId, order = 'newest' } = narrowing;
   const caves = usePagedRows(listCaves, { search: '' }, MOST_CAVES).rows ?? [];
@@ -50,7 +52,7 @@ export function WheelFilters({ search, onSearch, narrowing, onChange }: Props) {
           onChange={(next) => onChange({ ...narrowing, status: next })}
         />
       </ChipStrip>
-      {caveIds.length > 1 && (
+      {(caveId !== undefined || caves.some((cave) => cave.wheelCount < wheelCount)) && (
         <ChipStrip>
           <Choices
             label={t('fields.caveId')}

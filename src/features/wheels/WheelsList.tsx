@@ -72,6 +72,7 @@ export function WheelsList({ openId }: ListProps) {
   );
   const controls = (
     <WheelFilters
+      wheelCount={count}
       search={search}
       onSearch={setSearch}
       narrowing={narrowing}

@@ -92,6 +92,7 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
     if (checked.problems) return show(checked.problems);
     try {
       const done = await change(saving(), saving);
+      if (done) draft.discard();
       return done && { data: checked.value, done };
     } catch (error) {
       if (error instanceof RuleError && error.field) return show({ [error.field]: error.message });

@@ -94,7 +94,11 @@ export function ListScreen<Row extends { id: string }>(props: ListScreenProps<Ro
                     action && !floats ? (
                       <>
                         {header.actions}
-                        <Button look="main" icon="plus" {...action} />
+                        <Button
+                          look="main"
+                          icon={header.actions ? undefined : 'plus'}
+                          {...action}
+                        />
                       </>
                     ) : (
                       header.actions

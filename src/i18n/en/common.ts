@@ -32,6 +32,8 @@ export const common = {
       'The file that holds them cannot be read in full. Nothing has been deleted. Start again to restore a backup.',
     failure: 'The file that holds your records is damaged.',
     exportFirst: 'First try to export a backup: the damage may have missed your records.',
+    exported:
+      'This export holds damaged records. Import will name them, and refuse the file until they are mended in a text editor.',
     still: 'The file is still damaged.',
     save: 'Save the damaged file',
     startAgain: 'Start again',

@@ -24,7 +24,7 @@ export function KeyboardBar({ id, onNext }: Props) {
           <Text variant={onNext ? 'body' : 'strong'}>{t('keyboard.done')}</Text>
         </Touch>
         {onNext && (
-          <Touch onPress={onNext} style={styles.key}>
+          <Touch sharedId="next" onPress={onNext} style={styles.key}>
             <Text variant="strong">{t('keyboard.next')}</Text>
           </Touch>
         )}
