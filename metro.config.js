@@ -1,6 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { version } = require('./package.json');
+
 const config = getDefaultConfig(__dirname);
+
+// A web build inlines the app's version, which Metro would otherwise serve from an earlier release.
+config.cacheVersion = version;
 
 // In a browser, SQLite is a WebAssembly file.
 config.resolver.assetExts.push('wasm');

@@ -1,6 +1,7 @@
 // What releases wrote must open, whole, for ever. The synthetic files in fixtures/released were
-// written by the releases themselves: database-1 by eed1627, and the rest by 4df2168. Each database
-// holds the records of backup-1.json, and kept-copy.json as its previous workspace.
+// written by the releases themselves: database-1 by eed1627, database-5 by 1.1.0, and the rest by
+// 4df2168. Each database holds the records of backup-1.json, and kept-copy.json as its previous
+// workspace.
 import { createHash } from 'node:crypto';
 import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -9,6 +10,7 @@ import { join } from 'node:path';
 import { readCopy } from '@/actions/copy';
 import { previewRestore, restore } from '@/actions/restore';
 import { countsOf } from '@/lib/entities';
+import { labelOrder } from '@/lib/wheelLabels';
 
 import { AGREED, importFiles, openTestDatabase, sqliteConnection, testDatabase } from './database';
 
@@ -25,17 +27,22 @@ test('no released file has been edited', () => {
     'backup-1.json': 'a4baa4b72e64',
     'database-1.sqlite': '88062eab634a',
     'database-2.sqlite': '503463e6ef19',
+    'database-5.sqlite': '61abb983f03d',
     'kept-copy.json': '0192f804b226',
   });
 });
 
 // A later release may add fields, so these ask only that every released value is still there.
-test.each(['database-1.sqlite', 'database-2.sqlite'])(
+test.each(['database-1.sqlite', 'database-2.sqlite', 'database-5.sqlite'])(
   '%s opens, and its copy restores',
   async (name) => {
     copyFileSync(join(FOLDER, name), join(scratch, name));
-    const { database, read, dump } = await openTestDatabase(sqliteConnection(join(scratch, name)));
+    const { connection, database, read, dump } = await openTestDatabase(
+      sqliteConnection(join(scratch, name))
+    );
     expect(Object.values(countsOf(await dump()))).not.toContain(0);
+    for (const wheel of await connection.all('SELECT * FROM wheels', []))
+      expect(wheel.labelOrder).toBe(labelOrder(wheel.label));
     expect(await dump()).toMatchObject(recordsIn('backup-1.json'));
 
     await restore(database, await read(previewRestore, 'copy'), AGREED);
