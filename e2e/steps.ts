@@ -60,7 +60,7 @@ export async function pickFile(
 export async function confirmReplace(page: Page) {
   await field(page, 'Type REPLACE to confirm').fill('REPLACE');
   const discard = page.getByRole('checkbox', { name: 'Discard that copy' });
-  if (await discard.isVisible()) await discard.click();
+  if (await discard.isVisible()) await tap(discard);
   await press(page, 'Replace current workspace');
 }
 

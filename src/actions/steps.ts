@@ -1,4 +1,6 @@
 // Logging the steps of a make day, and taking a figure from them into the make.
+import some from 'lodash/some';
+
 import type { Session } from '@/db/database';
 import { findMakeDay } from '@/db/makeDay';
 import { findRecord, recordsWith } from '@/db/records';
@@ -6,6 +8,7 @@ import { t } from '@/i18n';
 import { formatClock, instantAt } from '@/lib/days';
 import { UNITS } from '@/lib/entities';
 import { measure } from '@/lib/figures';
+import { fold } from '@/lib/fold';
 import { entryOf, stepsIn } from '@/lib/makeDay/steps';
 import { isLive, questionStepTime } from '@/lib/makeDay/times';
 import type { Make, Observation } from '@/lib/model';
@@ -49,8 +52,11 @@ export async function stepToEdit(
   };
 }
 
-export const logStepNow = (session: Session, makeId: string, text: string): Promise<Outcome> =>
-  saveStep(session, {
+/** Passes over a step that is already logged, so a double tap logs it once. */
+export async function logStepNow(session: Session, makeId: string, text: string): Promise<Outcome> {
+  const day = await findMakeDay(session, makeId);
+  if (some(day?.timeline, { folded: fold(text) })) return { summary: '' };
+  return saveStep(session, {
     ...unsaved(session),
     makeId,
     wheelId: null,
@@ -59,6 +65,7 @@ export const logStepNow = (session: Session, makeId: string, text: string): Prom
     ph: null,
     tempC: null,
   });
+}
 
 export async function takeOver(
   session: Session,

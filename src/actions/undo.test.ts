@@ -4,6 +4,7 @@ import { testDatabase } from '../../test/database';
 import { anyEdits, applyEdit, editLot } from '../../test/edits';
 import { IDS, sample } from '../../test/sample';
 import { draftKeeper } from './drafts';
+import { logStepNow } from './steps';
 import { undo } from './undo';
 
 test('Undo puts every row back exactly, after every kind of change', () =>
@@ -20,6 +21,14 @@ test('Undo puts every row back exactly, after every kind of change', () =>
     }),
     { numRuns: 20 }
   ));
+
+test('the second half of a double tap on a step changes nothing, and leaves the Undo', async () => {
+  const { database, write, dump } = await testDatabase(sample(), '2026-12-19T09:00:00.000Z');
+  const first = await write(logStepNow, IDS.gouda, 'Cut');
+  await write(logStepNow, IDS.gouda, 'Cut');
+  await undo(database, first);
+  expect(await dump()).toEqual(sample());
+});
 
 test('a later change withdraws it, and a draft does not', async () => {
   const { database, write, dump } = await testDatabase(sample());

@@ -55,7 +55,7 @@ export function useChange() {
   return async <Result extends Outcome>(
     action: Action<Result>,
     corrected?: (values: Fields) => Action<Result>
-  ): Promise<(Result & Undoable) | null> => {
+  ): Promise<(Result & Change & Undoable) | null> => {
     const done = await perform(database, action).catch(async (error: unknown) => {
       if (!(error instanceof UnansweredError)) throw error;
       const corrections = error.questions.flatMap(({ correction }) => correction ?? []);
@@ -75,8 +75,9 @@ export function useChange() {
 
     refresh();
     const undoIt = undoOf(done);
-    if (done.changes.length === 0) toast(t('changes.nothing'));
-    else toast(done.summary, { action: { label: t('changes.undo'), onPress: undoIt } });
+    // A second tap that changes nothing must not take away the first one's Undo.
+    if (done.changes.length > 0)
+      toast(done.summary, { action: { label: t('changes.undo'), onPress: undoIt } });
     return { ...done, undo: undoIt };
   };
 }

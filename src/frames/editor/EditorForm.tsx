@@ -18,6 +18,7 @@ import { ButtonRow } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { SheetBody } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { toast } from '@/ui/Toasts';
 import { announce } from '@/ui/useAnnouncement';
 
 import { EditorContext, FieldOrder } from './fieldOrder';
@@ -93,6 +94,7 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
     try {
       const done = await change(saving(), saving);
       if (done) draft.discard();
+      if (done?.changes.length === 0) toast(t('changes.nothing'));
       return done && { data: checked.value, done };
     } catch (error) {
       if (error instanceof RuleError && error.field) return show({ [error.field]: error.message });

@@ -93,72 +93,74 @@ export function LineChart({
       style={{ height, overflow: 'hidden' }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <Svg width={width} height={height}>
-        {target.length > 1 && (
-          <Rect
-            x={left}
-            y={bandTop}
-            width={right - left}
-            height={bandBottom - bandTop}
-            fill={colour.marked}
-          />
-        )}
-        {yTicks.map((tick, index) => (
-          <G key={index}>
-            <Line x1={left} x2={right} y1={y(tick)} y2={y(tick)} stroke={colour.rule} />
-            <SvgText {...type} x={left - 8} y={y(tick) + fontSize / 3} textAnchor="end">
-              {formatY(tick)}
-            </SvgText>
-          </G>
-        ))}
-        {xTicks.map((tick, index) => (
-          <SvgText key={index} {...type} x={x(tick)} y={height - 6} textAnchor={anchor(tick)}>
-            {formatX(tick)}
-          </SvgText>
-        ))}
-        {series.map(({ index, lines, isDimmed }) => {
-          const placed = lines.map((line) => line.map(place));
-          const path = placed.map((line) => `M${line.map((at) => `${at.x} ${at.y}`).join('L')}`);
-          const marked = placed.filter((line) => line.length <= MOST_MARKS).flat();
-          return (
-            <G key={index} opacity={isDimmed ? 0.14 : 1}>
-              <Path
-                d={path.join('')}
-                fill="none"
-                stroke={colour.series[index]}
-                strokeOpacity={marked.length > 0 ? 1 : DENSE_OPACITY}
-                strokeWidth={1.75}
-                strokeLinejoin="round"
-              />
-              <Marks series={index} at={marked} radius={3} />
+      {width > 0 && (
+        <Svg width={width} height={height}>
+          {target.length > 1 && (
+            <Rect
+              x={left}
+              y={bandTop}
+              width={right - left}
+              height={bandBottom - bandTop}
+              fill={colour.marked}
+            />
+          )}
+          {yTicks.map((tick, index) => (
+            <G key={index}>
+              <Line x1={left} x2={right} y1={y(tick)} y2={y(tick)} stroke={colour.rule} />
+              <SvgText {...type} x={left - 8} y={y(tick) + fontSize / 3} textAnchor="end">
+                {formatY(tick)}
+              </SvgText>
             </G>
-          );
-        })}
-        {spreadOut(ends, fontSize, height - 2 * fontSize - 4).map((end) => (
-          <SvgText
-            key={end.index}
-            {...type}
-            fontFamily={fonts.strong}
-            fill={colour.series[end.index]}
-            x={end.x + 7}
-            y={end.y + fontSize / 3}
-          >
-            {end.letter}
-          </SvgText>
-        ))}
-        {target.map((value, index) => (
-          <Line
-            key={index}
-            x1={left}
-            x2={right}
-            y1={y(value)}
-            y2={y(value)}
-            stroke={colour.ink}
-            strokeWidth={1.5}
-            strokeDasharray="6 5"
-          />
-        ))}
-      </Svg>
+          ))}
+          {xTicks.map((tick, index) => (
+            <SvgText key={index} {...type} x={x(tick)} y={height - 6} textAnchor={anchor(tick)}>
+              {formatX(tick)}
+            </SvgText>
+          ))}
+          {series.map(({ index, lines, isDimmed }) => {
+            const placed = lines.map((line) => line.map(place));
+            const path = placed.map((line) => `M${line.map((at) => `${at.x} ${at.y}`).join('L')}`);
+            const marked = placed.filter((line) => line.length <= MOST_MARKS).flat();
+            return (
+              <G key={index} opacity={isDimmed ? 0.14 : 1}>
+                <Path
+                  d={path.join('')}
+                  fill="none"
+                  stroke={colour.series[index]}
+                  strokeOpacity={marked.length > 0 ? 1 : DENSE_OPACITY}
+                  strokeWidth={1.75}
+                  strokeLinejoin="round"
+                />
+                <Marks series={index} at={marked} radius={3} />
+              </G>
+            );
+          })}
+          {spreadOut(ends, fontSize, height - 2 * fontSize - 4).map((end) => (
+            <SvgText
+              key={end.index}
+              {...type}
+              fontFamily={fonts.strong}
+              fill={colour.series[end.index]}
+              x={end.x + 7}
+              y={end.y + fontSize / 3}
+            >
+              {end.letter}
+            </SvgText>
+          ))}
+          {target.map((value, index) => (
+            <Line
+              key={index}
+              x1={left}
+              x2={right}
+              y1={y(value)}
+              y2={y(value)}
+              stroke={colour.ink}
+              strokeWidth={1.5}
+              strokeDasharray="6 5"
+            />
+          ))}
+        </Svg>
+      )}
     </View>
   );
 }
