@@ -7,18 +7,13 @@ import memoize from 'lodash/memoize';
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
-const lastTapOn = memoize((_: Page) => ({ x: 0, y: 0, time: 0 }));
+let lastTapAt = 0;
 
-/** At a person's pace: two quick taps on one spot would be a double tap. */
+/** At a person's pace: two quick taps that fell on one spot would be a double tap. */
 export async function tap(control: Locator) {
-  const last = lastTapOn(control.page());
-  await control.scrollIntoViewIfNeeded();
-  const box = await control.boundingBox();
-  const [x, y] = box ? [box.x + box.width / 2, box.y + box.height / 2] : [last.x, last.y];
-  const pause = Math.hypot(x - last.x, y - last.y) < 80 ? last.time + 500 - Date.now() : 0;
-  if (pause > 0) await control.page().waitForTimeout(pause);
+  await control.page().waitForTimeout(Math.max(lastTapAt + 500 - Date.now(), 0));
   await control.click();
-  Object.assign(last, { x, y, time: Date.now() });
+  lastTapAt = Date.now();
 }
 
 export const press = (page: Page, name: string | RegExp) => tap(button(page, name));
