@@ -49,8 +49,8 @@ export async function saveMakes(session: Session, entries: MakeWithMilk[]): Prom
   const makes = map(entries, 'make');
   const ids = map(makes, 'id');
   const stored = byId(await recordsWith(session, 'makes', 'id', ids));
-  const yieldBefore = await yieldsOf(session, ids);
-  const orderBefore = await dateOrderOf(session, ids);
+  const yieldBefore = await yieldsOf(session, [...stored.keys()]);
+  const orderBefore = await dateOrderOf(session, [...stored.keys()]);
 
   const edits = await putRecords(session, 'makes', makes);
   const redated = edits.filter(changing('date'));

@@ -31,12 +31,14 @@ const originalMasses = (session: Session, makeIds: string[]) =>
 
 /** Reads for all the makes at once, and gives a way to get each one's yield. */
 export async function yieldsOf(session: Session, ids: string[]): Promise<(id: string) => Yield> {
-  const milk = await session.all<Pick<MakeMilk, 'makeId' | 'litresUsed'>>(
-    `SELECT makeId, litresUsed FROM makeMilks WHERE makeId ${IN_LIST}`,
-    JSON.stringify(ids)
-  );
-  const milkOf = groupedBy(milk, 'makeId');
-  const wheelsOf = groupedBy(await originalMasses(session, ids), 'makeId');
+  const [milk, wheels] = await Promise.all([
+    session.all<Pick<MakeMilk, 'makeId' | 'litresUsed'>>(
+      `SELECT makeId, litresUsed FROM makeMilks WHERE makeId ${IN_LIST}`,
+      JSON.stringify(ids)
+    ),
+    originalMasses(session, ids),
+  ]);
+  const [milkOf, wheelsOf] = [groupedBy(milk, 'makeId'), groupedBy(wheels, 'makeId')];
   return (id) => yieldOf(milkOf(id), wheelsOf(id));
 }
 

@@ -93,7 +93,7 @@ export function EditorForm<Values extends Fields, Data>(props: Props<Values, Dat
     if (checked.problems) return show(checked.problems);
     try {
       const done = await change(saving(), saving);
-      if (done) draft.discard();
+      if (done) draft.close();
       if (done?.changes.length === 0) toast(t('changes.nothing'));
       return done && { data: checked.value, done };
     } catch (error) {

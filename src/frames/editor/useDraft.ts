@@ -56,6 +56,11 @@ export function useDraft<Values extends Fields>(entity: Entity, form: Form<Value
     },
     /** For Save's own transaction, so that a saved record can never come back as a draft too. */
     forgetIn: (session: Session) => forgetDraft(session, name),
+    /** After Save. Only a keystroke that came during it can have left a draft. */
+    close() {
+      isClosed.current = true;
+      if (kept.current !== values) keep(null).catch(noop);
+    },
     discard() {
       isClosed.current = true;
       keep(null).catch(noop);
