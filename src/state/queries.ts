@@ -14,7 +14,7 @@ import memoize from 'lodash/memoize';
 import uniqueId from 'lodash/uniqueId';
 import { useEffect, useMemo } from 'react';
 
-import type { Session } from '@/db/database';
+import type { Job, Session } from '@/db/database';
 import { type PagedQuery, readRange } from '@/db/paging';
 import { useIsCovered } from '@/ui/Panes';
 
@@ -34,18 +34,26 @@ function useWhileShown({ once }: ReadOptions = {}) {
     query.state.data === undefined || (!once && !isCovered && navigation.isFocused());
 }
 
-/** Call it once, at the root: a screen that is shown again reads what it has missed. */
+/** A read that was cancelled while it waited its turn is not run. */
+const unlessCancelled =
+  <Result>(signal: AbortSignal, job: Job<Result>): Job<Result> =>
+  (session) =>
+    signal.aborted ? Promise.reject(signal.reason) : job(session);
+
+/**
+ * Call it once, at the root. A screen that is shown again reads what it has missed, and one that has
+ * just been covered stops doing so, rather than hold up the screen above it.
+ */
 export function useCatchUp(): void {
   const cache = useQueryClient();
   const navigator = useNavigationContainerRef();
   useEffect(
     () =>
-      navigator.addListener('state', () =>
-        cache.refetchQueries(
-          { type: 'active', predicate: ({ state }) => state.isInvalidated },
-          { cancelRefetch: false }
-        )
-      ),
+      navigator.addListener('state', () => {
+        const predicate = ({ state }: { state: { isInvalidated: boolean } }) => state.isInvalidated;
+        void cache.cancelQueries({ type: 'inactive', predicate });
+        void cache.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false });
+      }),
     [cache, navigator]
   );
 }
@@ -68,7 +76,8 @@ export function useRead<Args, Result>(
   const database = useDatabase();
   return useQuery({
     queryKey: [keyOf(query), args],
-    queryFn: () => database.read((session) => query(session, args)),
+    queryFn: ({ signal }) =>
+      database.read(unlessCancelled(signal, (session) => query(session, args))),
     enabled: useWhileShown({ once }),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...(once && { gcTime: 0 }),
@@ -86,13 +95,15 @@ export function usePagedRows<Args, Row>(query: PagedQuery<Args, Row>, args: Args
   const queryKey = [keyOf(query), args, size];
   const pages = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam: offset }) =>
-      database.read(async (session) => {
-        // Pages double, so that a list scrolled a long way is soon read again after a save.
-        const limit = clamp(offset, size, LARGEST_PAGE);
-        const { rows, hasMore } = await readRange(session, query, args, { offset, limit });
-        return { rows, next: hasMore ? offset + limit : null };
-      }),
+    queryFn: ({ pageParam: offset, signal }) =>
+      database.read(
+        unlessCancelled(signal, async (session) => {
+          // Pages double, so that a list scrolled a long way is soon read again after a save.
+          const limit = clamp(offset, size, LARGEST_PAGE);
+          const { rows, hasMore } = await readRange(session, query, args, { offset, limit });
+          return { rows, next: hasMore ? offset + limit : null };
+        })
+      ),
     initialPageParam: 0,
     getNextPageParam: (page) => page.next,
     enabled: useWhileShown(),
